@@ -1,0 +1,53 @@
+/**
+ * A calendar date is a `YYYY-MM-DD` string and has no time zone, so dates
+ * compare with `<`. An instant is a Date. These convert between the two.
+ */
+import { TZDate } from '@date-fns/tz';
+import { addDays as plusDays } from 'date-fns/addDays';
+import { addMonths as plusMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+
+const partsOf = (date) => date.split('-').map(Number);
+
+/** Noon on this device, which no clock change can push into another day. */
+export function toLocalNoon(date) {
+  const [year, month, day] = partsOf(date);
+
+  return new Date(year, month - 1, day, 12);
+}
+
+export const fromLocalDay = (day) => lightFormat(day, 'yyyy-MM-dd');
+
+export const addDays = (date, days) =>
+  fromLocalDay(plusDays(toLocalNoon(date), days));
+
+/** Clamped to the month's end: January 31 plus one month is February 28. */
+export const addMonths = (date, months) =>
+  fromLocalDay(plusMonths(toLocalNoon(date), months));
+
+export const daysBetween = (from, to) =>
+  differenceInCalendarDays(toLocalNoon(to), toLocalNoon(from));
+
+/** 0 is Sunday. */
+export const weekdayOf = (date) => toLocalNoon(date).getDay();
+
+const wallClock = (instant, timeZone) =>
+  new TZDate(new Date(instant).getTime(), timeZone);
+
+/** The calendar date in a time zone at an instant. */
+export const dateIn = (instant, timeZone) =>
+  fromLocalDay(wallClock(instant, timeZone));
+
+/** The time of day in a time zone at an instant, as `HH:mm`. */
+export const timeIn = (instant, timeZone) =>
+  lightFormat(wallClock(instant, timeZone), 'HH:mm');
+
+/** The instant at which a time zone's clocks show `HH:mm` on a date. */
+export function instantAt(date, time, timeZone) {
+  const [year, month, day] = partsOf(date);
+  const [hours, minutes] = time.split(':').map(Number);
+  const zoned = new TZDate(year, month - 1, day, hours, minutes, timeZone);
+
+  return new Date(zoned.getTime());
+}
