@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+// The fields that each form has on screen. A problem with any other value has
+// nowhere to stand, so it becomes the form's error instead of going unseen.
+const shownFields = new WeakMap();
+
+function fieldsOf(control) {
+  if (!shownFields.has(control)) shownFields.set(control, new Set());
+
+  return shownFields.get(control);
+}
+
+const fieldShowing = (control, path) =>
+  [...fieldsOf(control)].find(
+    (name) => path === name || path.startsWith(`${name}.`),
+  );
+
+/** Nested errors as `[path, message]` pairs. */
+function problemsIn(errors, path = []) {
+  if (!errors || typeof errors !== 'object') return [];
+  if (typeof errors.message === 'string')
+    return [[path.join('.'), errors.message]];
+
+  return Object.entries(errors)
+    .filter(([key]) => key !== 'ref')
+    .flatMap(([key, inner]) => problemsIn(inner, [...path, key]));
+}
+
+/** One value of a form, as the props that the kit's fields take. */
+export function useFormField(control, name) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const [, message] = problemsIn(fieldState.error)[0] ?? [];
+
+  useEffect(() => {
+    fieldsOf(control).add(name);
+
+    return () => fieldsOf(control).delete(name);
+  }, [control, name]);
+
+  const { value, onChange, onBlur, ref } = field;
+
+  return { value, onChange, onBlur, ref, error: message && t(message) };
+}
+
+/** A form that is checked by the same schema as its request. */
+export function useZodForm(schema, defaults, options) {
+  const { t } = useTranslation();
+  const [formError, setFormError] = useState(null);
+  const isBusy = useRef(false);
+
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: defaults,
+    ...options,
+  });
+  const { control, formState } = form;
+
+  function showUnplaced(problems) {
+    const unplaced = problems.find(([path]) => !fieldShowing(control, path));
+
+    setFormError(unplaced?.[1]);
+  }
+
+  function showRefusal(error) {
+    const problems = Object.entries(error.fields ?? {});
+
+    problems.forEach(([path, message], index) => {
+      const name = fieldShowing(control, path);
+
+      if (name)
+        form.setError(
+          name,
+          { type: 'server', message },
+          { shouldFocus: index === 0 },
+        );
+    });
+
+    if (problems.length > 0) showUnplaced(problems);
+    else setFormError(error.message);
+  }
+
+  const submit = (save) => async () => {
+    if (isBusy.current) return;
+
+    isBusy.current = true;
+    setFormError(null);
+
+    try {
+      await form.handleSubmit(
+        (values) => save(values),
+        (errors) => showUnplaced(problemsIn(errors)),
+      )();
+    } catch (error) {
+      showRefusal(error);
+    } finally {
+      isBusy.current = false;
+    }
+  };
+
+  function restart() {
+    form.reset(defaults);
+    setFormError(null);
+  }
+
+  return {
+    ...form,
+    submit,
+    restart,
+    formError: formError ? t(formError) : null,
+    isSubmitting: formState.isSubmitting,
+    isDirty: formState.isDirty,
+  };
+}

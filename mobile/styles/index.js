@@ -1,0 +1,2 @@
+export { size, space } from './metrics';
+export { themes } from './themes';
