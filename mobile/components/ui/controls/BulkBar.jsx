@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../display/Text';
+import { Row } from '../layout/Stack';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+
+export function BulkBar({ count, onClear, actions }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row wrap gap="sm" justify="between">
+      <Row gap="xs">
+        <IconButton
+          icon="close"
+          label={t('Clear selection')}
+          onPress={onClear}
+        />
+
+        <Text variant="strong" aria-live="polite">
+          {t('{{count}} selected', {
+            count,
+            defaultValue_one: '{{count}} selected',
+          })}
+        </Text>
+      </Row>
+
+      <Row wrap gap="sm" style={styles.actions}>
+        {actions.filter(Boolean).map(({ danger, ...action }) => (
+          <Button
+            key={action.label}
+            size="small"
+            variant={danger ? 'dangerOutline' : 'tinted'}
+            {...action}
+          />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1 },
+});

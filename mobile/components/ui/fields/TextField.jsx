@@ -1,0 +1,141 @@
+import { use, useId, useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { makeStyles, useTheme } from '../../../hooks/ui';
+import { SubmitContext } from '../contexts';
+import { Text } from '../display/Text';
+import { Field, InputBox } from './Field';
+import { formField } from './formField';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KINDS = {
+  email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
+  street: {
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    autoComplete: 'address-line1',
+  },
+  zip: { inputMode: 'numeric', autoComplete: 'postal-code' },
+  code: {
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    autoComplete: 'off',
+  },
+  otp: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  url: { ...VERBATIM, inputMode: 'url', autoComplete: 'url' },
+};
+
+export const TextField = formField(function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  flex,
+  value,
+  onChange,
+  onFocus,
+  onBlur,
+  disabled,
+  kind,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  multiline,
+  round,
+  style,
+  ...input
+}) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const noteId = useId();
+  const submit = use(SubmitContext);
+  const [isFocused, setFocused] = useState(false);
+
+  function focus(event) {
+    setFocused(true);
+    onFocus?.(event);
+  }
+
+  function blur(event) {
+    setFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      hint={hint}
+      error={error}
+      noteId={noteId}
+      flex={flex}
+    >
+      <InputBox
+        icon={icon}
+        focused={isFocused}
+        invalid={Boolean(error)}
+        disabled={disabled}
+        round={round}
+      >
+        {!!prefix && (
+          <Text variant="lead" tone="muted" style={styles.prefix}>
+            {prefix}
+          </Text>
+        )}
+
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          value={value ?? ''}
+          onChangeText={onChange}
+          onFocus={focus}
+          onBlur={blur}
+          onSubmitEditing={multiline ? undefined : submit}
+          readOnly={disabled}
+          multiline={multiline}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...KINDS[kind]}
+          {...input}
+          style={[styles.input, multiline && styles.multiline, style]}
+        />
+
+        {!!suffix && (
+          <Text tone="muted" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {trailing}
+      </InputBox>
+    </Field>
+  );
+});
+
+const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+    fontSize: type.lead.fontSize,
+    color: colors.text,
+    // The box around the input shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: space.md,
+    lineHeight: type.lead.lineHeight,
+    verticalAlign: 'top',
+  },
+  prefix: { marginLeft: space.md, marginRight: -space.sm },
+  suffix: { marginRight: space.md },
+}));

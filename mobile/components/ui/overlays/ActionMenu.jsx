@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useDisclosure } from '../../../hooks/ui';
+import { IconButton } from '../controls/IconButton';
+import { ListRow } from '../display/ListRow';
+import { Menu } from '../display/Menu';
+import { Sheet } from './Sheet';
+
+/** A list of actions that closes itself before it runs the chosen one. */
+export function ActionSheet({ actions, onClose, children, ...sheet }) {
+  const [waiting, setWaiting] = useState(null);
+
+  function choose(action) {
+    onClose();
+
+    // iOS can't present the action's own sheet until this one has gone.
+    if (Platform.OS === 'ios') setWaiting(action);
+    else action.onPress();
+  }
+
+  function runWaiting() {
+    setWaiting(null);
+    waiting.onPress();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      size="small"
+      onClose={onClose}
+      onDismiss={waiting ? runWaiting : undefined}
+    >
+      {children}
+
+      <Menu plain>
+        {actions.filter(Boolean).map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            hint={action.hint}
+            icon={action.icon}
+            danger={action.danger}
+            disabled={action.disabled}
+            chevron={false}
+            onPress={() => choose(action)}
+          />
+        ))}
+      </Menu>
+    </Sheet>
+  );
+}
+
+export function ActionMenu({
+  label,
+  title,
+  icon = 'dots-vertical',
+  actions,
+  ...button
+}) {
+  const { t } = useTranslation();
+  const menu = useDisclosure();
+  const name = label ?? t('More actions');
+
+  if (!actions.some(Boolean)) return null;
+
+  return (
+    <>
+      <IconButton
+        {...button}
+        icon={icon}
+        label={name}
+        aria-haspopup="dialog"
+        onPress={menu.open}
+      />
+      <ActionSheet
+        visible={menu.visible}
+        onClose={menu.close}
+        title={title ?? name}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, useLayout } from '../../../hooks/ui';
+import { useFeedback } from '../../../stores/feedback';
+import { space } from '../../../styles';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Toast } from './Toast';
+
+const TAB_BAR_ROOM = 100;
+
+/** The root has one host and each modal layer another. Only the top one draws. */
+export function FeedbackHost({ layer, bottomInset }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const { toasts, question, layers } = useFeedback();
+
+  if (layers.at(-1) !== layer) return null;
+
+  const covered = bottomInset ?? insets.bottom + (isWide ? 0 : TAB_BAR_ROOM);
+
+  // A sheet's buttons are at the bottom, so its toasts go to the top.
+  const edge = layer
+    ? { top: insets.top + space.lg }
+    : { bottom: covered + space.lg };
+
+  return (
+    <>
+      <View aria-live="polite" style={[styles.toasts, edge]}>
+        {toasts.map((toast) => (
+          <Toast key={toast.id} {...toast} />
+        ))}
+      </View>
+
+      {question && <ConfirmDialog {...question} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  toasts: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    gap: space.sm,
+    // In a browser, clicks reach the page everywhere but on a toast's action.
+    pointerEvents: Platform.OS === 'web' ? 'none' : 'box-none',
+  },
+}));

@@ -1,0 +1,52 @@
+import { useEffect, useId } from 'react';
+import { Modal } from 'react-native';
+
+import { openLayer } from '../../../stores/feedback';
+import {
+  ClearanceContext,
+  OnHeaderContext,
+  RowInsetContext,
+  SubmitContext,
+} from '../contexts';
+import { FeedbackHost } from './FeedbackHost';
+
+/**
+ * A modal that toasts and questions can still appear over. What is in it owes
+ * nothing to the header, card or form that it was opened from.
+ */
+export function ModalLayer({
+  visible = true,
+  label,
+  onClose,
+  onDismiss,
+  children,
+}) {
+  const id = useId();
+
+  useEffect(() => (visible ? openLayer(id) : undefined), [visible, id]);
+
+  // A browser stacks modals in the order of mounting, so none waits unseen.
+  if (!visible && !onDismiss) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      aria-label={label}
+      onRequestClose={() => onClose()}
+      onDismiss={onDismiss}
+    >
+      <OnHeaderContext value={false}>
+        <RowInsetContext value={0}>
+          <ClearanceContext value={0}>
+            <SubmitContext value={undefined}>{children}</SubmitContext>
+          </ClearanceContext>
+        </RowInsetContext>
+
+        <FeedbackHost layer={id} />
+      </OnHeaderContext>
+    </Modal>
+  );
+}

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, useLayout } from '../../../hooks/ui';
+import { space } from '../../../styles';
+import { IconButton } from '../controls/IconButton';
+import { Titles } from '../display/Titles';
+import { Scroller } from '../layout/Scroller';
+import { Row, Stack } from '../layout/Stack';
+import { Backdrop } from './Backdrop';
+import { Entrance } from './Entrance';
+import { ModalLayer } from './ModalLayer';
+import { useGuardedClose } from './useGuardedClose';
+
+const DIALOG_WIDTHS = { small: 400, regular: 540, large: 880 };
+
+function Panel({
+  title,
+  subtitle,
+  footer,
+  size = 'regular',
+  scroll = true,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+
+  const shape = isWide
+    ? [styles.dialog, { maxWidth: DIALOG_WIDTHS[size] }]
+    : [styles.drawer, { paddingBottom: insets.bottom }];
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.stage,
+        isWide ? styles.centred : { paddingTop: insets.top + space.xxl },
+      ]}
+    >
+      <Backdrop onPress={onClose} />
+
+      <Entrance
+        distance={isWide ? 16 : 160}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, shape, !scroll && styles.tall]}
+      >
+        <Row style={styles.heading}>
+          <Titles
+            title={title}
+            hint={subtitle}
+            variant="heading"
+            level={2}
+            lines={3}
+          />
+          <IconButton icon="close" label={t('Close')} onPress={onClose} />
+        </Row>
+
+        {scroll ? (
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+        ) : (
+          <Stack flex style={styles.content}>
+            {children}
+          </Stack>
+        )}
+
+        {!!footer && (
+          <Stack gap="sm" style={styles.footer}>
+            {footer}
+          </Stack>
+        )}
+      </Entrance>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet on a phone, and a dialog on a wide screen. */
+export function Sheet({ visible = true, onClose, onDismiss, dirty, ...panel }) {
+  const { t } = useTranslation();
+  const close = useGuardedClose(dirty, onClose);
+
+  return (
+    <ModalLayer
+      visible={Boolean(visible)}
+      label={panel.title ?? t('Details')}
+      onClose={close}
+      onDismiss={onDismiss}
+    >
+      <Panel {...panel} onClose={close} />
+    </ModalLayer>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    backgroundColor: colors.card,
+    ...shadow.raised,
+  },
+  drawer: {
+    maxWidth: size.readable,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  dialog: { maxHeight: '90%', borderRadius: radius.lg },
+  tall: { height: '100%' },
+  heading: {
+    padding: space.md,
+    paddingLeft: space.xl,
+    paddingBottom: space.xs,
+  },
+  content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));
