@@ -42,13 +42,18 @@ export function fanOut(stops, depot) {
   return offsets;
 }
 
+/** Where a stop is drawn, once it has been fanned out. */
+export const shownAt = (stop, offsets, zoom) =>
+  offsets.has(stop.id)
+    ? pointAt({ ...stop, zoom }, offsets.get(stop.id))
+    : stop;
+
 function stopMarkers({ stops, offsets, selectedId, zoom }) {
   const project = projector({ lat: 0, lng: 0, zoom });
   const numbered = [];
 
   return stops.map((stop) => {
-    const offset = offsets.get(stop.id);
-    const point = offset ? pointAt({ ...stop, zoom }, offset) : stop;
+    const point = shownAt(stop, offsets, zoom);
     const at = project(point);
     const isSelected = stop.id === selectedId;
 

@@ -1,20 +1,33 @@
 import { useMemo, useState } from 'react';
 
 import { projector, viewOf } from './projection';
-import { isPlaced } from './scene';
+import { isPlaced, shownAt } from './scene';
 
-const EDGE = 36;
+const EDGE = 32;
+const TRUCK_EDGE = 54;
 const UNMEASURED = { width: 320, height: 320 };
 
 function fitContent({ stops, trucks, depot, offsets }, { width, height }) {
-  const fans = [...offsets.values()].map(({ x, y }) => Math.hypot(x, y));
-  const edge = EDGE + Math.max(trucks.length > 0 ? EDGE / 2 : 0, ...fans);
-  const within = (length) => Math.max(length - 2 * edge, length / 3);
+  const edges = 2 * (trucks.length > 0 ? TRUCK_EDGE : EDGE);
+  const box = {
+    width: Math.max(width - edges, 1),
+    height: Math.max(height - edges, 1),
+  };
+  const others = [...trucks, depot].filter(isPlaced);
 
-  return viewOf([...stops, ...trucks, depot].filter(isPlaced), {
-    width: within(width),
-    height: within(height),
-  });
+  let view = viewOf([...stops, ...others], box);
+
+  // A fan keeps its size at every zoom, so where it reaches depends on the fit.
+  for (let round = 0; round < 2 && offsets.size > 0; round += 1) {
+    const { zoom } = view;
+
+    view = viewOf(
+      [...stops.map((stop) => shownAt(stop, offsets, zoom)), ...others],
+      box,
+    );
+  }
+
+  return view;
 }
 
 function isInView(point, view, { width, height }) {
