@@ -1,6 +1,7 @@
 import { Image, View } from 'react-native';
 
 import { makeStyles } from '../../../hooks/ui';
+import { mediaUrl } from '../../../utils/mediaUrl';
 import { IconDisc } from './IconDisc';
 
 const TONES = ['brand', 'info', 'warning', 'violet'];
@@ -27,7 +28,7 @@ export function Avatar({ name, uri, size = 40, online }) {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       {uri ? (
-        <Image source={{ uri }} style={styles.picture} />
+        <Image source={{ uri: mediaUrl(uri) }} style={styles.picture} />
       ) : (
         <IconDisc
           icon={initials ? undefined : 'account'}

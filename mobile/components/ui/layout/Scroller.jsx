@@ -1,30 +1,18 @@
-import { useState } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import { useTheme } from '../../../hooks/ui';
+import { usePullToRefresh, useTheme } from '../../../hooks/ui';
 
 const IS_WEB = Platform.OS === 'web';
 
 /** A scroll view that a keyboard can scroll and a thumb can pull to refresh. */
 export function Scroller({ onRefresh, style, ...rest }) {
   const { colors } = useTheme();
-  const [isRefreshing, setRefreshing] = useState(false);
-
-  async function refresh() {
-    setRefreshing(true);
-
-    try {
-      await onRefresh();
-    } finally {
-      setRefreshing(false);
-    }
-  }
+  const pull = usePullToRefresh(onRefresh);
 
   const refreshControl =
     onRefresh && !IS_WEB ? (
       <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        {...pull}
         tintColor={colors.brand}
         colors={[colors.brand]}
       />

@@ -1,0 +1,1 @@
+export { itemsOf, PagedList } from './PagedList';

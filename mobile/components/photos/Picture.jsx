@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { mediaUrl } from '../../utils/mediaUrl';
+import { Icon, Stack } from '../ui';
+
+/** An image that fills its parent, or a sign that it could not be loaded. */
+export function Picture({ uri, label, fit = 'cover' }) {
+  const { t } = useTranslation();
+  const [failedUri, setFailedUri] = useState(null);
+
+  if (!uri) return null;
+
+  if (uri === failedUri) {
+    return (
+      <Stack flex align="center" justify="center">
+        <Icon
+          name="image-off-outline"
+          size={28}
+          tone="muted"
+          label={t("This photo didn't load")}
+        />
+      </Stack>
+    );
+  }
+
+  // A link's signature changes, but the photo behind it never does.
+  const [cacheKey] = uri.split('?');
+
+  return (
+    <Image
+      source={{ uri: mediaUrl(uri), cacheKey }}
+      recyclingKey={cacheKey}
+      accessibilityLabel={label ?? t('Photo')}
+      contentFit={fit}
+      onError={() => setFailedUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export { Photo } from './Photo';
+export { PhotoCapture } from './PhotoCapture';
+export { PhotoGrid } from './PhotoGrid';
+export { PhotoSlot } from './PhotoSlot';
+export { PhotoViewer } from './PhotoViewer';

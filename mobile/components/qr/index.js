@@ -1,0 +1,2 @@
+export { LinkCard } from './LinkCard';
+export { QrCode } from './QrCode';
