@@ -45,11 +45,20 @@ const clean = (text) =>
     .replace(COUNTRY, '');
 
 /** "221-b" is "221B", and "357-1/2" is "357 1/2". */
-export const tidyNumber = (number) =>
+const tidyNumber = (number) =>
   number
     .toUpperCase()
     .replace(/[ -](?=[A-Z]$)/, '')
     .replace(/-(?=\d\/)/, ' ');
+
+/** A house number that stands alone, tidied, or null. */
+export function parseHouseNumber(text) {
+  if (/^[1-9]\d{0,6}$/.test(text)) return text;
+
+  const number = tidyNumber(clean(text.replace(/^0+|\.0+$/g, '')));
+
+  return HOUSE_NUMBER.exec(number)?.[1] ?? null;
+}
 
 /** Splits what follows the house number into street, unit, city and state. */
 function splitAfterNumber(typedParts, known) {

@@ -90,3 +90,9 @@ export function tidyCase(text) {
 
   return capitals.replace(/[\p{L}\d'’]+/gu, capitalize);
 }
+
+/** A street's name as it is shown, with its keys. */
+export const nameStreet = (text) => ({
+  street: tidyCase(text.trim().replace(/\s+/g, ' ')),
+  ...streetKeys(text),
+});
