@@ -15,6 +15,7 @@ export const placeRoutes = [
   route('POST /geocode', {
     summary: 'Place an address',
     roles: PUBLIC,
+    signInIfAble: true,
     body: geocodeInput,
     limit: { name: 'geocode', points: 1200, seconds: 60, perProcess: true },
     transaction: false,

@@ -1,0 +1,1 @@
+export { useAddressDots } from './useAddressDots';
