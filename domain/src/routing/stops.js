@@ -1,0 +1,64 @@
+/**
+ * A stop is `{id, lat, lng, street, houseNumber}`. Its coordinates are null
+ * while the home has no pin.
+ */
+import { metresBetween } from '../places/distance.js';
+
+export const MAX_STOPS = 150;
+
+export const hasPin = (place) => place?.lat != null && place.lng != null;
+
+export const isFinished = ({ status }) =>
+  status === 'done' || status === 'skipped';
+
+/** The middle of the places that have a pin, or null if none has. */
+export function centreOf(places) {
+  const pins = places.filter(hasPin);
+  const mean = (axis) =>
+    pins.reduce((sum, pin) => sum + pin[axis], 0) / pins.length;
+
+  return pins.length > 0 ? { lat: mean('lat'), lng: mean('lng') } : null;
+}
+
+/** The straight-line metres to each place from the last pin before it. */
+export function legsTo(places) {
+  let here = null;
+
+  return places.map((place) => {
+    if (!hasPin(place)) return 0;
+
+    const metres = here ? metresBetween(here, place) : 0;
+
+    here = place;
+
+    return metres;
+  });
+}
+
+export const pathLength = (places) =>
+  legsTo(places).reduce((sum, metres) => sum + metres, 0);
+
+const { compare } = new Intl.Collator('en-US', {
+  numeric: true,
+  sensitivity: 'base',
+});
+
+export const byAddress = (a, b) =>
+  compare(a.street ?? '', b.street ?? '') ||
+  compare(a.houseNumber ?? '', b.houseNumber ?? '');
+
+export const pinKey = ({ lat, lng }) => `${lat},${lng}`;
+
+/** Items with the same key, as lists, in order of first appearance. */
+export function groupsOf(items, keyOf) {
+  const groups = new Map();
+
+  for (const item of items) {
+    const key = keyOf(item);
+
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+
+  return [...groups.values()];
+}
