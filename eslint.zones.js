@@ -7,7 +7,7 @@ const MODULE_LEVELS = [
   ['schedule', 'messaging'],
   ['routing', 'billing', 'campaigns'],
   ['fieldwork', 'onboarding', 'referrals', 'gift-cards', 'imports'],
-  ['enrollment', 'portal', 'reports', 'dispatch'],
+  ['crm', 'dispatch', 'enrollment', 'portal', 'reports'],
 ];
 
 /** The app's folders, lowest layer first. */

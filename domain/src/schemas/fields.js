@@ -84,9 +84,9 @@ export const mediaPath = requiredText(200, msg('Add a photo'));
 export const flag = z.stringbool();
 
 /** The query of a list: its own filters, and paging. */
-export const listQuery = (filters = {}) =>
+export const listQuery = (filters = {}, { limit = 50 } = {}) =>
   z.object({
     ...filters,
     cursor: z.string().max(1000).optional(),
-    limit: z.coerce.number().int().min(1).max(200).default(50),
+    limit: z.coerce.number().int().min(1).max(200).default(limit),
   });

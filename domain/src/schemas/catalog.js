@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { msg } from '../language.js';
+import { BILLING_MODES, BIN_TYPES, FREQUENCIES } from '../plans.js';
+import {
+  cents,
+  flag,
+  id,
+  listQuery,
+  optional,
+  postcode,
+  requiredText,
+  weekday,
+  wholeNumber,
+} from './fields.js';
+
+const MAX_BINS_OF_A_TYPE = 200;
+
+const bin = z.object({
+  type: z.enum(Object.keys(BIN_TYPES), msg('Choose a kind of bin')),
+  count: wholeNumber(0, MAX_BINS_OF_A_TYPE),
+});
+
+/** Counts by type, with the zeros left out. */
+export const binsInput = z
+  .array(bin, msg('Add at least one bin'))
+  .refine(
+    (bins) => new Set(bins.map(({ type }) => type)).size === bins.length,
+    msg('List each kind of bin once'),
+  )
+  .overwrite((bins) => bins.filter(({ count }) => count > 0))
+  .min(1, msg('Add at least one bin'));
+
+export const planInput = z.object({
+  name: requiredText(60, msg('Enter a name')),
+  frequency: z.enum(Object.keys(FREQUENCIES), msg('Choose how often')),
+  billingMode: z.enum(Object.keys(BILLING_MODES)).optional(),
+  binsIncluded: wholeNumber(0, MAX_BINS_OF_A_TYPE).optional(),
+  priceCents: cents,
+  extraBinCents: cents.optional(),
+  soldOnline: z.boolean().optional(),
+  archived: z.boolean().optional(),
+});
+
+export const planChanges = planInput.partial();
+
+export const zoneInput = z.object({
+  name: requiredText(60, msg('Enter a name')),
+  postcodes: z
+    .array(postcode, msg('Add at least one ZIP code'))
+    .min(1, msg('Add at least one ZIP code'))
+    .max(500, msg('A zone holds up to 500 ZIP codes'))
+    .overwrite((postcodes) => [...new Set(postcodes)]),
+  serviceWeekday: weekday,
+  dailyCapacity: optional(wholeNumber(1, 100_000)),
+  usualDriverId: optional(id),
+  archived: z.boolean().optional(),
+});
+
+export const zoneChanges = zoneInput.partial();
+
+export const catalogQuery = listQuery(
+  { archived: flag.optional() },
+  { limit: 200 },
+);

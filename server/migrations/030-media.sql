@@ -1,0 +1,8 @@
+CREATE TABLE photos (
+  id uuid PRIMARY KEY,
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  path text NOT NULL UNIQUE,
+  uploader_id uuid,
+  created_at timestamptz NOT NULL,
+  FOREIGN KEY (company_id, uploader_id) REFERENCES logins (company_id, id)
+);

@@ -1,0 +1,1 @@
+export const fieldworkModule = { name: 'fieldwork' };

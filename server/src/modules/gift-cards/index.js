@@ -1,0 +1,1 @@
+export const giftCardsModule = { name: 'gift-cards' };

@@ -1,0 +1,1 @@
+export const importsModule = { name: 'imports' };

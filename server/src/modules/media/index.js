@@ -1,0 +1,6 @@
+import { routes } from './routes.js';
+
+export { photoLink, presentPhoto } from './links.js';
+export { removePhotos, requirePhotos, storePhoto } from './photos.js';
+
+export const mediaModule = { name: 'media', routes };

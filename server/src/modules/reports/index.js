@@ -1,0 +1,1 @@
+export const reportsModule = { name: 'reports' };

@@ -1,0 +1,1 @@
+export const supportModule = { name: 'support' };

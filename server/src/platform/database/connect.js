@@ -1,0 +1,104 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+import { QueryTypes, Sequelize } from 'sequelize';
+
+const DEADLOCK = '40P01';
+const TRANSACTION_TRIES = 3;
+
+// Sequelize finds the open transaction here, so no query has to be handed it.
+const scope = new AsyncLocalStorage();
+
+Sequelize.useCLS({
+  run: (work) => scope.run(new Map(), work),
+  bind: AsyncLocalStorage.bind,
+  get: (key) => scope.getStore()?.get(key),
+  set: (key, value) => scope.getStore()?.set(key, value),
+});
+
+// Counts and sums of cents are far below 2^53, so they can be numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** The options for a `pg` client. Like psql, it defaults to the current user. */
+export function connectionOptions(url) {
+  const options = parseIntoClientConfig(url);
+
+  return {
+    ...options,
+    user: options.user || userInfo().username,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  };
+}
+
+export function connectDatabase(url, log) {
+  const options = connectionOptions(url);
+
+  const sequelize = new Sequelize({
+    dialect: 'postgres',
+    dialectModule: pg,
+    host: options.host,
+    port: options.port,
+    database: options.database,
+    username: options.user,
+    password: options.password,
+    // Compiling a query just in time costs more than any of ours takes to run.
+    dialectOptions: {
+      ssl: options.ssl,
+      keepAlive: true,
+      options: '-c jit=off',
+    },
+    pool: { max: 12, acquire: 30_000 },
+    logging: false,
+    define: { underscored: true, timestamps: false },
+  });
+
+  // The queue, rate limits and locks work outside the caller's transaction.
+  // With a pool of their own, they never wait for a connection that it holds.
+  const sidePool = new pg.Pool({ ...options, max: 4 });
+
+  const reportLoss = (error) => log.warn({ error }, 'Lost the database');
+
+  sidePool.on('error', reportLoss);
+
+  async function transaction(work, triesLeft = TRANSACTION_TRIES) {
+    if (scope.getStore()?.get('transaction')) return work();
+
+    try {
+      return await sequelize.transaction(() => work());
+    } catch (error) {
+      if (error.parent?.code !== DEADLOCK || triesLeft === 1) throw error;
+
+      return transaction(work, triesLeft - 1);
+    }
+  }
+
+  /** Runs `work` while no other process runs work under this name. */
+  async function exclusively(name, work) {
+    const client = await sidePool.connect();
+
+    client.on('error', reportLoss);
+
+    try {
+      await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
+
+      return await work();
+    } finally {
+      // Closing the connection frees the lock, whatever state it is in.
+      client.release(true);
+    }
+  }
+
+  return {
+    options,
+    sequelize,
+    sidePool,
+    transaction,
+    exclusively,
+    sql: (text, bind) =>
+      sequelize.query(text, { bind, type: QueryTypes.SELECT }),
+    close: () => Promise.all([sequelize.close(), sidePool.end()]),
+  };
+}

@@ -1,0 +1,44 @@
+export const PUBLIC = ['public'];
+
+/**
+ * Declares a route, such as `route('POST /companies/:companyId/plans', {…})`.
+ * Validation, the OpenAPI document and the access test all come from this.
+ *
+ * - `summary`: one line for the API's docs.
+ * - `roles`: who may call it, or `PUBLIC`.
+ * - `params`, `query`, `body`: zod schemas. A parameter named `id` or `…Id`
+ *   must be a UUID, `companyId` must be the caller's, and `slug` loads a company.
+ * - `upload`: `{maxBytes}`, to take a multipart `file`.
+ * - `limit`: a rate limit rule, counted by login or else by address.
+ * - `status`: of a successful answer, where that is not 200.
+ * - `transaction`: false for a write that calls out or opens its own.
+ * - `handle(ctx, {params, query, body, file, req})`: gives the answer.
+ * - `deliver(ctx, answer, {req, res})`: a last look, after the commit.
+ */
+export function route(address, declaration) {
+  const [method, path] = address.split(' ');
+
+  if (!declaration.roles?.length || !declaration.summary) {
+    throw new Error(`${address} must declare its roles and a summary`);
+  }
+
+  return {
+    address,
+    method,
+    path,
+    status: 200,
+    transaction: method !== 'GET',
+    isPublic: declaration.roles === PUBLIC,
+    ...declaration,
+  };
+}
+
+export class Download {
+  constructor(filename, body) {
+    this.filename = filename;
+    this.body = body;
+  }
+}
+
+/** An answer that is a file. The body is text, a Buffer or a stream. */
+export const download = (filename, body) => new Download(filename, body);

@@ -1,0 +1,17 @@
+export { defineSettings } from './database/company-settings.js';
+export { decodeCursor, likePattern, toPage } from './database/paging.js';
+export { defineSharedTable, defineTable } from './database/table.js';
+export { layOutEmail } from './email-layout.js';
+export {
+  conflict,
+  fieldError,
+  forbidden,
+  notFound,
+  Refusal,
+  refused,
+  unauthorized,
+  unavailable,
+} from './errors.js';
+export { download, PUBLIC, route } from './http/route.js';
+export { currentLanguage, t, translatorFor } from './language.js';
+export { digest, randomToken } from './secrets.js';

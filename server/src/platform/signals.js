@@ -1,0 +1,80 @@
+import { EventEmitter } from 'node:events';
+
+import pg from 'pg';
+
+import { digest } from './secrets.js';
+
+const CHANNEL = 'curbloop';
+const RECONNECT_MS = 500;
+
+// A notification holds under 8,000 bytes, and a character takes up to four.
+const PARTS = /.{1,1900}/gsu;
+
+/**
+ * Signals between server processes, over LISTEN and NOTIFY. One sent in a
+ * transaction arrives when it commits, and identical ones arrive once.
+ * `resumed` says that some may have been missed.
+ */
+export function createSignals(database, log) {
+  const emitter = new EventEmitter();
+
+  let client;
+  let retry;
+  let received = '';
+
+  // A transaction's notifications arrive together and in order.
+  function receive({ payload }) {
+    const [header, number, total] = /^\S+ (\d+)\/(\d+) /.exec(payload);
+
+    received = (number === '1' ? '' : received) + payload.slice(header.length);
+
+    if (number === total) emitter.emit(...JSON.parse(received));
+  }
+
+  const report = (error) =>
+    log.warn({ error }, 'Not listening to the database');
+
+  async function listen() {
+    const attempt = new pg.Client(database.options);
+
+    client = attempt;
+    attempt.on('notification', receive);
+    attempt.on('error', report);
+    attempt.once('end', () => {
+      if (client === attempt) retry = setTimeout(resume, RECONNECT_MS);
+    });
+
+    await attempt.connect();
+    await attempt.query(`LISTEN ${CHANNEL}`);
+  }
+
+  const resume = () => listen().then(() => emitter.emit('resumed'), report);
+
+  return {
+    start: listen,
+
+    on: (kind, handle) => emitter.on(kind, handle),
+
+    async send(kind, data) {
+      const text = JSON.stringify([kind, data]);
+      const id = digest(text);
+      const parts = text
+        .match(PARTS)
+        .map((part, index, all) => `${id} ${index + 1}/${all.length} ${part}`);
+
+      await database.sql(
+        `SELECT pg_notify('${CHANNEL}', part) FROM unnest($parts::text[]) part`,
+        { parts },
+      );
+    },
+
+    async stop() {
+      const last = client;
+
+      client = null;
+      clearTimeout(retry);
+
+      await last?.end();
+    },
+  };
+}

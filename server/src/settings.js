@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const required = (hint) => z.string(`is missing. ${hint}`);
+
+const SECRET_HINT = 'Make one with: openssl rand -base64 48';
+
+const isStrong = (secret) => secret.length >= 32 && new Set(secret).size >= 12;
+
+const environment = z.object({
+  DATABASE_URL: required("Give PostgreSQL's address."),
+  SECRET: required(SECRET_HINT).refine(isStrong, `is weak. ${SECRET_HINT}`),
+  APP_URL: z.url({
+    protocol: /^https?$/,
+    error: 'must be the public address, such as https://app.example.com',
+  }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an address such as smtps://user:password@mail.example.com',
+  }),
+  MAIL_FROM: z.email('must be the address that mail is sent from'),
+  FILES_DIR: required('Name the folder that holds photos.'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().optional(),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  BILLING_ADAPTER: z.string().optional(),
+  NOTIFIER_ADAPTER: z.string().optional(),
+  SUPPORT_EMAIL: z.email().optional(),
+  SUPPORT_NOTE: z.string().optional(),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).default('info'),
+});
+
+/** Checks the environment. The error's message lists every fault in it. */
+export function readEnvironment(variables) {
+  const given = Object.entries(variables).filter(([, value]) => value !== '');
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+
+  if (!error) return data;
+
+  const faults = error.issues.map(
+    ({ path, message }) => `  ${path} ${message}`,
+  );
+
+  throw new Error(['Check these settings:', ...faults].join('\n'));
+}
