@@ -1,5 +1,6 @@
-import { lookupPostcode } from './postcodes.js';
-import { parseAddress } from './parse-address.js';
+import { METRES_PER_DEGREE } from '@curbloop/domain/places/distance';
+
+import { describeAddress, parseAddress } from './parse-address.js';
 import { fullWord, plainWords } from './streets.js';
 
 const MAX_DOTS = 8000;
@@ -57,7 +58,7 @@ export async function suggestAddresses(ctx, { q, postcode = null }) {
   );
 
   const points = await ctx.sql(
-    `SELECT street, postcode FROM address_points
+    `SELECT number, street, postcode FROM address_points
      WHERE company_id = $companyId AND number = $number
        AND street_key ~ ALL($words)
        AND ($postcode::text IS NULL OR postcode = $postcode)
@@ -67,16 +68,57 @@ export async function suggestAddresses(ctx, { q, postcode = null }) {
   );
 
   return points.map((point) => {
-    const street = `${typed.number} ${point.street}`;
-    const { city = null, state = null } = lookupPostcode(point.postcode) ?? {};
-    const town = city ? `${city}, ${state} ` : '';
+    const { line, streetLine, city, state } = describeAddress(point);
 
     return {
-      ...point,
-      street,
+      address: line,
+      street: streetLine,
       city,
       state,
-      address: `${street}, ${town}${point.postcode}`,
+      postcode: point.postcode,
     };
   });
+}
+
+/**
+ * The homes within `metres` of any of these `{lat, lng}`, nearest first, each as
+ * `geocode` would give it. A home at one of the centres is among them.
+ */
+export async function homesNear(ctx, centres, { metres, limit }) {
+  if (centres.length === 0) return [];
+
+  // Both sides are put in squares as wide as the reach, so that this is a join.
+  const latScale = METRES_PER_DEGREE / metres;
+  const lngScale = latScale * Math.cos((centres[0].lat * Math.PI) / 180);
+
+  const points = await ctx.sql(
+    `WITH squares AS MATERIALIZED (
+       SELECT x, y, floor(x) + across AS east, floor(y) + up AS north
+       FROM unnest($xs::float[], $ys::float[]) AS centre(x, y),
+         generate_series(-1, 1) AS across, generate_series(-1, 1) AS up
+     ), reached AS (
+       SELECT number, street, postcode, lat, lng,
+         (lng * $lngScale - x) ^ 2 + (lat * $latScale - y) ^ 2 AS reach
+       FROM address_points JOIN squares
+         ON floor(lng * $lngScale) = east AND floor(lat * $latScale) = north
+       WHERE company_id = $companyId
+     )
+     SELECT number, street, postcode, lat, lng FROM reached WHERE reach <= 1
+     GROUP BY number, street, postcode, lat, lng
+     ORDER BY min(reach), street, number LIMIT $limit`,
+    {
+      xs: centres.map(({ lng }) => lng * lngScale),
+      ys: centres.map(({ lat }) => lat * latScale),
+      latScale,
+      lngScale,
+      limit,
+    },
+  );
+
+  return points.map((point) => ({
+    ...describeAddress(point),
+    lat: point.lat,
+    lng: point.lng,
+    pinSource: 'address_point',
+  }));
 }

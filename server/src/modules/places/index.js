@@ -5,7 +5,7 @@ export {
   presentAddressFile,
   storeAddressFile,
 } from './address-files.js';
-export { suggestAddresses } from './address-points.js';
+export { homesNear, suggestAddresses } from './address-points.js';
 export { geocode, geocodeMany } from './geocode.js';
 export { parseAddress, parseHouseNumber } from './parse-address.js';
 export { lookupPostcode, nearestPostcodes, stateCode } from './postcodes.js';

@@ -99,6 +99,38 @@ const unitKey = (unit) =>
     .filter((word) => !UNIT_KINDS.has(word))
     .join('');
 
+const spaced = (...pieces) => pieces.filter(Boolean).join(' ');
+
+/** Adds lines and keys to an address's parts, and the ZIP's town if it has none. */
+export function describeAddress({
+  number,
+  street,
+  unit = '',
+  postcode,
+  ...given
+}) {
+  const known = lookupPostcode(postcode);
+  const city = given.city || known?.city || null;
+  const state = given.state ?? known?.state ?? null;
+  const streetLine = spaced(number, street, unit);
+  const keys = streetKeys(street);
+
+  return {
+    number,
+    street,
+    unit: unit || null,
+    city,
+    state,
+    postcode,
+    streetLine,
+    line: [streetLine, city, spaced(state, postcode)]
+      .filter(Boolean)
+      .join(', '),
+    key: [postcode, keys.streetKey, number, unitKey(unit)].join('|'),
+    ...keys,
+  };
+}
+
 /**
  * Reads one typed line. Gives `{problem}` (`no_postcode`, `po_box` or
  * `no_street`), or the parts, the tidied `line`, and a `key` that is the same
@@ -135,28 +167,12 @@ export function parseAddress(text) {
 
   if (!/\p{L}/u.test(typed.street)) return { problem: 'no_street', postcode };
 
-  const number = tidyNumber(typedNumber);
-  const street = tidyCase(typed.street);
-  const unit = tidyCase(typed.units.join(' '));
-  const city = tidyCase(typed.city) || known?.city || null;
-  const state = typed.state ?? known?.state ?? null;
-  const keys = streetKeys(street);
-
-  const spaced = (...pieces) => pieces.filter(Boolean).join(' ');
-  const streetLine = spaced(number, street, unit);
-
-  return {
-    number,
-    street,
-    unit: unit || null,
-    city,
-    state,
+  return describeAddress({
+    number: tidyNumber(typedNumber),
+    street: tidyCase(typed.street),
+    unit: tidyCase(typed.units.join(' ')),
+    city: tidyCase(typed.city),
+    state: typed.state,
     postcode,
-    streetLine,
-    line: [streetLine, city, spaced(state, postcode)]
-      .filter(Boolean)
-      .join(', '),
-    key: [postcode, keys.streetKey, number, unitKey(unit)].join('|'),
-    ...keys,
-  };
+  });
 }
