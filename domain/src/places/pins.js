@@ -2,6 +2,7 @@
  * A pin is `{lat, lng, source}`: where a home is, and how we know. A home in a
  * ZIP that the postcode data lacks has no pin, which is null.
  */
+import { msg } from '../language.js';
 import { metresBetween } from './distance.js';
 
 /** Best first. `manual` is placed by a person, or given with the record. */
@@ -13,6 +14,15 @@ export const PIN_SOURCES = [
   'interpolated',
   'postcode',
 ];
+
+export const PIN_SOURCE_LABELS = {
+  manual: msg('Placed by hand'),
+  address_point: msg('From the address file'),
+  driver_gps: msg("From the driver's location"),
+  customer_gps: msg("From the customer's location"),
+  interpolated: msg('Estimated from neighbors'),
+  postcode: msg('Middle of the ZIP code'),
+};
 
 export const EXACT_SOURCES = PIN_SOURCES.slice(0, -2);
 

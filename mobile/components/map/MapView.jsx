@@ -10,6 +10,7 @@
  * depot       {lat, lng}
  * trucks      [{id, lat, lng, label, heading?, color?, isStale?}]
  * dots        [[lat, lng]], known addresses, which show the plot's streets
+ * fitsDots    counts the dots as content to fit
  * selectedId  a stop or truck to enlarge, and to bring into view
  * fitKey      the map fits its content until someone moves it, and again once
  *             this value changes
@@ -31,6 +32,7 @@ export function MapView({
   depot,
   trucks = NONE,
   dots = NONE,
+  fitsDots,
   selectedId,
   fitKey,
   label,
@@ -49,11 +51,12 @@ export function MapView({
       stops: placed,
       offsets: fanOut(placed, depot),
       trucks: trucks.filter(isPlaced),
+      scenery: fitsDots ? dots.map(([lat, lng]) => ({ lat, lng })) : NONE,
       depot,
       lines,
       selectedId,
     };
-  }, [stops, trucks, depot, lines, selectedId]);
+  }, [stops, trucks, dots, fitsDots, depot, lines, selectedId]);
 
   const { view, setView, fit } = useFittedView(content, size, fitKey);
   const { zoom } = view;

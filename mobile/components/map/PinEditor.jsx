@@ -5,6 +5,7 @@
  * value     {lat, lng}, where the pin is. It must have coordinates.
  * onChange  gets the new {lat, lng} after each move
  * dots      [[lat, lng]], known addresses nearby
+ * startZoom 17, which shows a few houses, unless this says otherwise
  * label     its name for screen readers
  * style     its `height` is 320 unless this says otherwise
  */
@@ -21,12 +22,19 @@ const PIN_SIZE = 48;
 
 const rounded = (degrees) => Number(degrees.toFixed(6));
 
-export function PinEditor({ value, onChange, dots, label, style }) {
+export function PinEditor({
+  value,
+  onChange,
+  dots,
+  startZoom = STREET_ZOOM,
+  label,
+  style,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [size, setSize] = useState(null);
-  const [zoom, setZoom] = useState(STREET_ZOOM);
+  const [zoom, setZoom] = useState(startZoom);
   const { lat, lng } = value;
   const [start] = useState({ lat, lng });
 

@@ -7,13 +7,16 @@ const EDGE = 32;
 const TRUCK_EDGE = 54;
 const UNMEASURED = { width: 320, height: 320 };
 
-function fitContent({ stops, trucks, depot, offsets }, { width, height }) {
+function fitContent(
+  { stops, trucks, depot, scenery, offsets },
+  { width, height },
+) {
   const edges = 2 * (trucks.length > 0 ? TRUCK_EDGE : EDGE);
   const box = {
     width: Math.max(width - edges, 1),
     height: Math.max(height - edges, 1),
   };
-  const others = [...trucks, depot].filter(isPlaced);
+  const others = [...trucks, ...scenery, depot].filter(isPlaced);
 
   let view = viewOf([...stops, ...others], box);
 

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { addressPointsApi } from '../../services/api/addressPoints';
 
@@ -14,5 +14,6 @@ export function useAddressDots(near) {
     queryKey: ['address-points', 'dots', around],
     queryFn: () => addressPointsApi.dots(around),
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
   }).data?.dots;
 }

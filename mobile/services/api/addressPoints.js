@@ -8,3 +8,9 @@ export const addressPointsApi = {
     api.upload(company('/address-points'), file, options),
   removeFile: (id) => api.delete(company(`/address-files/${id}`)),
 };
+
+export const pinsApi = {
+  approximate: (page) => api.get(company('/customers/approximate-pins'), page),
+  move: ({ customerId, ...pin }) =>
+    api.put(company(`/customers/${customerId}/pin`), pin),
+};

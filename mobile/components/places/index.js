@@ -1,0 +1,2 @@
+export { AddressFileResult } from './AddressFileResult';
+export { CoordinatesField } from './CoordinatesField';

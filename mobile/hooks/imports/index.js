@@ -1,0 +1,2 @@
+export { useUploadProgress } from './useUploadProgress';
+export { usePickFile } from './usePickFile';
