@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { TEAM } from '@curbloop/domain/roles';
+
 import { fieldError, t } from '#platform';
 
 import { requirePhotos } from '../media/index.js';
@@ -92,6 +94,7 @@ export async function changeCompany(ctx, { depot, ...changes }) {
 
   await company.save();
   await ctx.emit('company.updated', { company, changed });
+  await ctx.changed(['me'], { roles: TEAM });
 
   return company;
 }

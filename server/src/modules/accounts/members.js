@@ -1,3 +1,5 @@
+import { TEAM } from '@curbloop/domain/roles';
+
 import { conflict, currentLanguage, forbidden, notFound, t } from '#platform';
 
 import { signOutDevices } from './devices.js';
@@ -58,6 +60,7 @@ export async function changeMember(ctx, member, changes) {
   await member.update(changes);
   await Login.of(ctx).update({ name, role }, { where: { id: member.userId } });
   await ctx.emit('member.updated', { member, previousRole });
+  await ctx.changed(['members', 'me'], { roles: TEAM });
 
   return member;
 }
@@ -70,6 +73,7 @@ export async function removeMember(ctx, member) {
   await member.update({ active: false, shiftStartedAt: null });
   await closeLogin(ctx, member.userId, { name: member.name });
   await ctx.emit('member.removed', { member });
+  await ctx.changed(['members'], { roles: TEAM });
 
   return member;
 }

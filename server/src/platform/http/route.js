@@ -6,6 +6,7 @@ export const PUBLIC = ['public'];
  *
  * - `summary`: one line for the API's docs.
  * - `roles`: who may call it, or `PUBLIC`.
+ * - `signInIfAble`: a public route that also uses a token where one is sent.
  * - `params`, `query`, `body`: zod schemas. A parameter named `id` or `…Id`
  *   must be a UUID, `companyId` must be the caller's, and `slug` loads a company.
  * - `upload`: `{maxBytes}`, to take a multipart `file`.

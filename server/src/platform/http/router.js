@@ -17,13 +17,14 @@ const ALL_REQUESTS = {
 };
 
 async function admit(rootCtx, access, route, req) {
-  if (route.isPublic) {
+  const token = /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1];
+
+  if (route.isPublic && !(route.signInIfAble && token)) {
     const { slug } = parseParams(route.params, req.params);
 
     return slug ? access.visit(rootCtx, slug) : rootCtx;
   }
 
-  const token = /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1];
   const ctx = await access.authenticate(rootCtx, token);
   const { companyId = ctx.company.id } = req.params;
 
