@@ -1,1 +1,3 @@
-export const crmModule = { name: 'crm' };
+import { crmRoutes } from './routes.js';
+
+export const crmModule = { name: 'crm', routes: crmRoutes };

@@ -1,1 +1,31 @@
-export const customersModule = { name: 'customers' };
+import { removePlacementPhoto } from './erase.js';
+import { customerRoutes } from './routes.js';
+import { rezoneCustomers } from './zoning.js';
+
+export { zonesFor } from '@curbloop/domain/customers';
+
+export { customerScope, loadCustomer, requireRightToSet } from './access.js';
+export { listActivity, recordActivity } from './activity.js';
+export { changeCustomer } from './change.js';
+export { createCustomers } from './create.js';
+export { deleteCustomers, eraseCustomer } from './erase.js';
+export { Customer } from './models.js';
+export { improvePin, placeCustomersAgain } from './pins.js';
+export { presentCustomer } from './presenters.js';
+export { setCustomerStatus } from './status.js';
+export { chooseZone } from './zoning.js';
+
+export const customersModule = {
+  name: 'customers',
+  routes: customerRoutes,
+  emits: [
+    'customers.created',
+    'customer.updated',
+    'customers.status_changed',
+    'customers.rezoned',
+    'customers.pins_moved',
+    'customer.erased',
+  ],
+  listeners: { 'zone.saved': rezoneCustomers },
+  jobs: { 'remove-placement-photo': { handle: removePlacementPhoto } },
+};

@@ -1,0 +1,163 @@
+import { addDays, instantAt } from '@curbloop/domain/dates';
+import { openZones } from '@curbloop/server/modules/catalog';
+import { createCustomers, zonesFor } from '@curbloop/server/modules/customers';
+import { geocodeMany, parseAddress } from '@curbloop/server/modules/places';
+
+import { Login } from '../../../server/src/modules/accounts/models.js';
+import { hashPassword } from '../../../server/src/modules/accounts/passwords.js';
+import { DEMO } from '../logins.js';
+import { inventCustomer } from '../people.js';
+import { homesByPostcode } from '../street-grid.js';
+
+const SHARES = { waitlist: 0.035, lead: 0.025, cancelled: 0.07, paused: 0.025 };
+const UNSERVED_POSTCODES = [
+  '30316',
+  '30316',
+  '30316',
+  '30317',
+  '30317',
+  '30324',
+];
+const SOURCES = [null, null, 'door-hanger', 'truck-qr', 'website', 'yard-sign'];
+
+const FOUNDING_SHARE = 0.3;
+const NEW_BUILD_SHARE = 0.02;
+
+const TEST_CUSTOMER = {
+  name: 'Jordan Avery',
+  email: DEMO.logins.find(({ role }) => role === 'customer').email,
+  status: 'active',
+  origin: 'online',
+  bins: [
+    { type: 'trash', count: 1 },
+    { type: 'recycling', count: 1 },
+  ],
+  tags: ['VIP'],
+  notes: 'Prefers a text to a call.',
+  placement: 'side',
+  placementNote: 'Left of the garage',
+  gateCode: '4412',
+  hasDog: true,
+};
+
+function drawStatus({ random }) {
+  let rest = random();
+
+  return (
+    Object.keys(SHARES).find((status) => (rest -= SHARES[status]) < 0) ??
+    'active'
+  );
+}
+
+function daysAgo({ today, random }, days) {
+  const hour = String(8 + Math.floor(random() * 12)).padStart(2, '0');
+  const minute = 10 + Math.floor(random() * 50);
+  const date = addDays(today, -Math.max(1, Math.round(days)));
+
+  return instantAt(date, `${hour}:${minute}`, DEMO.timeZone);
+}
+
+/** When and how they joined, and when they reached their status. */
+function drawStory(demo, status) {
+  const { random, pick, size } = demo;
+
+  if (status === 'lead' || status === 'waitlist') {
+    return {
+      origin: 'online',
+      source: pick(SOURCES),
+      createdAt: daysAgo(demo, 3 + random() * 40),
+      placement: null,
+      placementNote: null,
+      gateCode: null,
+      hasDog: false,
+    };
+  }
+
+  const isFounding = random() < FOUNDING_SHARE;
+  const youngest = status === 'active' ? 0 : 0.2;
+  const age =
+    size.historyDays * (isFounding ? 1 : youngest + random() * (1 - youngest));
+  const origin = isFounding
+    ? 'import'
+    : pick(['online', 'online', 'online', 'phone', 'office']);
+  const changeAge = { paused: Math.min(25, age / 2), cancelled: age * 0.7 }[
+    status
+  ];
+
+  return {
+    origin,
+    source: origin === 'online' ? pick(SOURCES) : null,
+    createdAt: daysAgo(demo, age),
+    statusChangedAt: changeAge && daysAgo(demo, random() * changeAge),
+  };
+}
+
+/** A home that the address file lacks: outside the zones, or newly built. */
+function unlistedAddress({ random, pick }, { status, place }) {
+  if (status === 'waitlist') {
+    return parseAddress(`${place.streetLine}, ${pick(UNSERVED_POSTCODES)}`);
+  }
+
+  return (
+    random() < NEW_BUILD_SHARE &&
+    parseAddress(
+      `${Number(place.number) + 2} ${place.street}, ${place.postcode}`,
+    )
+  );
+}
+
+async function moveSomeOffTheGrid(demo, inputs) {
+  const moves = inputs
+    .map((input) => ({ input, address: unlistedAddress(demo, input) }))
+    .filter(({ address }) => address);
+
+  const places = await geocodeMany(
+    demo.ctx,
+    moves.map(({ address }) => address),
+  );
+
+  moves.forEach(({ input }, index) => (input.place = places[index]));
+}
+
+export async function seed(demo) {
+  const { ctx, random, pick, size } = demo;
+  const zones = await openZones(ctx);
+  const grid = homesByPostcode(size);
+  const [testHome] = grid.get('30301').splice(6, 1);
+
+  const others = [...grid.values()]
+    .flat()
+    .map((place) => ({ place, lot: random() }))
+    .sort((one, other) => one.lot - other.lot)
+    .slice(0, size.customers - 1)
+    .map(({ place }, index) => {
+      const status = drawStatus(demo);
+
+      return {
+        ...inventCustomer(demo, index + 1),
+        ...drawStory(demo, status),
+        status,
+        place,
+      };
+    });
+
+  await moveSomeOffTheGrid(demo, others);
+
+  const [testCustomer] = await createCustomers(ctx, [
+    {
+      ...inventCustomer(demo, 0),
+      ...TEST_CUSTOMER,
+      place: testHome,
+      createdAt: daysAgo(demo, size.historyDays / 3),
+    },
+    ...others.map((input) => ({
+      ...input,
+      zoneId: pick(zonesFor(zones, input.place.postcode))?.id,
+    })),
+  ]);
+
+  await Login.of(ctx).update(
+    { passwordHash: await hashPassword(DEMO.password) },
+    { where: { id: testCustomer.userId } },
+  );
+}

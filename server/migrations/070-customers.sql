@@ -1,0 +1,76 @@
+CREATE TABLE customers (
+  id uuid PRIMARY KEY,
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  user_id uuid NOT NULL,
+  name text NOT NULL,
+  email text,
+  phone text,
+  address text NOT NULL,
+  street_line text NOT NULL,
+  unit text,
+  city text,
+  state text,
+  postcode text NOT NULL,
+  -- The same for every spelling of one home.
+  address_key text COLLATE "C" NOT NULL,
+  lat double precision,
+  lng double precision,
+  pin_source text,
+  zone_id uuid,
+  status text NOT NULL
+    CHECK (status IN ('lead', 'waitlist', 'active', 'paused', 'cancelled')),
+  status_changed_at timestamptz NOT NULL,
+  bins jsonb NOT NULL,
+  tags text[] NOT NULL,
+  notes text NOT NULL,
+  referral_code text COLLATE "C" NOT NULL,
+  referred_by uuid,
+  placement text CHECK (placement IN ('curb', 'driveway', 'side', 'alley')),
+  placement_note text,
+  placement_photo_path text,
+  gate_code text,
+  has_dog boolean NOT NULL,
+  tax_exempt boolean NOT NULL,
+  origin text NOT NULL CHECK (origin IN ('online', 'phone', 'office', 'import')),
+  source text,
+  erased_at timestamptz,
+  -- These two are in lower case, without accents.
+  sort_name text COLLATE "C" NOT NULL,
+  search_text text COLLATE "C" NOT NULL,
+  created_at timestamptz NOT NULL,
+  UNIQUE (company_id, id),
+  UNIQUE (company_id, user_id),
+  UNIQUE (company_id, referral_code),
+  FOREIGN KEY (company_id, user_id) REFERENCES logins (company_id, id),
+  FOREIGN KEY (company_id, zone_id) REFERENCES zones (company_id, id),
+  FOREIGN KEY (company_id, referred_by) REFERENCES customers (company_id, id)
+);
+
+CREATE INDEX ON customers (company_id, sort_name, id);
+CREATE INDEX ON customers (company_id, created_at, id);
+CREATE INDEX ON customers (company_id, status, zone_id) WHERE erased_at IS NULL;
+CREATE INDEX ON customers (company_id, zone_id);
+CREATE INDEX ON customers (company_id, postcode);
+CREATE INDEX ON customers (company_id, address_key);
+CREATE INDEX ON customers (company_id, email);
+CREATE INDEX ON customers (company_id, phone);
+CREATE INDEX ON customers (company_id, referred_by) WHERE referred_by IS NOT NULL;
+CREATE INDEX ON customers USING gin (tags);
+CREATE INDEX ON customers USING gin (search_text gin_trgm_ops);
+
+-- The timeline. `text` is the English template, translated when it is read.
+CREATE TABLE customer_activity (
+  id uuid PRIMARY KEY,
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  customer_id uuid NOT NULL,
+  job_id uuid,
+  text text NOT NULL,
+  details jsonb NOT NULL,
+  actor_name text,
+  actor_role text,
+  created_at timestamptz NOT NULL,
+  FOREIGN KEY (company_id, customer_id)
+    REFERENCES customers (company_id, id) ON DELETE CASCADE
+);
+
+CREATE INDEX ON customer_activity (company_id, customer_id, created_at, id);

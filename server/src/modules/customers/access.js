@@ -1,0 +1,50 @@
+import { isOffice } from '@curbloop/domain/roles';
+
+import { conflict, forbidden, notFound, t } from '#platform';
+
+import { Customer } from './models.js';
+
+const seesEveryone = ({ actor }) => !actor || isOffice(actor.role);
+
+/** A 404 unless the caller is the office, the system or that customer. */
+export async function loadCustomer(ctx, id, options) {
+  const customer = await Customer.of(ctx).find(id, options);
+
+  if (seesEveryone(ctx) || ctx.actor.customerId === customer.id) {
+    return customer;
+  }
+
+  throw notFound();
+}
+
+/** The `where` for a list of records that each have a `customerId`. */
+export function customerScope(ctx, askedId) {
+  if (seesEveryone(ctx)) return askedId ? { customerId: askedId } : {};
+
+  const { customerId } = ctx.actor;
+
+  if (!customerId || (askedId && askedId !== customerId)) throw notFound();
+
+  return { customerId };
+}
+
+export function refuseIfErased(customer) {
+  if (customer.erasedAt) {
+    throw conflict('erased', t('This account was deleted'));
+  }
+}
+
+/** Tags and notes are the office's, and tax is the owner's. */
+export function requireRightToSet({ actor }, fields, customer) {
+  const { tags, notes, taxExempt } = fields;
+
+  if (!isOffice(actor.role) && (tags !== undefined || notes !== undefined)) {
+    throw forbidden();
+  }
+
+  const wasExempt = customer?.taxExempt ?? false;
+
+  if (actor.role !== 'owner' && (taxExempt ?? wasExempt) !== wasExempt) {
+    throw forbidden(t('Only the owner can change a tax exemption'));
+  }
+}

@@ -1,0 +1,58 @@
+import { msg } from '@curbloop/domain/language';
+
+const PLACEMENT = { text: msg('Updated where the bins stand') };
+
+/** What the timeline says of each field. It never holds a gate code. */
+const LINES = {
+  name: (from, to) => ({
+    text: msg('Changed the name from {{from}} to {{to}}'),
+    values: { from, to },
+  }),
+  email: (_from, to) =>
+    to
+      ? { text: msg('Changed the email to {{to}}'), values: { to } }
+      : { text: msg('Removed the email') },
+  phone: (_from, toPhone) =>
+    toPhone
+      ? { text: msg('Changed the phone to {{toPhone}}'), values: { toPhone } }
+      : { text: msg('Removed the phone number') },
+  address: (from, to) => ({
+    text: msg('Changed the address from {{from}} to {{to}}'),
+    values: { from, to },
+  }),
+  zoneId: (_from, _to, zone) =>
+    zone && {
+      text: msg('Moved to the {{zone}} zone'),
+      values: { zone: zone.name },
+    },
+  bins: (fromBins, toBins) => ({
+    text: msg('Changed the bins from {{fromBins}} to {{toBins}}'),
+    values: { fromBins, toBins },
+  }),
+  tags: (_from, to) =>
+    to.length > 0
+      ? {
+          text: msg('Set the tags to {{tags}}'),
+          values: { tags: to.join(', ') },
+        }
+      : { text: msg('Removed the tags') },
+  notes: () => ({ text: msg('Edited the notes') }),
+  taxExempt: (_from, to) => ({
+    text: to ? msg('Marked as tax exempt') : msg('Ended the tax exemption'),
+  }),
+  gateCode: () => ({ text: msg('Changed the gate code') }),
+  placement: () => PLACEMENT,
+  placementNote: () => PLACEMENT,
+  placementPhotoPath: () => PLACEMENT,
+  hasDog: () => PLACEMENT,
+};
+
+export function describeChanges(customer, previous, zone) {
+  const lines = Object.entries(previous).map(([field, from]) =>
+    LINES[field]?.(from, customer[field], zone),
+  );
+
+  return [...new Set(lines)]
+    .filter(Boolean)
+    .map((line) => ({ customerId: customer.id, ...line }));
+}
