@@ -1,0 +1,57 @@
+import { templateProblem } from '@curbloop/domain/notices/templates';
+
+import { defineSettings, fieldError, notFound, t } from '#platform';
+
+const definitions = new Map();
+
+/** By kind, whether it is on; by kind and language, the owner's own wording. */
+export const ownerChoices = defineSettings('automatic-messages', {});
+
+export const wordingKey = (kind, language) => `${kind} ${language}`;
+
+/**
+ * Declares an automatic message, which the owner can then edit or switch off:
+ * `{kind, title, subject, body, fields, sample, action, when}`. `fields` has a
+ * label by name, and `sample` a value by name, or `({t, format}) => values`.
+ * `action` labels its button, and `when` tells the owner when it goes.
+ */
+export function defineNotice(definition) {
+  definitions.set(definition.kind, { fields: {}, sample: {}, ...definition });
+
+  return definitions.get(definition.kind);
+}
+
+export const allDefinitions = () => [...definitions.values()];
+
+export function definitionOf(kind) {
+  if (!definitions.has(kind)) throw notFound();
+
+  return definitions.get(kind);
+}
+
+export const isOn = (choices, { kind }) => choices[kind] !== false;
+
+export const isNoticeOn = async (ctx, definition) =>
+  isOn(await ownerChoices.read(ctx), definition);
+
+export function wordingOf(choices, definition, reader) {
+  const own = choices[wordingKey(definition.kind, reader.language)];
+  const translate = (text) => reader.t(text, { skipInterpolation: true });
+
+  return {
+    subject: own?.subject ?? translate(definition.subject),
+    body: own?.body ?? translate(definition.body),
+    isEdited: Boolean(own),
+  };
+}
+
+/** Refuses, beside a form's field, a template that could not be filled in. */
+export function checkTemplate(template, fields, formField = 'template') {
+  const problem = templateProblem(template, fields);
+
+  if (problem) {
+    const message = t(problem.message, { field: problem.field });
+
+    throw fieldError(formField, 'bad_template', message);
+  }
+}
