@@ -14,7 +14,7 @@ import {
   wholeNumber,
 } from './fields.js';
 
-const MAX_BINS_OF_A_TYPE = 200;
+export const MAX_BINS_OF_A_TYPE = 200;
 
 const bin = z.object({
   type: z.enum(Object.keys(BIN_TYPES), msg('Choose a kind of bin')),

@@ -2,6 +2,11 @@ import { msg } from '@curbloop/domain/language';
 
 const PLACEMENT = { text: msg('Updated where the bins stand') };
 
+const tagLines = (text, tags, except) =>
+  tags
+    .filter((tag) => !except.includes(tag))
+    .map((tag) => ({ text, values: { tag } }));
+
 /** What the timeline says of each field. It never holds a gate code. */
 const LINES = {
   name: (from, to) => ({
@@ -29,13 +34,10 @@ const LINES = {
     text: msg('Changed the bins from {{fromBins}} to {{toBins}}'),
     values: { fromBins, toBins },
   }),
-  tags: (_from, to) =>
-    to.length > 0
-      ? {
-          text: msg('Set the tags to {{tags}}'),
-          values: { tags: to.join(', ') },
-        }
-      : { text: msg('Removed the tags') },
+  tags: (from, to) => [
+    ...tagLines(msg('Added the tag {{tag}}'), to, from),
+    ...tagLines(msg('Removed the tag {{tag}}'), from, to),
+  ],
   notes: () => ({ text: msg('Edited the notes') }),
   taxExempt: (_from, to) => ({
     text: to ? msg('Marked as tax exempt') : msg('Ended the tax exemption'),
@@ -48,7 +50,7 @@ const LINES = {
 };
 
 export function describeChanges(customer, previous, zone) {
-  const lines = Object.entries(previous).map(([field, from]) =>
+  const lines = Object.entries(previous).flatMap(([field, from]) =>
     LINES[field]?.(from, customer[field], zone),
   );
 

@@ -11,6 +11,7 @@ import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
 import { placeColumns, searchColumns } from './columns.js';
 import { improvePin } from './pins.js';
+import { spellAsKnown } from './tags.js';
 import { chooseZone } from './zoning.js';
 
 /** Another home starts again with its pin. Another spelling keeps it. */
@@ -82,6 +83,10 @@ export async function changeCustomer(ctx, customer, changes) {
     if (value !== undefined) customer.set(field, value);
   }
 
+  if (customer.changed('tags')) {
+    customer.set({ tags: await spellAsKnown(ctx, customer.tags) });
+  }
+
   if (customer.changed('placementPhotoPath')) {
     await requirePhotos(ctx, [customer.placementPhotoPath]);
   }
@@ -106,7 +111,7 @@ export async function changeCustomer(ctx, customer, changes) {
 
   if (lat != null) {
     await improvePin(ctx, customer, {
-      ...changes,
+      accuracy: changes.accuracy,
       lat,
       lng,
       source: pinSource ?? 'manual',

@@ -7,12 +7,14 @@ export { zonesFor } from '@curbloop/domain/customers';
 export { customerScope, loadCustomer, requireRightToSet } from './access.js';
 export { listActivity, recordActivity } from './activity.js';
 export { changeCustomer } from './change.js';
+export { changeCustomers } from './change-many.js';
 export { createCustomers } from './create.js';
 export { deleteCustomers, eraseCustomer } from './erase.js';
 export { Customer } from './models.js';
 export { improvePin, placeCustomersAgain } from './pins.js';
 export { presentCustomer } from './presenters.js';
 export { setCustomerStatus } from './status.js';
+export { listTags, spellAsKnown, tagCustomers } from './tags.js';
 export { chooseZone } from './zoning.js';
 
 export const customersModule = {

@@ -1,0 +1,2 @@
+export { BinsField } from './BinsField';
+export { CustomerStatus } from './CustomerStatus';

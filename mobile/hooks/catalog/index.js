@@ -1,0 +1,7 @@
+export {
+  usePlans,
+  useSaveDepot,
+  useSavePlan,
+  useSaveZone,
+  useZones,
+} from './useCatalog';

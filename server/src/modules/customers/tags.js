@@ -1,0 +1,78 @@
+import { uniqueTags } from '@curbloop/domain/customers';
+import { MAX_TAGS } from '@curbloop/domain/schemas/customers';
+
+import { fieldError, t } from '#platform';
+
+import { recordActivity } from './activity.js';
+import { announceCustomers } from './announce.js';
+import { describeChanges } from './change-activity.js';
+
+const keyOf = (tag) => tag.toLowerCase();
+
+/** The company's tags as `{name, count}`, the most used first. */
+export const listTags = (ctx) =>
+  ctx.sql(
+    `SELECT tag AS name, count(*) FROM customers, unnest(tags) AS tag
+     WHERE company_id = $companyId AND tags <> '{}'
+     GROUP BY tag ORDER BY count DESC, tag`,
+  );
+
+/** "vip" becomes "VIP" where that is in use, so that one filter finds both. */
+export async function spellAsKnown(ctx, tags) {
+  if (!tags?.length) return tags;
+
+  const known = (await listTags(ctx)).map(({ name }) => name);
+
+  return tags.map(
+    (tag) => known.find((name) => keyOf(name) === keyOf(tag)) ?? tag,
+  );
+}
+
+/** Adds and removes tags, and gives how many customers that changed. */
+export async function tagCustomers(ctx, ids, { add, remove }) {
+  const added = await spellAsKnown(ctx, add);
+  const removed = new Set(remove.map(keyOf));
+
+  const rows = await ctx.sql(
+    `SELECT id, tags FROM customers
+     WHERE company_id = $companyId AND id = ANY($ids)
+     ORDER BY id FOR NO KEY UPDATE`,
+    { ids },
+  );
+
+  const edits = rows
+    .map(({ id, tags }) => ({
+      id,
+      before: tags,
+      tags: uniqueTags([
+        ...tags.filter((tag) => !removed.has(keyOf(tag))),
+        ...added,
+      ]),
+    }))
+    .filter(
+      ({ before, tags }) => JSON.stringify(before) !== JSON.stringify(tags),
+    );
+
+  if (edits.some(({ tags }) => tags.length > MAX_TAGS)) {
+    throw fieldError(
+      'add',
+      'too_many_tags',
+      t('A customer can have up to 30 tags'),
+    );
+  }
+
+  await ctx.sql(
+    `UPDATE customers SET tags = edit.tags
+     FROM json_to_recordset($edits) AS edit (id uuid, tags text[])
+     WHERE company_id = $companyId AND customers.id = edit.id`,
+    { edits: JSON.stringify(edits) },
+  );
+
+  await recordActivity(
+    ctx,
+    edits.flatMap((edit) => describeChanges(edit, { tags: edit.before })),
+  );
+  await announceCustomers(ctx, []);
+
+  return edits.length;
+}
