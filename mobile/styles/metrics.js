@@ -14,6 +14,7 @@ export const radius = { xs: 6, sm: 12, md: 18, lg: 24, xl: 32, round: 999 };
 export const size = {
   touch: 44,
   control: 48,
+  narrow: 360,
   readable: 720,
   wide: 900,
   widest: 1200,

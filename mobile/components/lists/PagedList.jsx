@@ -29,20 +29,10 @@ function NextPage({ query }) {
 
   if (!query.hasNextPage) return null;
 
-  if (query.fetchStatus === 'paused') {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-off-outline"
-        message={t('The rest will load when you have a connection.')}
-      />
-    );
-  }
-
   if (query.isFetchNextPageError && !query.isFetching) {
     return (
       <Banner
-        tone="error"
+        tone={query.error.isOffline ? 'warning' : 'error'}
         message={query.error.message}
         action={{ label: t('Retry'), onPress: query.fetchNextPage }}
       />

@@ -31,7 +31,7 @@ export function Photo({
 
   const content = (
     <>
-      <Picture uri={uri} label={label} fit={fit} />
+      <Picture uri={uri} label={press ? undefined : label} fit={fit} />
       {!!caption && (
         <View style={styles.caption}>
           <Pill label={caption} tone="muted" />

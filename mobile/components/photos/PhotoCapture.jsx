@@ -37,6 +37,7 @@ function Viewfinder({ title, onPhoto, onClose }) {
   const library = {
     icon: 'image-multiple-outline',
     label: t('Choose from library'),
+    loading: source.busyWith === 'library',
     onPress: source.fromLibrary,
   };
 

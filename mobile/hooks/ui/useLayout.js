@@ -6,5 +6,11 @@ export function useLayout() {
   const { width, height } = useWindowDimensions();
   const isWide = width >= size.wide;
 
-  return { width, height, isWide, gutter: isWide ? space.xl : space.lg };
+  return {
+    width,
+    height,
+    isWide,
+    isNarrow: width < size.narrow,
+    gutter: isWide ? space.xl : space.lg,
+  };
 }

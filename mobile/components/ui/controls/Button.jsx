@@ -93,8 +93,12 @@ const useStyles = makeStyles(({ space, radius, size }) => ({
     borderWidth: 1.5,
   },
   small: { minHeight: size.touch, paddingHorizontal: 14, borderRadius: 14 },
-  regular: { minHeight: size.control, paddingHorizontal: space.xl },
+  regular: {
+    minHeight: size.control,
+    minWidth: 104,
+    paddingHorizontal: space.xl,
+  },
   large: { minHeight: 56, paddingHorizontal: space.xxl },
-  snug: { paddingHorizontal: space.sm },
+  snug: { minWidth: size.touch, paddingHorizontal: space.sm },
   flex: { flex: 1 },
 }));

@@ -117,7 +117,10 @@ export function ListRow({
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  selected: { backgroundColor: colors.brandTint },
+  selected: {
+    backgroundColor: colors.page,
+    boxShadow: `inset 3px 0 0 ${colors.brand}`,
+  },
   rounded: { borderRadius: radius.md },
   main: {
     flex: 1,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { makeStyles } from '../../../hooks/ui';
+import { makeStyles, useLayout } from '../../../hooks/ui';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Stack';
 import { Surface } from '../layout/Surface';
@@ -21,13 +21,14 @@ export function StatTile({
   testID,
 }) {
   const styles = useStyles();
-  const isLong = String(value).length > LONGEST_LARGE_VALUE;
+  const { isNarrow } = useLayout();
+  const isTight = isNarrow || String(value).length > LONGEST_LARGE_VALUE;
 
   const content = (
     <>
       <Row gap="sm" wrap style={[styles.figure, action && styles.besideAction]}>
         {icon && <IconDisc icon={icon} tone={tone} size={36} />}
-        <Text variant={isLong ? 'heading' : 'title'}>{value}</Text>
+        <Text variant={isTight ? 'heading' : 'title'}>{value}</Text>
       </Row>
 
       <Text tone="muted">{label}</Text>

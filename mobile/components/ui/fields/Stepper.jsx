@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '../../../hooks/ui';
 import { IconButton } from '../controls/IconButton';
 import { IconDisc } from '../display/IconDisc';
 import { Text } from '../display/Text';
@@ -22,12 +23,13 @@ export const Stepper = formField(function Stepper({
   disabled,
 }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const count = value ?? min;
 
   return (
     <Field error={error}>
       <Row role="group" aria-label={label}>
-        {icon && <IconDisc icon={icon} tone={tone} />}
+        {icon && !isNarrow && <IconDisc icon={icon} tone={tone} />}
         <Titles title={label} hint={hint} />
 
         <Row gap="none">

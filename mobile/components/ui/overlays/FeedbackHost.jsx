@@ -1,24 +1,24 @@
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, useLayout } from '../../../hooks/ui';
+import { makeStyles } from '../../../hooks/ui';
 import { useFeedback } from '../../../stores/feedback';
 import { space } from '../../../styles';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
 
-const TAB_BAR_ROOM = 100;
+// Toasts stay above a screen's footer, whose buttons they would hide.
+const FOOTER_ROOM = 76;
 
 /** The root has one host and each modal layer another. Only the top one draws. */
-export function FeedbackHost({ layer, bottomInset }) {
+export function FeedbackHost({ layer, bottomInset = 0 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
   const { toasts, question, layers } = useFeedback();
 
   if (layers.at(-1) !== layer) return null;
 
-  const covered = bottomInset ?? insets.bottom + (isWide ? 0 : TAB_BAR_ROOM);
+  const covered = Math.max(bottomInset, insets.bottom + FOOTER_ROOM);
 
   // A sheet's buttons are at the bottom, so its toasts go to the top.
   const edge = layer

@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
-import { openLayer } from '../../../stores/feedback';
+import { openLayer, useFeedback } from '../../../stores/feedback';
 import {
   ClearanceContext,
   OnHeaderContext,
@@ -23,6 +23,11 @@ export function ModalLayer({
 }) {
   const id = useId();
 
+  const isCovered = useFeedback(
+    ({ layers, question }) =>
+      layers.includes(id) && (layers.at(-1) !== id || question !== null),
+  );
+
   useEffect(() => (visible ? openLayer(id) : undefined), [visible, id]);
 
   // A browser stacks modals in the order of mounting, so none waits unseen.
@@ -35,6 +40,7 @@ export function ModalLayer({
       navigationBarTranslucent
       visible={visible}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={() => onClose()}
       onDismiss={onDismiss}
     >
