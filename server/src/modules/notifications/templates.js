@@ -1,6 +1,16 @@
+import { msg } from '@curbloop/domain/language';
 import { templateProblem } from '@curbloop/domain/notices/templates';
 
 import { defineSettings, fieldError, notFound, t } from '#platform';
+
+/** The headings of the owner's list, in its order. */
+export const GROUPS = {
+  onboarding: msg('New customers'),
+  visits: msg('Visits and plans'),
+  billing: msg('Billing'),
+  rewards: msg('Referrals and gifts'),
+  other: msg('Other'),
+};
 
 const definitions = new Map();
 
@@ -13,15 +23,24 @@ export const wordingKey = (kind, language) => `${kind} ${language}`;
  * Declares an automatic message, which the owner can then edit or switch off:
  * `{kind, title, subject, body, fields, sample, action, when}`. `fields` has a
  * label by name, and `sample` a value by name, or `({t, format}) => values`.
- * `action` labels its button, and `when` tells the owner when it goes.
+ * `action` labels its button. The owner finds it under its `group`, with `when`
+ * saying when it goes.
  */
 export function defineNotice(definition) {
-  definitions.set(definition.kind, { fields: {}, sample: {}, ...definition });
+  definitions.set(definition.kind, {
+    group: 'other',
+    fields: {},
+    sample: {},
+    ...definition,
+  });
 
   return definitions.get(definition.kind);
 }
 
-export const allDefinitions = () => [...definitions.values()];
+export const allDefinitions = () =>
+  Object.keys(GROUPS).flatMap((name) =>
+    [...definitions.values()].filter(({ group }) => group === name),
+  );
 
 export function definitionOf(kind) {
   if (!definitions.has(kind)) throw notFound();

@@ -13,6 +13,7 @@ import {
   allDefinitions,
   checkTemplate,
   definitionOf,
+  GROUPS,
   isOn,
   ownerChoices,
   wordingKey,
@@ -31,6 +32,7 @@ function presentMessage(ctx, choices, definition) {
   return {
     kind,
     title: t(title),
+    group: t(GROUPS[definition.group]),
     when: when ? t(when) : null,
     enabled: isOn(choices, definition),
     fields,

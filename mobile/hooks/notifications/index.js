@@ -1,0 +1,20 @@
+export {
+  useAutomaticMessages,
+  useMessageSwitch,
+  useRestoreMessage,
+  useRewordMessage,
+} from './useAutomaticMessages';
+export {
+  useDismissDeliveries,
+  useFailedDeliveries,
+  useRetryDelivery,
+} from './useDeliveries';
+export {
+  useAnnouncements,
+  useNotificationPermission,
+} from './useDeviceNotifications';
+export {
+  useMarkRead,
+  useNotifications,
+  useUnreadCount,
+} from './useNotifications';
