@@ -30,7 +30,8 @@ export const ORIGINS = {
 /** Ready-made lists, which the dashboard's figures open. */
 export const SEGMENTS = {
   new: { label: msg('New in the last 30 days') },
-  churned: { label: msg('Cancelled in the last 30 days') },
+  cancelled: { label: msg('Cancelled in the last 30 days') },
+  churned: { label: msg('Counted in 30-day churn') },
   referred: { label: msg('Referral sign-ups') },
   recurring: { label: msg('On a recurring plan') },
   past_due: { label: msg('Past due') },

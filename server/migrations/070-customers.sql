@@ -56,7 +56,8 @@ CREATE INDEX ON customers (company_id, email);
 CREATE INDEX ON customers (company_id, phone);
 CREATE INDEX ON customers (company_id, referred_by) WHERE referred_by IS NOT NULL;
 CREATE INDEX ON customers USING gin (tags);
-CREATE INDEX ON customers USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON customers
+  USING gin (search_text gin_trgm_ops, email gin_trgm_ops, phone gin_trgm_ops);
 
 -- The timeline. `text` is the English template, translated when it is read.
 CREATE TABLE customer_activity (

@@ -10,6 +10,7 @@ import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
 import { placeColumns, searchColumns } from './columns.js';
+import { setTextConsent } from './consent.js';
 import { improvePin } from './pins.js';
 import { spellAsKnown } from './tags.js';
 import { chooseZone } from './zoning.js';
@@ -48,10 +49,12 @@ async function setZone(ctx, customer, zoneId) {
   return zone;
 }
 
-async function save(ctx, customer, zone) {
-  const changed = customer.changed();
+async function save(ctx, customer, { zone, smsConsent }) {
+  const changed = customer.changed() || [];
 
-  if (!changed) return;
+  if (await setTextConsent(ctx, customer, smsConsent))
+    changed.push('smsConsent');
+  if (changed.length === 0) return;
 
   const before = Object.fromEntries(
     changed.map((field) => [field, customer.previous(field)]),
@@ -107,7 +110,7 @@ export async function changeCustomer(ctx, customer, changes) {
     });
   }
 
-  await save(ctx, customer, zone);
+  await save(ctx, customer, { zone, smsConsent: changes.smsConsent });
 
   if (lat != null) {
     await improvePin(ctx, customer, {

@@ -23,8 +23,9 @@ export function placeColumns(place, { lat, lng, pinSource } = {}) {
 
 /** What the list is sorted and searched by. Each word has a space each side. */
 export function searchColumns(customer) {
-  const { name, address, addressKey, email, phone, referralCode } = customer;
-  const texts = [name, address, addressKey, email, phone, referralCode];
+  const { name, address, addressKey, email, referralCode } = customer;
+  const houseNumber = /^\d*/.exec(address)[0];
+  const texts = [name, houseNumber, address, addressKey, email, referralCode];
   const words = new Set(searchWords(texts.join(' ')));
 
   return {

@@ -8,6 +8,7 @@ export { customerScope, loadCustomer, requireRightToSet } from './access.js';
 export { listActivity, recordActivity } from './activity.js';
 export { changeCustomer } from './change.js';
 export { changeCustomers } from './change-many.js';
+export { setTextConsent } from './consent.js';
 export { createCustomers } from './create.js';
 export { deleteCustomers, eraseCustomer } from './erase.js';
 export { Customer } from './models.js';

@@ -1,0 +1,129 @@
+import { SERVED_STATUSES } from '@curbloop/domain/customers';
+import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
+import { subDays } from 'date-fns/subDays';
+
+import { notFound } from '#platform';
+
+import { searchCondition } from './search.js';
+
+const RECENT_DAYS = 30;
+
+const hasSubscription = (condition) =>
+  `EXISTS (
+     SELECT FROM subscriptions AS held
+     WHERE held.company_id = $companyId AND held.customer_id = customers.id
+       AND ${condition}
+   )`;
+
+const SEGMENTS = {
+  new: (bind, since) =>
+    `customers.created_at > ${bind(since)} AND customers.origin <> 'import'
+     AND customers.status NOT IN ('lead', 'waitlist')`,
+
+  cancelled: (bind, since) =>
+    `customers.status = 'cancelled'
+     AND customers.status_changed_at > ${bind(since)}`,
+
+  // Only those who were on a recurring plan when the 30 days began.
+  churned: (bind, since) =>
+    `customers.status = 'cancelled' AND ${hasSubscription(
+      `held.frequency <> 'one_time' AND held.created_at <= ${bind(since)}
+       AND held.cancelled_at > ${bind(since)}`,
+    )}`,
+
+  referred: () => 'customers.referred_by IS NOT NULL',
+
+  recurring: () =>
+    hasSubscription(
+      `held.status IN ('active', 'past_due') AND held.frequency <> 'one_time'`,
+    ),
+
+  past_due: () => hasSubscription(`held.status = 'past_due'`),
+
+  needs_pin: (bind) =>
+    `customers.status = ANY(${bind(SERVED_STATUSES)})
+     AND coalesce(customers.pin_source, '') <> ALL(${bind(EXACT_SOURCES)})`,
+};
+
+const FILTERS = {
+  q: searchCondition,
+  status: (status, bind) => `customers.status = ${bind(status)}`,
+  zoneId: (id, bind) => `customers.zone_id = ${bind(id)}`,
+  postcode: (postcode, bind) => `customers.postcode = ${bind(postcode)}`,
+  tag: (tag, bind) => `customers.tags @> ${bind([tag])}`,
+  referredBy: (id, bind) => `customers.referred_by = ${bind(id)}`,
+  customerIds: (ids, bind) => `customers.id = ANY(${bind(ids)})`,
+  exceptIds: (ids, bind) => `customers.id <> ALL(${bind(ids)})`,
+
+  planId: (id, bind) =>
+    hasSubscription(
+      `held.plan_id = ${bind(id)} AND held.status <> 'cancelled'`,
+    ),
+
+  segment: (name, bind, ctx) =>
+    SEGMENTS[name](bind, subDays(ctx.now(), RECENT_DAYS)),
+};
+
+/**
+ * A `customerFilter` as `{where, values}`, for `ctx.sql` over `customers`. It
+ * may also have `customerIds` and `exceptIds`. Deleted accounts never match.
+ */
+export function customerFilterSql(ctx, filter) {
+  const values = {};
+
+  function bind(value) {
+    const name = `filter${Object.keys(values).length}`;
+
+    values[name] = value;
+
+    return `$${name}`;
+  }
+
+  const conditions = Object.keys(FILTERS)
+    .filter((name) => filter[name])
+    .map((name) => FILTERS[name](filter[name], bind, ctx));
+
+  const where = [
+    'customers.company_id = $companyId',
+    'customers.erased_at IS NULL',
+    ...conditions,
+  ].join(' AND ');
+
+  return { where, values };
+}
+
+/** How many match in each status. A status with none is left out. */
+export async function countByStatus(ctx, filter) {
+  const { where, values } = customerFilterSql(ctx, filter);
+
+  const rows = await ctx.sql(
+    `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
+    values,
+  );
+
+  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
+}
+
+/** The ids in a `customerSelection`, in name order. An unknown id is a 404. */
+export async function selectCustomerIds(
+  ctx,
+  { filter, customerIds, exceptIds },
+) {
+  const { where, values } = customerFilterSql(ctx, {
+    ...filter,
+    customerIds,
+    exceptIds,
+  });
+
+  const [{ ids, known }] = await ctx.sql(
+    `SELECT
+       ARRAY(SELECT id FROM customers WHERE ${where} ORDER BY sort_name, id) AS ids,
+       (SELECT count(*) FROM customers
+        WHERE company_id = $companyId AND id = ANY($picked)) AS known`,
+    { ...values, picked: customerIds ?? [] },
+  );
+
+  if (known < new Set(customerIds).size) throw notFound();
+
+  return ids;
+}

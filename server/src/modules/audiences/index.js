@@ -1,0 +1,5 @@
+export {
+  countByStatus,
+  customerFilterSql,
+  selectCustomerIds,
+} from './filter.js';

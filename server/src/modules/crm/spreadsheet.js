@@ -1,0 +1,81 @@
+import { Readable } from 'node:stream';
+
+import { CUSTOMER_STATUSES, isServed } from '@curbloop/domain/customers';
+import { dateIn } from '@curbloop/domain/dates';
+import { createFormat } from '@curbloop/domain/format';
+import { toDollars } from '@curbloop/domain/money';
+import { stringify } from 'csv-stringify/sync';
+
+import { Zone } from '../catalog/index.js';
+import { Customer } from '../customers/index.js';
+import { subscriptionsOf } from '../schedule/index.js';
+
+const BATCH_SIZE = 1000;
+
+const english = createFormat('en');
+
+const binsOf = (type) => (customer) =>
+  customer.bins.find((bin) => bin.type === type)?.count ?? 0;
+
+/** In English whoever asks, so that the file can be imported again. */
+const COLUMNS = {
+  Name: (customer) => customer.name,
+  Email: (customer) => customer.email,
+  Phone: (customer) => customer.phone && english.phone(customer.phone),
+  Street: (customer) => customer.streetLine,
+  City: (customer) => customer.city,
+  State: (customer) => customer.state,
+  ZIP: (customer) => customer.postcode,
+  Status: (customer) => CUSTOMER_STATUSES[customer.status].label,
+  Plan: ({ terms }) => terms?.planName,
+  Price: ({ terms }) => terms && toDollars(terms.totalCents),
+  'Next visit': ({ terms }) => terms?.nextVisit,
+  Zone: ({ zone }) => zone?.name,
+  'Trash day': ({ zone }) => zone && english.weekday(zone.serviceWeekday),
+  'Trash bins': binsOf('trash'),
+  'Recycling bins': binsOf('recycling'),
+  'Yard bins': binsOf('yard'),
+  Tags: (customer) => customer.tags.join(', '),
+  Notes: (customer) => customer.notes,
+  'Referral code': (customer) => customer.referralCode,
+  Added: (customer) => customer.addedOn,
+};
+
+const toCsv = (rows, options) =>
+  stringify(rows, {
+    escape_formulas: true,
+    quoted_match: /[\r\n]/,
+    record_delimiter: 'windows',
+    ...options,
+  });
+
+async function* csvChunks(ctx, ids) {
+  const zones = await Zone.of(ctx).findAll({ raw: true });
+  const cells = Object.values(COLUMNS);
+
+  yield toCsv([Object.keys(COLUMNS)], { bom: true });
+
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    const batch = ids.slice(start, start + BATCH_SIZE);
+    const subscriptions = await subscriptionsOf(ctx, batch);
+
+    const customers = await Customer.of(ctx).findAll({
+      where: { id: batch },
+      order: ['sortName', 'id'],
+      raw: true,
+    });
+
+    const rows = customers.map((customer) => ({
+      ...customer,
+      terms: isServed(customer) ? subscriptions.get(customer.id) : null,
+      zone: zones.find(({ id }) => id === customer.zoneId),
+      addedOn: dateIn(customer.createdAt, ctx.company.timeZone),
+    }));
+
+    yield toCsv(rows.map((row) => cells.map((cell) => cell(row))));
+  }
+}
+
+/** These customers as a stream of CSV, read a batch at a time. */
+export const customerSpreadsheet = (ctx, ids) =>
+  Readable.from(csvChunks(ctx, ids), { objectMode: false });
