@@ -1,1 +1,62 @@
-export const scheduleModule = { name: 'schedule' };
+import { forgetCustomer, removeVisitPhotos } from './erase.js';
+import {
+  followCustomer,
+  followZones,
+  followZoneWeekday,
+} from './follow-homes.js';
+import { calendarRoutes } from './routes/calendar.js';
+import { jobChangeRoutes } from './routes/job-changes.js';
+import { jobReadRoutes } from './routes/job-reads.js';
+import { priceRoutes } from './routes/prices.js';
+import { subscriptionRoutes } from './routes/subscriptions.js';
+import { applyDuePrices } from './subscriptions/price-changes.js';
+import { endPauses, planAhead } from './subscriptions/sweeps.js';
+import { sendReminders } from './visits/reminders.js';
+
+export { droppedRanges, firstVisitDates } from './calendar/service-days.js';
+export { Job, Subscription } from './models.js';
+export { presentJob, presentSubscription } from './presenters.js';
+export { subscriptionsOf } from './subscriptions/find.js';
+export { startSubscriptions } from './subscriptions/start.js';
+export {
+  cancelSubscription,
+  pauseSubscription,
+  resumeSubscription,
+  setPastDue,
+} from './subscriptions/status.js';
+export { changeTerms } from './subscriptions/terms.js';
+export { loadJob, lockJob } from './visits/access.js';
+export { moveJobs } from './visits/move.js';
+export { placeJobs } from './visits/place.js';
+export { skipReasons } from './visits/skip-reasons.js';
+export { completeJob, skipJob, startJob } from './visits/work.js';
+
+export const scheduleModule = {
+  name: 'schedule',
+  routes: [
+    ...jobReadRoutes,
+    ...jobChangeRoutes,
+    ...subscriptionRoutes,
+    ...calendarRoutes,
+    ...priceRoutes,
+  ],
+  emits: [
+    'subscriptions.started',
+    'subscription.changed',
+    'jobs.created',
+    'jobs.moved',
+    'jobs.cancelled',
+    'job.started',
+    'job.completed',
+    'job.skipped',
+    'job.reopened',
+  ],
+  listeners: {
+    'zone.saved': followZoneWeekday,
+    'customer.updated': followCustomer,
+    'customers.rezoned': followZones,
+    'customer.erased': forgetCustomer,
+  },
+  jobs: { 'remove-visit-photos': { handle: removeVisitPhotos } },
+  sweeps: [applyDuePrices, endPauses, planAhead, sendReminders],
+};

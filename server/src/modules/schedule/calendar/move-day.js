@@ -1,0 +1,42 @@
+import { OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
+
+import { Job } from '../models.js';
+import { tellOfMoves } from '../tell-customers.js';
+import { lockJobs } from '../visits/access.js';
+import { moveJobs } from '../visits/move.js';
+import { previewChanges } from './preview.js';
+import { requireOpenDay } from './service-days.js';
+
+const stopsLeft = ({ date, zoneIds }) => ({
+  date,
+  status: OPEN_STATUSES,
+  ...(zoneIds && { zoneId: zoneIds }),
+});
+
+async function movesOf(ctx, jobs, toDate) {
+  await requireOpenDay(
+    ctx,
+    toDate,
+    jobs.map((job) => job.zoneId),
+    'toDate',
+  );
+
+  return jobs.map((job) => ({ job, date: toDate }));
+}
+
+export async function previewDayMove(ctx, input) {
+  const where = stopsLeft(input);
+  const jobs = await Job.of(ctx).findAll({ where, order: ['id'], raw: true });
+
+  return previewChanges(ctx, await movesOf(ctx, jobs, input.toDate));
+}
+
+/** Moves what is left of a day. Later visits keep their dates. */
+export async function moveDay(ctx, input) {
+  const jobs = await lockJobs(ctx, stopsLeft(input));
+  const moves = await moveJobs(ctx, await movesOf(ctx, jobs, input.toDate));
+
+  await tellOfMoves(ctx, moves, () => input.reason);
+
+  return { date: input.date, toDate: input.toDate, visitCount: moves.length };
+}

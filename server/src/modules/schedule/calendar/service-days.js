@@ -1,0 +1,88 @@
+import { addDays, weekdayOf } from '@curbloop/domain/dates';
+import {
+  firstChangeableDate,
+  zoneCalendar,
+} from '@curbloop/domain/schedule/calendar';
+import { Op } from 'sequelize';
+
+import { fieldError, t } from '#platform';
+
+import { Zone } from '../../catalog/index.js';
+import { Closure } from '../models.js';
+
+export const tomorrow = (ctx) => addDays(ctx.today(), 1);
+
+/** The first date that is not yet past a customer's cutoff. */
+export const cutoffDate = (ctx) =>
+  firstChangeableDate(ctx.now(), ctx.company.timeZone);
+
+export const currentClosures = (ctx) =>
+  Closure.of(ctx).findAll({
+    where: { toDate: { [Op.gte]: addDays(ctx.today(), -1) } },
+    order: ['fromDate'],
+    raw: true,
+  });
+
+/** Whoever changes the open days waits for those who are booking them. */
+export const lockCalendar = (ctx) => ctx.lock('calendar');
+
+export const shareCalendar = (ctx) =>
+  ctx.sql(
+    `SELECT pg_advisory_xact_lock_shared(
+       hashtext($companyId), hashtext('calendar')
+     )`,
+  );
+
+/**
+ * Gives `calendarOf(zoneId, usualDate)`. A home outside every zone keeps to the
+ * weekday of its usual date.
+ */
+export async function loadCalendars(ctx) {
+  const closures = await currentClosures(ctx);
+  const zones = await Zone.of(ctx).findAll({ raw: true });
+
+  const calendars = new Map(
+    zones.map((zone) => [zone.id, zoneCalendar(zone, closures)]),
+  );
+
+  return (zoneId, usualDate) =>
+    calendars.get(zoneId) ??
+    zoneCalendar({ serviceWeekday: weekdayOf(usualDate) }, closures);
+}
+
+/** The open days on which a new customer of a zone could start. */
+export async function firstVisitDates(ctx, zone, { count = 1, after } = {}) {
+  const today = ctx.today();
+  const from = addDays(after > today ? after : today, 1);
+
+  return zoneCalendar(zone, await currentClosures(ctx)).serviceDays(
+    from,
+    count,
+  );
+}
+
+/** Every `{fromDate, toDate, zoneIds}` without service. Null is every zone. */
+export const droppedRanges = (ctx) =>
+  Closure.of(ctx).findAll({
+    attributes: ['fromDate', 'toDate', 'zoneIds'],
+    where: { kind: 'dropped' },
+    order: ['fromDate'],
+    raw: true,
+  });
+
+/** Refuses a day that has passed, or on which one of these zones is closed. */
+export async function requireOpenDay(ctx, date, zoneIds, field = 'date') {
+  if (date < ctx.today()) {
+    throw fieldError(field, 'past_date', t('Choose today or a later day'));
+  }
+
+  const calendarOf = await loadCalendars(ctx);
+
+  if (zoneIds.some((zoneId) => calendarOf(zoneId, date).isClosed(date))) {
+    throw fieldError(
+      field,
+      'closed',
+      t('A closure covers that day. Choose another.'),
+    );
+  }
+}

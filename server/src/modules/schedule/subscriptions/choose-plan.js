@@ -1,0 +1,111 @@
+/** Starting or changing one customer's plan, by the office or by themselves. */
+import { priceFor } from '@curbloop/domain/plans';
+import { RESCHEDULE_CHOICES } from '@curbloop/domain/schedule/calendar';
+
+import { conflict, fieldError, forbidden, t } from '#platform';
+
+import { Plan, presentPlan, Zone } from '../../catalog/index.js';
+import { firstVisitDates, requireOpenDay } from '../calendar/service-days.js';
+import { Subscription } from '../models.js';
+import { presentSubscription } from '../presenters.js';
+import { LIVE } from './find.js';
+import { startSubscriptions } from './start.js';
+import { changeTerms, loadPlanStarts } from './terms.js';
+
+const isOnOffer = ({ actor }, plan) =>
+  !plan.archived && (plan.soldOnline || actor.role !== 'customer');
+
+const findLive = (ctx, customer) =>
+  Subscription.of(ctx).findOne({ where: { customerId: customer.id, ...LIVE } });
+
+async function firstDatesFor(ctx, { zoneId }) {
+  if (!zoneId) return [];
+
+  const zone = await Zone.of(ctx).find(zoneId);
+
+  return firstVisitDates(ctx, zone, { count: RESCHEDULE_CHOICES });
+}
+
+/** Each plan on offer, with this home's price and its next visit under it. */
+export async function planOptions(ctx, customer) {
+  const live = await findLive(ctx, customer);
+  const plans = await Plan.of(ctx).findAll({ order: ['createdAt', 'id'] });
+  const startOf = live && (await loadPlanStarts(ctx, live, customer));
+
+  return {
+    subscription: presentSubscription(live),
+    firstDates: await firstDatesFor(ctx, customer),
+    plans: plans
+      .filter((plan) => isOnOffer(ctx, plan))
+      .map((plan) => ({
+        ...presentPlan(plan),
+        totalCents: priceFor(plan, customer.bins),
+        nextVisit: live && live.status !== 'paused' ? startOf(plan).date : null,
+      })),
+  };
+}
+
+async function requireFirstDate(ctx, customer, date) {
+  await requireOpenDay(ctx, date, [customer.zoneId], 'firstDate');
+
+  if (
+    ctx.actor.role === 'customer' &&
+    !(await firstDatesFor(ctx, customer)).includes(date)
+  ) {
+    throw fieldError(
+      'firstDate',
+      'not_offered',
+      t('Choose one of the days on offer'),
+    );
+  }
+}
+
+export async function choosePlan(ctx, customer, input) {
+  const { firstDate, priceCents, quotedCents } = input;
+  const plan = await Plan.of(ctx).find(input.planId);
+  const live = await findLive(ctx, customer);
+
+  if (customer.erasedAt)
+    throw conflict('erased', t('This account was deleted'));
+
+  if (priceCents !== undefined && ctx.actor.role !== 'owner') {
+    throw forbidden(t('Only the owner can set a price'));
+  }
+
+  // Choosing the same plan again must not cost anyone their agreed price.
+  const isOver = live?.frequency === 'one_time' && !live.nextVisit;
+
+  if (live?.planId === plan.id && priceCents === undefined && !isOver) {
+    return live;
+  }
+
+  if (!isOnOffer(ctx, plan)) {
+    throw fieldError(
+      'planId',
+      'not_offered',
+      t('That plan is no longer offered'),
+    );
+  }
+
+  if (
+    quotedCents !== undefined &&
+    quotedCents !== priceFor(plan, customer.bins)
+  ) {
+    throw conflict(
+      'price_changed',
+      t('The price has just changed. Check the new one and try again.'),
+    );
+  }
+
+  if (live) return changeTerms(ctx, live, { plan, priceCents });
+
+  if (firstDate) await requireFirstDate(ctx, customer, firstDate);
+
+  const [{ subscription }] = await startSubscriptions(
+    ctx,
+    [{ customer, plan, firstDate, priceCents }],
+    { origin: ctx.actor.role === 'customer' ? 'online' : 'office' },
+  );
+
+  return subscription;
+}

@@ -1,0 +1,47 @@
+import { Op } from 'sequelize';
+
+import { conflict, t } from '#platform';
+
+import { shareCalendar } from '../calendar/service-days.js';
+import { Subscription } from '../models.js';
+
+export const LIVE = { status: { [Op.ne]: 'cancelled' } };
+
+/** Each customer's live subscription, or else their last, by customer id. */
+export async function subscriptionsOf(ctx, customerIds) {
+  const subscriptions = await Subscription.of(ctx).findAll({
+    where: { customerId: customerIds },
+    order: [['cancelledAt', 'ASC NULLS LAST']],
+  });
+
+  return new Map(subscriptions.map((each) => [each.customerId, each]));
+}
+
+/** Every change to a visit holds its subscription, so changes take turns. */
+export async function lockSubscriptions(ctx, where, options) {
+  await shareCalendar(ctx);
+
+  return Subscription.of(ctx).findAll({
+    ...options,
+    where,
+    order: ['id'],
+    lock: true,
+  });
+}
+
+export async function lockLiveSubscription(ctx, customerId) {
+  const [subscription] = await lockSubscriptions(ctx, { customerId, ...LIVE });
+
+  if (!subscription) {
+    throw conflict('no_plan', t('There is no plan to change'));
+  }
+
+  return subscription;
+}
+
+/** Locks a subscription that was read earlier, and brings it up to date. */
+export async function hold(ctx, subscription) {
+  await shareCalendar(ctx);
+
+  return subscription.reload({ lock: 'NO KEY UPDATE' });
+}

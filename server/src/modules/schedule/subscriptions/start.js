@@ -1,0 +1,168 @@
+import { msg } from '@curbloop/domain/language';
+import { countBins } from '@curbloop/domain/plans';
+import { weekdayNear } from '@curbloop/domain/schedule/cadence';
+import { visitPrice } from '@curbloop/domain/schedule/prices';
+import { v7 as newId } from 'uuid';
+
+import { conflict, fieldError, t } from '#platform';
+
+import { recordActivity, setCustomerStatus } from '../../customers/index.js';
+import { loadCalendars, tomorrow } from '../calendar/service-days.js';
+import { Job, Subscription } from '../models.js';
+import { LIVE, lockSubscriptions } from './find.js';
+import { settle } from './settle.js';
+import { agreedTerms } from './terms.js';
+
+const hasPlan = () =>
+  conflict('has_plan', t('This customer already has a plan'));
+
+/** A one-time clean that is over makes way for a new plan. No other does. */
+async function makeWay(ctx, customerIds) {
+  const live = await lockSubscriptions(ctx, {
+    customerId: customerIds,
+    ...LIVE,
+  });
+
+  if (live.length === 0) return;
+
+  if (live.some((each) => each.frequency !== 'one_time' || each.nextVisit)) {
+    throw hasPlan();
+  }
+
+  await Subscription.of(ctx).update(
+    { status: 'cancelled', cancelledAt: ctx.now(), pausedUntil: null },
+    { where: { id: live.map(({ id }) => id) } },
+  );
+}
+
+function firstDayOf(
+  { customer, plan, firstDate },
+  { calendarOf, today, soonest },
+) {
+  if (!customer.zoneId && !firstDate) {
+    throw fieldError(
+      'planId',
+      'no_zone',
+      t('No zone serves this address. Add its ZIP code to a zone first.'),
+    );
+  }
+
+  const calendar = calendarOf(customer.zoneId, firstDate);
+  const isMissed = plan.frequency === 'one_time' && firstDate < today;
+  const isUsable = firstDate && !isMissed && !calendar.isClosed(firstDate);
+
+  const date = isUsable
+    ? firstDate
+    : calendar.serviceDays(firstDate > today ? firstDate : soonest, 1)[0];
+
+  const madeFor = weekdayNear(date, calendar.weekday);
+  const isUsual = calendar.serve(madeFor)?.date === date;
+
+  // Planning books usual days from tomorrow on. Any other is booked here.
+  return {
+    date,
+    madeFor,
+    byHand: date === today || (date > today && !isUsual),
+  };
+}
+
+const pausedFields = (ctx) => ({ pausedAt: ctx.now(), pauseCause: 'office' });
+
+function draftOf(ctx, entry, days, { origin, termsWording }) {
+  const { customer, plan, priceCents, goLiveDate, status = 'active' } = entry;
+  const { date, madeFor, byHand } = firstDayOf(entry, days);
+
+  const subscription = {
+    id: newId(),
+    customerId: customer.id,
+    ...agreedTerms(plan, customer, priceCents),
+    ...(status === 'paused' && pausedFields(ctx)),
+    status,
+    anchorDate: date,
+    countedFrom: madeFor,
+    awaitsFirstVisit: origin !== 'import',
+    goLiveDate,
+    termsWording,
+  };
+
+  const job = byHand &&
+    status === 'active' && {
+      customerId: customer.id,
+      subscriptionId: subscription.id,
+      zoneId: customer.zoneId,
+      date,
+      madeFor,
+      datedByHand: true,
+      isFirst: subscription.awaitsFirstVisit,
+      binCount: countBins(customer.bins),
+      amountCents: visitPrice(subscription, customer.bins, { date, madeFor }),
+    };
+
+  return { customer, subscription, job };
+}
+
+/**
+ * Puts `{customer, plan, firstDate?, priceCents?, goLiveDate?, status?}` entries
+ * on their plans, and gives a `{subscription, customer, job}` for each.
+ * `priceCents` is the whole home's own price. A paused one has no `job`.
+ */
+export async function startSubscriptions(ctx, entries, options = {}) {
+  if (entries.length === 0) return [];
+
+  await makeWay(
+    ctx,
+    entries.map(({ customer }) => customer.id),
+  );
+
+  const days = {
+    calendarOf: await loadCalendars(ctx),
+    today: ctx.today(),
+    soonest: tomorrow(ctx),
+  };
+  const drafts = entries.map((entry) => draftOf(ctx, entry, days, options));
+  const rows = drafts.map(({ subscription }) => subscription);
+  const ids = rows.map(({ id }) => id);
+
+  const { length } = await Subscription.of(ctx).createManyOnce(rows);
+
+  if (length < rows.length) throw hasPlan();
+
+  const jobs = await Job.of(ctx).createMany(
+    drafts.map(({ job }) => job).filter(Boolean),
+  );
+
+  if (jobs.length > 0) await ctx.emit('jobs.created', { jobs });
+
+  const firstJobs = await settle(ctx, ids);
+  const saved = await Subscription.of(ctx).byIds(ids);
+
+  for (const job of jobs) firstJobs.set(job.subscriptionId, job);
+
+  const started = drafts.map(({ customer, subscription: { id } }) => ({
+    subscription: saved.get(id),
+    customer,
+    job: firstJobs.get(id) ?? null,
+  }));
+
+  for (const status of ['active', 'paused']) {
+    const those = started.filter((each) => each.subscription.status === status);
+
+    await setCustomerStatus(
+      ctx,
+      those.map(({ customer }) => customer),
+      status,
+    );
+  }
+
+  await recordActivity(
+    ctx,
+    rows.map(({ customerId, planName, totalCents }) => ({
+      customerId,
+      text: msg('Started the {{plan}} plan, at {{priceCents}}'),
+      values: { plan: planName, priceCents: totalCents },
+    })),
+  );
+  await ctx.emit('subscriptions.started', { started, ...options });
+
+  return started;
+}

@@ -1,0 +1,80 @@
+import { createFormat } from '@curbloop/domain/format';
+import { isOffice } from '@curbloop/domain/roles';
+import { isOpen } from '@curbloop/domain/schedule/jobs';
+
+import { conflict, currentLanguage, notFound, refused, t } from '#platform';
+
+import { cutoffDate } from '../calendar/service-days.js';
+import { Job } from '../models.js';
+import { lockSubscriptions } from '../subscriptions/find.js';
+
+function maySee({ actor }, job, drivers) {
+  if (!actor || isOffice(actor.role)) return true;
+
+  return actor.role === 'customer'
+    ? actor.customerId === job.customerId
+    : drivers.includes(actor.memberId);
+}
+
+export async function loadJob(ctx, id) {
+  const job = await Job.of(ctx).find(id);
+
+  if (!maySee(ctx, job, [job.driverId])) throw notFound();
+
+  return job;
+}
+
+/** A driver who once had the stop may still send what they did offline. */
+export async function lockJob(ctx, id) {
+  const job = await Job.of(ctx).find(id);
+
+  if (!maySee(ctx, job, [job.driverId, ...job.pastDriverIds])) throw notFound();
+
+  return holdJob(ctx, job);
+}
+
+/** Locks a job that was read earlier, and brings it up to date. */
+export async function holdJob(ctx, job) {
+  await lockSubscriptions(
+    ctx,
+    { id: job.subscriptionId },
+    { attributes: ['id'] },
+  );
+
+  return job.reload();
+}
+
+/** The jobs that match once nobody else can change them, in date order. */
+export async function lockJobs(ctx, where) {
+  const found = await Job.of(ctx).findAll({
+    attributes: ['subscriptionId'],
+    where,
+    raw: true,
+  });
+  const id = [...new Set(found.map((job) => job.subscriptionId))];
+
+  await lockSubscriptions(ctx, { id }, { attributes: ['id'], raw: true });
+
+  return Job.of(ctx).findAll({ where, order: ['date', 'id'], raw: true });
+}
+
+export function requireOpen(job) {
+  if (!isOpen(job)) {
+    throw conflict('not_open', t('This visit is no longer scheduled'));
+  }
+}
+
+/** Only the office changes a visit from 6 pm on the day before it. */
+export function requireBeforeCutoff(ctx, date) {
+  if (ctx.actor.role !== 'customer' || date >= cutoffDate(ctx)) return;
+
+  const format = createFormat(currentLanguage(), ctx.company.timeZone);
+
+  throw refused(
+    'past_cutoff',
+    t(
+      'Changes for {{date}} closed at 6 pm the day before. Send us a message and we will help.',
+      { date: format.date(date) },
+    ),
+  );
+}

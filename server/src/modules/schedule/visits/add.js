@@ -1,0 +1,127 @@
+/** Putting a visit on the calendar by hand: a new one, or one that had left it. */
+import { msg } from '@curbloop/domain/language';
+import { countBins } from '@curbloop/domain/plans';
+import { isOpen } from '@curbloop/domain/schedule/jobs';
+import { extraVisitPrice } from '@curbloop/domain/schedule/prices';
+
+import { conflict, fieldError, forbidden, t } from '#platform';
+
+import { requireOpenDay } from '../calendar/service-days.js';
+import { Job, Subscription } from '../models.js';
+import { hold, subscriptionsOf } from '../subscriptions/find.js';
+import { settleAfter } from '../subscriptions/settle.js';
+import { requireBeforeCutoff } from './access.js';
+import { recordForJobs } from './history.js';
+
+async function requireFreeDay(ctx, { customerId, zoneId, date }) {
+  await requireOpenDay(ctx, date, [zoneId]);
+
+  const where = { customerId, date, status: ['scheduled', 'in_progress'] };
+
+  if ((await Job.of(ctx).count({ where })) > 0) {
+    throw fieldError('date', 'day_taken', t('That day already has a visit'));
+  }
+}
+
+function priceOfExtra(ctx, subscription, { kind, amountCents }) {
+  if (kind === 'reclean') return 0;
+
+  const usual = extraVisitPrice(subscription);
+
+  if ((amountCents ?? usual) !== usual && ctx.actor.role !== 'owner') {
+    throw forbidden(t('Only the owner can set a price'));
+  }
+
+  return amountCents ?? usual;
+}
+
+export async function addExtraVisit(ctx, customer, input) {
+  const { id: customerId, zoneId } = customer;
+  const subscription = (await subscriptionsOf(ctx, [customerId])).get(
+    customerId,
+  );
+
+  if (!subscription || customer.erasedAt) {
+    throw conflict('no_plan', t('Start a plan for this customer first'));
+  }
+
+  const visit = { customerId, zoneId, date: input.date, kind: input.kind };
+
+  await hold(ctx, subscription);
+  await requireFreeDay(ctx, visit);
+
+  const job = await Job.of(ctx).create({
+    ...visit,
+    subscriptionId: subscription.id,
+    datedByHand: true,
+    binCount: countBins(customer.bins),
+    amountCents: priceOfExtra(ctx, subscription, input),
+  });
+
+  await recordForJobs(
+    ctx,
+    [job],
+    job.kind === 'reclean'
+      ? msg('Added a free re-clean on {{date}}')
+      : msg('Added an extra visit on {{date}}'),
+  );
+  await ctx.emit('jobs.created', { jobs: [job] });
+  await settleAfter(ctx, [job]);
+
+  return job;
+}
+
+async function requireRightToRestore(ctx, job) {
+  const { status, pausedUntil } = await Subscription.of(ctx).find(
+    job.subscriptionId,
+  );
+
+  const isInPause =
+    status === 'paused' && (!pausedUntil || job.date < pausedUntil);
+
+  if (status === 'cancelled' || isInPause) {
+    throw conflict('plan_stopped', t('The plan is not running on that day'));
+  }
+
+  if (job.date >= ctx.today()) await requireFreeDay(ctx, job);
+}
+
+/** The office reopens any visit, and a customer one that they asked to skip. */
+export async function reopenJob(ctx, job) {
+  if (isOpen(job)) return;
+
+  if (ctx.actor.role === 'customer' && job.cancelCause !== 'customer') {
+    throw conflict(
+      'not_yours_to_reopen',
+      t('Only the office can reopen this visit'),
+    );
+  }
+
+  requireBeforeCutoff(ctx, job.date);
+
+  if (job.status === 'cancelled') await requireRightToRestore(ctx, job);
+
+  if (job.status === 'done' && job.isFirst) {
+    await Subscription.of(ctx).update(
+      { awaitsFirstVisit: true },
+      { where: { id: job.subscriptionId } },
+    );
+  }
+
+  await job.update({
+    status: 'scheduled',
+    cancelCause: null,
+    skipReason: null,
+    skipNote: null,
+    skipFeeCents: 0,
+    startedAt: null,
+    completedAt: null,
+    completedBy: null,
+    editedAt: ctx.now(),
+    ...(job.status === 'done' && { reopenedAt: ctx.now() }),
+  });
+
+  await recordForJobs(ctx, [job], msg('Reopened the visit on {{date}}'));
+  await ctx.emit('job.reopened', { job });
+  await settleAfter(ctx, [job]);
+}
