@@ -7,6 +7,7 @@ import {
   isFinished,
   pathLength,
   pinKey,
+  without,
 } from './stops.js';
 import { shortestTour } from './tour/shortest-tour.js';
 
@@ -91,5 +92,16 @@ export function insertStop({ depot, stops }, stop) {
     before = after;
   }
 
-  return [...stops.slice(0, best.index), stop, ...stops.slice(best.index)];
+  return placeStops(stops, [stop], best.index + 1);
+}
+
+/** The stops with some put at a place in the order, which counts from 1. */
+export function placeStops(stops, moved, sequence) {
+  const others = without(stops, moved);
+
+  return [
+    ...others.slice(0, sequence - 1),
+    ...moved,
+    ...others.slice(sequence - 1),
+  ];
 }

@@ -62,3 +62,19 @@ export function groupsOf(items, keyOf) {
 
   return [...groups.values()];
 }
+
+export const idsOf = (records) => records.map(({ id }) => id);
+
+/** The stops that are not among `others`. */
+export function without(stops, others) {
+  const ids = new Set(idsOf(others));
+
+  return stops.filter((stop) => !ids.has(stop.id));
+}
+
+/** The stops that have these ids, in that order. */
+export function arrange(stops, ids) {
+  const byId = new Map(stops.map((stop) => [stop.id, stop]));
+
+  return ids.map((id) => byId.get(id));
+}

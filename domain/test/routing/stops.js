@@ -1,5 +1,9 @@
 import fc from 'fast-check';
 
+import { idsOf } from '../../src/routing/stops.js';
+
+export { idsOf };
+
 export const DEPOT = { lat: 33.75, lng: -84.39 };
 
 /** A stop some blocks (about 100 m each) east and north of the depot. */
@@ -9,8 +13,6 @@ export const stopAt = (id, east, north, more) => ({
   lng: DEPOT.lng + east * 0.00108,
   ...more,
 });
-
-export const idsOf = (stops) => stops.map((stop) => stop.id);
 
 export const sortedIds = (stops) => idsOf(stops).sort();
 

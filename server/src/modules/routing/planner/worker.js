@@ -1,0 +1,12 @@
+/** The searches that run off the main thread. Each answers with stops' ids. */
+import { assignStops } from '@curbloop/domain/routing/assign/assign-stops';
+import { orderStops } from '@curbloop/domain/routing/order';
+import { idsOf } from '@curbloop/domain/routing/stops';
+
+export const order = (route) => idsOf(orderStops(route));
+
+export function assign({ alsoOptimize, ...day }) {
+  return assignStops(day).routes.map((stops) =>
+    alsoOptimize ? order({ depot: day.depot, stops }) : idsOf(stops),
+  );
+}

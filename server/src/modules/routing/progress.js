@@ -1,0 +1,52 @@
+import { instantAt } from '@curbloop/domain/dates';
+import { estimateArrivals } from '@curbloop/domain/routing/estimates';
+import { isSettled } from '@curbloop/domain/routing/order';
+import { isFinished } from '@curbloop/domain/routing/stops';
+
+import { itinerariesOf } from './itineraries.js';
+import { routeSettings } from './models.js';
+
+const NO_ESTIMATE = { arrivals: new Map(), finishAt: null };
+
+/** A truck leaves at the usual time, or now if it is late or under way. */
+function departure(ctx, { route, stops }, startTime) {
+  const planned = instantAt(route.date, startTime, ctx.company.timeZone);
+  const isUnderWay = route.date === ctx.today() && stops.some(isSettled);
+
+  return isUnderWay || planned < ctx.now() ? ctx.now() : planned;
+}
+
+export function measureProgress(ctx, itinerary, startTime) {
+  const { route, stops } = itinerary;
+  const left = stops.filter((stop) => !isFinished(stop));
+  const count = (status) =>
+    stops.filter((stop) => stop.status === status).length;
+  const isAhead = left.length > 0 && route.date >= ctx.today();
+
+  return {
+    total: stops.length,
+    done: count('done'),
+    skipped: count('skipped'),
+    left: left.length,
+    nextStop: left.find(isSettled) ?? left[0] ?? null,
+    ...(isAhead
+      ? estimateArrivals(itinerary, departure(ctx, itinerary, startTime))
+      : NO_ESTIMATE),
+  };
+}
+
+/**
+ * By route id: `{total, done, skipped, left, nextStop, finishAt, arrivals}`,
+ * where `arrivals` has an estimated time for each unfinished stop's id.
+ */
+export async function progressOf(ctx, routes) {
+  const { startTime } = await routeSettings.read(ctx);
+  const itineraries = await itinerariesOf(ctx, routes);
+
+  return new Map(
+    itineraries.map((itinerary) => [
+      itinerary.route.id,
+      measureProgress(ctx, itinerary, startTime),
+    ]),
+  );
+}
