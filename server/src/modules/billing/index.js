@@ -1,1 +1,80 @@
-export const billingModule = { name: 'billing' };
+import {
+  billBeforeNewPrices,
+  billDueMonths,
+  followSubscription,
+  startCycles,
+} from './invoicing/monthly.js';
+import { billOpeningBalances } from './invoicing/opening-balances.js';
+import {
+  billSkip,
+  billVisit,
+  reconsiderVisit,
+  refundCancelledVisits,
+} from './invoicing/visits.js';
+import {
+  checkCardSetup,
+  forgetCards,
+  queueCardChecks,
+} from './payments/card-setups.js';
+import { warnOfExpiringCards } from './payments/cards.js';
+import { queueDueCharges } from './payments/charge-queue.js';
+import { chargeWhenDue } from './payments/charges.js';
+import { chaseAttempts, PROCESSOR_JOB } from './payments/processor.js';
+import { finishRefunds } from './payments/refunds.js';
+import { bookRoutes } from './routes/books.js';
+import { invoiceRoutes } from './routes/invoices.js';
+import { paymentRoutes } from './routes/payments.js';
+import { walletRoutes } from './routes/wallet.js';
+
+export { restartCycles } from './invoicing/monthly.js';
+export {
+  bringAccountsForward,
+  moveOpeningBalances,
+} from './invoicing/opening-balances.js';
+export { balancesOf } from './ledger/balances.js';
+export { addGiftMoney, grantCredit } from './ledger/deposits.js';
+export { Invoice } from './models.js';
+export {
+  attachCard,
+  confirmCardSetup,
+  startCardSetup,
+} from './payments/card-setups.js';
+export { cardsOf } from './payments/cards.js';
+export { presentCard, presentInvoice } from './presenters.js';
+export { totalInvoices } from './reports/invoice-list.js';
+export { revenueByMonth, revenueByZone } from './reports/revenue.js';
+export { quoteFor } from './tax.js';
+
+export const billingModule = {
+  name: 'billing',
+  routes: [...invoiceRoutes, ...paymentRoutes, ...walletRoutes, ...bookRoutes],
+  emits: [
+    'invoice.paid',
+    'invoice.failed',
+    'card.changed',
+    'gift_money.changed',
+  ],
+  listeners: {
+    'job.completed': billVisit,
+    'job.skipped': billSkip,
+    'job.reopened': reconsiderVisit,
+    'jobs.cancelled': refundCancelledVisits,
+    'subscriptions.started': startCycles,
+    'subscriptions.repricing': billBeforeNewPrices,
+    'subscription.changed': followSubscription,
+    'customer.erased': forgetCards,
+  },
+  jobs: {
+    charge: { ...PROCESSOR_JOB, handle: chargeWhenDue },
+    refund: { ...PROCESSOR_JOB, handle: finishRefunds },
+    'card-check': { handle: checkCardSetup },
+  },
+  sweeps: [
+    queueCardChecks,
+    billOpeningBalances,
+    billDueMonths,
+    chaseAttempts,
+    queueDueCharges,
+    warnOfExpiringCards,
+  ],
+};

@@ -1,0 +1,40 @@
+import { UNPAID } from '@curbloop/domain/billing/ledger';
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { actorName } from '../customers.js';
+import { Invoice } from '../models.js';
+
+const LOST_JOB_MINUTES = 30;
+
+/** Has the card tried soon for these unpaid invoices. Gives how many. */
+export async function queueCharges(ctx, where) {
+  const invoices = await Invoice.of(ctx).update(
+    { chargeAt: ctx.now(), queuedAt: ctx.now() },
+    { where: { status: UNPAID, ...where } },
+  );
+
+  await ctx.enqueue(
+    'charge',
+    invoices.map(({ id }) => ({ invoiceId: id, askedBy: actorName(ctx) })),
+  );
+
+  return invoices.length;
+}
+
+/** Sweep: queues the retries that have come due, and any whose job was lost. */
+export async function queueDueCharges(ctx) {
+  const due = await ctx.sql(
+    `UPDATE invoices SET queued_at = $now
+     WHERE id IN (
+       SELECT id FROM invoices
+       WHERE company_id = $companyId AND charge_at <= $now
+         AND pending_attempt_id IS NULL
+         AND (queued_at IS NULL OR queued_at <= $lostBefore)
+       FOR NO KEY UPDATE SKIP LOCKED
+     )
+     RETURNING id AS "invoiceId"`,
+    { now: ctx.now(), lostBefore: subMinutes(ctx.now(), LOST_JOB_MINUTES) },
+  );
+
+  await ctx.enqueue('charge', due);
+}

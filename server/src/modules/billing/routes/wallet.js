@@ -1,0 +1,166 @@
+import {
+  PHONE_RETURN_LINK,
+  PHONE_RETURN_PATH,
+} from '@curbloop/domain/billing/cards';
+import { UNPAID } from '@curbloop/domain/billing/ledger';
+import { msg } from '@curbloop/domain/language';
+import { OFFICE_OR_CUSTOMER, OWNER } from '@curbloop/domain/roles';
+import {
+  cardInput,
+  cardSetupInput,
+  creditInput,
+} from '@curbloop/domain/schemas/billing';
+import { listQuery } from '@curbloop/domain/schemas/fields';
+
+import { PUBLIC, refused, route, t } from '#platform';
+
+import { loadCustomer, recordActivity } from '../../customers/index.js';
+import { lockCustomer, refuseIfErased } from '../customers.js';
+import { grantCredit } from '../ledger/deposits.js';
+import { Invoice } from '../models.js';
+import {
+  attachCard,
+  confirmCardSetup,
+  startCardSetup,
+  stopChecking,
+} from '../payments/card-setups.js';
+import { removeCard } from '../payments/cards.js';
+import { chargeNow } from '../payments/charges.js';
+import { payDebtsFromBalances } from '../payments/settle.js';
+import { describeWallet, listBalanceChanges } from '../reports/wallet.js';
+import { limitCardTries } from './limits.js';
+
+export const walletRoutes = [
+  route('GET /companies/:companyId/customers/:id/wallet', {
+    summary: "Read a customer's card, balances and debt",
+    roles: OFFICE_OR_CUSTOMER,
+
+    async handle(ctx, { params }) {
+      return describeWallet(ctx, (await loadCustomer(ctx, params.id)).id);
+    },
+  }),
+
+  route('GET /companies/:companyId/customers/:id/wallet/changes', {
+    summary: "List the changes to a customer's gift money and credit",
+    roles: OFFICE_OR_CUSTOMER,
+    query: listQuery(),
+
+    async handle(ctx, { params, query }) {
+      const { id } = await loadCustomer(ctx, params.id);
+
+      return listBalanceChanges(ctx, id, query);
+    },
+  }),
+
+  route('POST /companies/:companyId/customers/:id/wallet/pay', {
+    summary: 'Charge each unpaid invoice, stopping at a decline',
+    roles: OFFICE_OR_CUSTOMER,
+    transaction: false,
+
+    async handle(ctx, { params }) {
+      const { id: customerId } = await loadCustomer(ctx, params.id);
+
+      await limitCardTries(ctx);
+
+      const unpaid = await Invoice.of(ctx).findAll({
+        where: { customerId, status: UNPAID },
+        order: ['number'],
+      });
+
+      for (const invoice of unpaid) {
+        await chargeNow(ctx, invoice.id);
+        await invoice.reload();
+
+        if (invoice.status === 'failed' || invoice.pendingAttemptId) break;
+      }
+
+      return describeWallet(ctx, customerId);
+    },
+  }),
+
+  route('POST /companies/:companyId/customers/:id/credits', {
+    summary: 'Grant credit, which goes at once toward anything unpaid',
+    roles: OWNER,
+    body: creditInput,
+
+    async handle(ctx, { params, body: { cents, reason } }) {
+      const customer = await lockCustomer(ctx, params.id);
+
+      refuseIfErased(customer);
+
+      await grantCredit(ctx, customer.id, cents, { reason });
+      await payDebtsFromBalances(ctx, customer);
+      await recordActivity(ctx, [
+        {
+          customerId: customer.id,
+          text: msg('Gave {{cents}} of credit: {{reason}}'),
+          values: { cents, reason },
+        },
+      ]);
+
+      return describeWallet(ctx, customer.id);
+    },
+  }),
+
+  route('POST /companies/:companyId/customers/:id/card-setups', {
+    summary: "Open the processor's card page",
+    roles: OFFICE_OR_CUSTOMER,
+    body: cardSetupInput,
+    status: 201,
+    transaction: false,
+
+    async handle(ctx, { params, body }) {
+      const customer = await loadCustomer(ctx, params.id);
+
+      refuseIfErased(customer);
+
+      await limitCardTries(ctx);
+
+      return startCardSetup(ctx, { customer, ...body });
+    },
+  }),
+
+  route('PUT /companies/:companyId/customers/:id/card', {
+    summary: 'Put the card from a finished card page on file',
+    roles: OFFICE_OR_CUSTOMER,
+    body: cardInput,
+    transaction: false,
+
+    async handle(ctx, { params, body }) {
+      const customer = await loadCustomer(ctx, params.id);
+      const setup = await confirmCardSetup(ctx, body.cardSetupId);
+
+      if (!setup) throw refused('card_not_saved', t('No card was saved'));
+
+      await ctx.transaction(() => attachCard(ctx, customer, setup));
+
+      return describeWallet(ctx, customer.id);
+    },
+  }),
+
+  route('DELETE /companies/:companyId/customers/:id/card', {
+    summary: 'Remove the card on file',
+    roles: OFFICE_OR_CUSTOMER,
+
+    async handle(ctx, { params }) {
+      const { id } = await lockCustomer(ctx, params.id);
+
+      await stopChecking(ctx, id);
+      await removeCard(ctx, id);
+
+      return describeWallet(ctx, id);
+    },
+  }),
+
+  route(`GET ${PHONE_RETURN_PATH}`, {
+    summary: 'Lead from the card page back into the phone app',
+    roles: PUBLIC,
+    status: 303,
+
+    handle: () => ({}),
+
+    deliver(_ctx, _answer, { res }) {
+      res.location(PHONE_RETURN_LINK);
+    },
+  }),
+];
