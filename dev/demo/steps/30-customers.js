@@ -1,6 +1,6 @@
 import { addDays, instantAt } from '@curbloop/domain/dates';
 import { openZones } from '@curbloop/server/modules/catalog';
-import { createCustomers, zonesFor } from '@curbloop/server/modules/customers';
+import { createCustomers } from '@curbloop/server/modules/customers';
 import { geocodeMany, parseAddress } from '@curbloop/server/modules/places';
 
 import { Login } from '../../../server/src/modules/accounts/models.js';
@@ -17,6 +17,13 @@ const UNSERVED_POSTCODES = [
   '30317',
   '30317',
   '30324',
+];
+const UNSERVED_STREETS = [
+  'Orchard Row',
+  'Quarry Rd',
+  'Lantern Ln',
+  'Mill Run',
+  'Foxglove Dr',
 ];
 const SOURCES = [null, null, 'door-hanger', 'truck-qr', 'website', 'yard-sign'];
 
@@ -95,7 +102,9 @@ function drawStory(demo, status) {
 /** A home that the address file lacks: outside the zones, or newly built. */
 function unlistedAddress({ random, pick }, { status, place }) {
   if (status === 'waitlist') {
-    return parseAddress(`${place.streetLine}, ${pick(UNSERVED_POSTCODES)}`);
+    return parseAddress(
+      `${place.number} ${pick(UNSERVED_STREETS)}, ${pick(UNSERVED_POSTCODES)}`,
+    );
   }
 
   return (
@@ -119,27 +128,34 @@ async function moveSomeOffTheGrid(demo, inputs) {
   moves.forEach(({ input }, index) => (input.place = places[index]));
 }
 
+/** Homes dealt to the zones in turn, so that every day has as much work. */
+function dealHomes({ random, pick, size }, zones, grid) {
+  return Array.from({ length: size.customers - 1 }, (_, index) => {
+    const zone = zones[index % zones.length];
+    const free = grid.get(pick(zone.postcodes));
+    const [place] = free.splice(Math.floor(random() * free.length), 1);
+
+    return { place, zone };
+  });
+}
+
 export async function seed(demo) {
-  const { ctx, random, pick, size } = demo;
-  const zones = await openZones(ctx);
+  const { ctx, size } = demo;
   const grid = homesByPostcode(size);
   const [testHome] = grid.get('30301').splice(6, 1);
+  const homes = dealHomes(demo, await openZones(ctx), grid);
 
-  const others = [...grid.values()]
-    .flat()
-    .map((place) => ({ place, lot: random() }))
-    .sort((one, other) => one.lot - other.lot)
-    .slice(0, size.customers - 1)
-    .map(({ place }, index) => {
-      const status = drawStatus(demo);
+  const others = homes.map(({ place, zone }, index) => {
+    const status = drawStatus(demo);
 
-      return {
-        ...inventCustomer(demo, index + 1),
-        ...drawStory(demo, status),
-        status,
-        place,
-      };
-    });
+    return {
+      ...inventCustomer(demo, index + 1),
+      ...drawStory(demo, status),
+      status,
+      place,
+      zoneId: status === 'waitlist' ? null : zone.id,
+    };
+  });
 
   await moveSomeOffTheGrid(demo, others);
 
@@ -150,10 +166,7 @@ export async function seed(demo) {
       place: testHome,
       createdAt: daysAgo(demo, size.historyDays / 3),
     },
-    ...others.map((input) => ({
-      ...input,
-      zoneId: pick(zonesFor(zones, input.place.postcode))?.id,
-    })),
+    ...others,
   ]);
 
   await Login.of(ctx).update(

@@ -1,3 +1,4 @@
+import { balancesOf, cardsOf } from '../billing/index.js';
 import { presentZone, Zone } from '../catalog/index.js';
 import { Customer, presentCustomer } from '../customers/index.js';
 import { consentsOf } from '../notifications/index.js';
@@ -13,9 +14,13 @@ export async function presentDetail(ctx, customer) {
     record.referredBy && (await Customer.of(ctx).find(record.referredBy));
   const subscription = (await subscriptionsOf(ctx, [id])).get(id);
   const consent = (await consentsOf(ctx, [customer])).get(id);
+  const balances = (await balancesOf(ctx, [id])).get(id);
+  const card = (await cardsOf(ctx, [id])).get(id);
 
   return {
     ...record,
+    ...balances,
+    paymentCustomerRef: card?.customerRef ?? null,
     zone: zone && presentZone(zone),
     referrerName: referrer?.name,
     subscription: presentSubscription(subscription),

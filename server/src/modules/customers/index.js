@@ -4,7 +4,12 @@ import { rezoneCustomers } from './zoning.js';
 
 export { zonesFor } from '@curbloop/domain/customers';
 
-export { customerScope, loadCustomer, requireRightToSet } from './access.js';
+export {
+  customerScope,
+  loadCustomer,
+  refuseIfErased,
+  requireRightToSet,
+} from './access.js';
 export { listActivity, recordActivity } from './activity.js';
 export { changeCustomer } from './change.js';
 export { changeCustomers } from './change-many.js';
