@@ -1,0 +1,81 @@
+import { inviteAcceptanceInput } from '@curbloop/domain/schemas/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { AuthPage } from '../../components/auth';
+import {
+  Avatar,
+  Button,
+  Form,
+  PasswordField,
+  Pill,
+  QueryState,
+  Row,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useAcceptInvite, useInvite } from '../../hooks/auth';
+import { useZodForm } from '../../hooks/ui';
+import { openPath } from '../../stores/destination';
+import { ROLE_LABELS } from '../../utils/roleLabels';
+
+export function AcceptInvite({ route }) {
+  const { t } = useTranslation();
+  const { token } = route.params;
+  const invite = useInvite(token);
+  const signIn = useAcceptInvite();
+  const form = useZodForm(inviteAcceptanceInput, { token, password: '' });
+
+  if (invite.error?.isRefusal) {
+    return (
+      <AuthPage
+        title={t('This invite no longer works')}
+        subtitle={t(
+          'If you have already accepted it, sign in. Otherwise ask the owner to send it again.',
+        )}
+        signIn={signIn}
+      >
+        <Button
+          label={t('Go to sign in')}
+          onPress={() => openPath('/', { replace: true })}
+        />
+      </AuthPage>
+    );
+  }
+
+  const company = invite.data?.companyName;
+
+  return (
+    <AuthPage
+      title={company ? t('Join {{company}}', { company }) : t('Join your team')}
+      signIn={signIn}
+    >
+      <QueryState query={invite} compact>
+        {({ name, email, role }) => (
+          <Form
+            form={form}
+            onSubmit={signIn.submit}
+            submitLabel={t('Join the team')}
+          >
+            <Row gap="md">
+              <Avatar name={name} />
+              <Stack gap="none" flex>
+                <Text variant="strong">{name}</Text>
+                <Text tone="muted">{email}</Text>
+              </Stack>
+              <Pill label={t(ROLE_LABELS[role])} />
+            </Row>
+
+            <PasswordField
+              control={form.control}
+              name="password"
+              icon="lock-outline"
+              label={t('Choose a password')}
+              hint={t('At least 8 characters')}
+              isNew
+            />
+          </Form>
+        )}
+      </QueryState>
+    </AuthPage>
+  );
+}

@@ -1,0 +1,21 @@
+import { codeSignInInput } from '@curbloop/domain/schemas/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { useCodeSignIn } from '../../hooks/auth';
+import { useZodForm } from '../../hooks/ui';
+import { EmailedCodePage } from './EmailedCodePage';
+
+export function CodeSignIn({ route }) {
+  const { t } = useTranslation();
+  const signIn = useCodeSignIn(route.params?.next);
+  const form = useZodForm(codeSignInInput, { email: '', code: '' });
+
+  return (
+    <EmailedCodePage
+      title={t('Sign in with a code')}
+      form={form}
+      signIn={signIn}
+      submitLabel={t('Sign in')}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+// Background tasks of this area, which phones define at launch.

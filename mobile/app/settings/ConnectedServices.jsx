@@ -1,0 +1,79 @@
+import { msg } from '@curbloop/domain/language';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ListRow, Menu, Pill, Row, Screen } from '../../components/ui';
+import { useMe } from '../../hooks/data';
+
+const SERVICES = [
+  {
+    key: 'billing',
+    icon: 'credit-card-outline',
+    title: msg('Card payments'),
+    on: msg('Customers keep a card on file, and it is charged for you.'),
+    off: msg(
+      'Sign-up takes no card. Invoices are emailed, and you record cash or checks.',
+    ),
+  },
+  {
+    key: 'email',
+    icon: 'email-outline',
+    title: msg('Email'),
+    on: msg('Invites, sign-in codes, invoices and notices go by email.'),
+    off: msg('No invite, sign-in code or invoice can be emailed.'),
+  },
+  {
+    key: 'sms',
+    icon: 'message-text-outline',
+    title: msg('Text messages'),
+    on: msg('Customers who agreed get reminders and replies by text.'),
+    off: msg('Notices go by email and in the app.'),
+  },
+  {
+    key: 'push',
+    icon: 'bell-outline',
+    title: msg('Push notifications'),
+    on: msg('Phones are alerted even when the app is closed.'),
+    off: msg('Alerts show while the app is running, and when it is opened.'),
+  },
+];
+
+export function ConnectedServices() {
+  const { t } = useTranslation();
+  const { services } = useMe();
+
+  return (
+    <Screen title={t('Connected services')}>
+      <Menu>
+        {SERVICES.map(({ key, icon, title, on, off }) => {
+          const isOn = services[key];
+          const tone = isOn ? 'success' : 'warning';
+
+          return (
+            <ListRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              title={t(title)}
+              hint={t(isOn ? on : off)}
+              lines={4}
+            >
+              <Row>
+                <Pill
+                  tone={tone}
+                  label={isOn ? t('Connected') : t('Not connected')}
+                />
+              </Row>
+            </ListRow>
+          );
+        })}
+      </Menu>
+
+      <Banner
+        tone="info"
+        message={t(
+          "Whoever runs your Curbloop server connects these in the server's settings.",
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { AuthPage } from './AuthPage';
+export { CompanyCodeSheet } from './CompanyCodeSheet';
+export { Splash } from './Splash';
+export { deviceTimeZone, TimeZoneField } from './TimeZoneField';

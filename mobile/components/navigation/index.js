@@ -1,0 +1,2 @@
+export { Sidebar, SidebarItem } from './Sidebar';
+export { CentreButton, Tab, TabBar } from './TabBar';

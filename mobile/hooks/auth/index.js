@@ -1,0 +1,3 @@
+export { useLanguageChoice } from './useLanguageChoice';
+export * from './useSignIn';
+export { useStartup } from './useStartup';

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import { deviceLanguage, showLanguage } from '../../localization';
+import { offlineError } from '../../services/api/apiError';
+import { setTransport } from '../../services/api/http';
+import { watchConnection } from '../../services/connection';
+import { useDrafts } from '../../stores/drafts';
+import { toast } from '../../stores/feedback';
+import { usePreferences } from '../../stores/preferences';
+import { restoreSession, useSession } from '../../stores/session';
+
+const restoreDevice = () =>
+  Promise.allSettled([
+    usePreferences.persist.rehydrate(),
+    useDrafts.persist.rehydrate(),
+    restoreSession(),
+  ]);
+
+/** Reads what the device has saved, and says when the app can be drawn. */
+export function useStartup(transport) {
+  const [isRestored, setRestored] = useState(false);
+  const [isReady, setReady] = useState(false);
+
+  const chosen = usePreferences((preferences) => preferences.language);
+  const language = useSession(
+    ({ me }) => chosen ?? me?.language ?? deviceLanguage(),
+  );
+
+  useEffect(() => {
+    setTransport(transport);
+    restoreDevice().then(() => setRestored(true));
+
+    return watchConnection();
+  }, [transport]);
+
+  useEffect(() => {
+    if (!isRestored) return;
+
+    // A browser fetches a language's words the first time that it is chosen.
+    showLanguage(language)
+      .catch(() => toast.error(offlineError()))
+      .then(() => setReady(true));
+  }, [isRestored, language]);
+
+  return isReady;
+}

@@ -1,0 +1,7 @@
+export { useAction } from './useAction';
+export { useNow, useToday } from './useClock';
+export { useDraft } from './useDraft';
+export { useFormat } from './useFormat';
+export { useMe } from './useMe';
+export { useOnline } from './useOnline';
+export { usePagedQuery } from './usePagedQuery';

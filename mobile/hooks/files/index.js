@@ -1,0 +1,2 @@
+export { useDownload } from './useDownload';
+export { usePhotoUpload } from './usePhotoUpload';

@@ -1,0 +1,4 @@
+export { useLeaveGuard } from './useLeaveGuard';
+export { useScreenLink } from './useScreenLink';
+export { ScreensContext, useScreens } from './useScreens';
+export { useTabBarHeight } from './useTabBarHeight';

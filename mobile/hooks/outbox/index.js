@@ -1,0 +1,3 @@
+export { useKeptPhoto } from './useKeptPhoto';
+export { usePending, useRefused } from './useOutboxItems';
+export { useSyncState } from './useSyncState';

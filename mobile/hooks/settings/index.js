@@ -1,0 +1,4 @@
+export * from './useCompany';
+export * from './useProfile';
+export { useSignOut } from './useSignOut';
+export * from './useStaff';

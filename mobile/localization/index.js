@@ -1,0 +1,33 @@
+import './pluralRules';
+
+import { LANGUAGES, TRANSLATION_OPTIONS } from '@curbloop/domain/language';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+/** Each is named in its own language, so that its speakers can find it. */
+export const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'es', label: 'Español' },
+];
+
+export const i18n = createInstance();
+
+i18n
+  .use(initReactI18next)
+  .init({ ...TRANSLATION_OPTIONS, lng: 'en', resources: {} });
+
+export const deviceLanguage = () =>
+  getLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => LANGUAGES.includes(code)) ?? 'en';
+
+export async function showLanguage(language) {
+  if (language === 'es') {
+    const { spanish } = await import('./spanish');
+
+    i18n.addResourceBundle('es', 'translation', spanish);
+  }
+
+  await i18n.changeLanguage(language);
+}

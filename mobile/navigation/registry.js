@@ -1,0 +1,37 @@
+import { areas } from './areas';
+import { TAB_LOOKS, TABS_BY_ROLE } from './tabs';
+
+const SETTINGS_GROUPS = ['companySettings', 'ownSettings'];
+
+const allScreens = Object.entries(areas).flatMap(([area, { screens }]) =>
+  screens.map((screen) => ({ ...screen, area })),
+);
+
+function placeFor(role, { menu, ...screen }) {
+  if (TABS_BY_ROLE[role].includes(screen.name)) {
+    return { ...screen, tab: TAB_LOOKS[screen.name] };
+  }
+
+  const isListed = menu && (menu.roles ?? screen.roles).includes(role);
+
+  return isListed
+    ? { ...screen, menu: { label: screen.title, ...menu } }
+    : screen;
+}
+
+/** A role's screens. Each has a `tab`, a `menu`, or neither. */
+export const screensFor = (role) =>
+  allScreens
+    .filter(({ roles }) => roles.includes(role))
+    .map((screen) => placeFor(role, screen));
+
+/** What the areas export under a name, such as `Bell`. */
+export const extensions = (name) =>
+  Object.values(areas)
+    .map((area) => area[name])
+    .filter(Boolean);
+
+export const isInSidebar = ({ name, tab, menu }) =>
+  tab
+    ? name !== 'More'
+    : Boolean(menu) && !SETTINGS_GROUPS.includes(menu.group);

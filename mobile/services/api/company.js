@@ -1,0 +1,5 @@
+import { api, company } from './client';
+
+export const companyApi = {
+  update: (changes) => api.patch(company(), changes),
+};

@@ -1,0 +1,49 @@
+import { partialMatchKey, QueryClient } from '@tanstack/react-query';
+
+// Requests are tried even when the app seems offline, so that a screen says
+// that it needs a connection instead of loading for ever.
+const networkMode = 'always';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode,
+      staleTime: 30_000,
+      refetchOnReconnect: true,
+      retry: (failures, error) => error.status >= 500 && failures < 2,
+    },
+    mutations: { networkMode },
+  },
+});
+
+/** Spread into a query's options to keep its data for offline restarts. */
+export const KEEP_OFFLINE = { meta: { persist: true }, gcTime: Infinity };
+
+/** A resource is a name, `'jobs'`, or the start of a key, `['jobs', id]`. */
+const under = (resources) => (query) =>
+  resources.some((resource) =>
+    partialMatchKey(query.queryKey, [resource].flat()),
+  );
+
+/** Refetches what is on screen now, and the rest when it is next shown. */
+export const refetchResources = (resources) =>
+  queryClient.invalidateQueries({ predicate: under(resources) });
+
+/** Refetches every cached copy, and throws unless all are now up to date. */
+export async function catchUp(resources) {
+  // A query restored from storage can't fetch until a screen has used it.
+  const predicate = (query) =>
+    under(resources)(query) &&
+    Boolean(query.options.queryFn) &&
+    !query.isDisabled();
+
+  queryClient.invalidateQueries({
+    predicate: under(resources),
+    refetchType: 'none',
+  });
+  await queryClient.refetchQueries({ predicate });
+
+  for (const { state } of queryClient.getQueryCache().findAll({ predicate })) {
+    if (state.error && !state.error.isRefusal) throw state.error;
+  }
+}

@@ -1,0 +1,68 @@
+import { io } from 'socket.io-client';
+
+import { API_URL } from '../../config';
+
+const REOPEN_MS = 3000;
+
+/**
+ * The realtime connection. `getToken(expired)` gives an access token, and
+ * `onConnect` runs on the first connection and after every gap.
+ */
+export function openSocket({ getToken, onConnect, onEvent }) {
+  let token;
+  let expired;
+  let timer;
+
+  const socket = io(API_URL || undefined, {
+    transports: ['websocket'],
+    forceNew: true,
+
+    // Without a fresh token the server refuses, which leads to another try.
+    async auth(send) {
+      token = await getToken(expired).catch(() => token);
+      send({ token });
+    },
+  });
+
+  // Socket.IO reconnects by itself, except after the server has said no.
+  function reopen() {
+    if (socket.active) return;
+
+    clearTimeout(timer);
+    timer = setTimeout(() => socket.connect(), REOPEN_MS);
+  }
+
+  /** Asking for a new token is also how a signed-out device finds out. */
+  function renewToken() {
+    expired = token;
+    getToken(expired).catch(() => {});
+  }
+
+  socket.onAny(onEvent);
+  socket.on('connect', onConnect);
+
+  socket.on('connect_error', (error) => {
+    if (error.data?.code === 'unauthorized') renewToken();
+
+    reopen();
+  });
+
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') renewToken();
+
+    reopen();
+  });
+
+  return {
+    emit(event, payload) {
+      if (socket.connected) socket.emit(event, payload);
+
+      return socket.connected;
+    },
+
+    close() {
+      socket.off().disconnect();
+      clearTimeout(timer);
+    },
+  };
+}

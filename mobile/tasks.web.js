@@ -1,0 +1,1 @@
+// A browser runs nothing in the background.
