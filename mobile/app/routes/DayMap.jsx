@@ -1,0 +1,124 @@
+import { isApproximate } from '@curbloop/domain/places/pins';
+import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MapView } from '../../components/map';
+import { StopRow } from '../../components/routes';
+import {
+  Card,
+  Chips,
+  IconButton,
+  Stack,
+  useBottomClearance,
+} from '../../components/ui';
+import { useAddressDots } from '../../hooks/places';
+import { space } from '../../styles';
+
+function markersOf(groups, openId, pickedIds) {
+  return groups.flatMap(({ id, isRoute, color, stops }) =>
+    stops.map((stop, index) => {
+      const isPicked = pickedIds?.includes(stop.id);
+
+      return {
+        id: stop.id,
+        lat: stop.lat,
+        lng: stop.lng,
+        label: stop.streetLine,
+        color,
+        number: isRoute && id === openId && !isPicked ? index + 1 : undefined,
+        icon: isPicked ? 'check-bold' : undefined,
+        isDone: isFinished(stop),
+        isApproximate: isApproximate(stop.pinSource),
+      };
+    }),
+  );
+}
+
+const linesOf = (groups, openId) =>
+  groups
+    .filter((group) => group.isRoute)
+    .map(({ id, color, stops }) => ({
+      id,
+      color,
+      stopIds: idsOf(stops),
+      isFaint: openId !== null && id !== openId,
+    }));
+
+/** With `showsTrucks`, chips stand in for the list that a phone has put away. */
+export function DayMap({ day, board, showsTrucks }) {
+  const { t } = useTranslation();
+  const dots = useAddressDots();
+  const marginBottom = useBottomClearance();
+
+  const { groups, openId, pickedIds, focusId } = board;
+  const stops = useMemo(
+    () => markersOf(groups, openId, pickedIds),
+    [groups, openId, pickedIds],
+  );
+  const lines = useMemo(() => linesOf(groups, openId), [groups, openId]);
+  const focused = board.locate(focusId);
+
+  return (
+    <Stack flex style={{ marginBottom }}>
+      {showsTrucks && (
+        <Chips
+          label={t('Truck')}
+          value={openId}
+          onChange={board.open}
+          options={groups.map((group) => ({
+            value: group.id,
+            label: group.truckName ?? t('Unassigned'),
+            count: group.stops.length,
+          }))}
+        />
+      )}
+
+      <View style={styles.fill}>
+        <MapView
+          label={t('Map of the routes')}
+          stops={stops}
+          lines={lines}
+          depot={day.depot}
+          dots={dots}
+          selectedId={focusId}
+          fitKey={day.date}
+          onPressStop={board.press}
+          onPressMap={board.blur}
+          style={styles.fill}
+        />
+
+        {focused && (
+          <Card padded={false} style={styles.callout}>
+            <StopRow
+              stop={focused.stop}
+              number={focused.group.isRoute ? focused.number : undefined}
+              color={focused.group.color}
+              after={
+                <IconButton
+                  icon="close"
+                  label={t('Close')}
+                  onPress={board.blur}
+                />
+              }
+              onPress={() => board.showSheet('stop', focusId)}
+              onMenu={() => board.showSheet('stop', focusId)}
+            />
+          </Card>
+        )}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  callout: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    maxWidth: 380,
+  },
+});

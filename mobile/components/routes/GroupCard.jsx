@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { makeStyles } from '../../hooks/ui';
+import { ActionMenu, Card, Icon, IconDisc, Row, Text, Touchable } from '../ui';
+
+/** A truck's stops, or the unassigned ones, under a heading that folds them. */
+export function GroupCard({
+  title,
+  aside,
+  hint,
+  disc,
+  status,
+  actions,
+  isOpen,
+  onToggle,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      padded={false}
+      gap="none"
+      selected={isOpen}
+    >
+      <Row gap="none" align="start">
+        <Touchable
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          style={[styles.heading, !actions.some(Boolean) && styles.alone]}
+        >
+          <IconDisc {...disc} />
+
+          <View style={styles.words}>
+            <Row gap="sm">
+              <Text variant="heading" numberOfLines={2} flex>
+                {title}
+                {!!aside && (
+                  <Text
+                    variant="body"
+                    tone="muted"
+                    style={styles.aside}
+                  >{`  ${aside}`}</Text>
+                )}
+              </Text>
+              <Icon
+                name={isOpen ? 'chevron-up' : 'chevron-down'}
+                tone="muted"
+              />
+            </Row>
+
+            <Text variant="caption" tone="muted">
+              {hint}
+            </Text>
+          </View>
+        </Touchable>
+
+        <ActionMenu
+          label={t('Actions for {{name}}', { name: title })}
+          title={title}
+          actions={actions}
+          style={styles.menu}
+        />
+      </Row>
+
+      {!!status && <View style={styles.status}>{status}</View>}
+      {isOpen && !!children && <View style={styles.stops}>{children}</View>}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    borderRadius: radius.md,
+    outlineOffset: -4,
+  },
+  alone: { paddingRight: space.lg },
+  words: { flex: 1 },
+  aside: { fontWeight: '400' },
+  menu: { marginTop: 2, marginRight: space.xs },
+  status: {
+    marginTop: -space.xs,
+    paddingLeft: 68,
+    paddingRight: space.lg,
+    paddingBottom: space.md,
+  },
+  stops: { padding: space.xs, borderTopWidth: 1, borderColor: colors.border },
+}));

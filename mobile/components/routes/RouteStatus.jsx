@@ -1,0 +1,75 @@
+import { msg } from '@curbloop/domain/language';
+import { isFinished } from '@curbloop/domain/routing/stops';
+import { dotted } from '@curbloop/domain/routing/words';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/data';
+import { Banner, Pill, ProgressBar, Row, Stack, Text } from '../ui';
+
+const STATUSES = {
+  draft: { label: msg('Draft'), tone: 'muted' },
+  published: { label: msg('Published'), tone: 'info' },
+  in_progress: { label: msg('Under way'), tone: 'violet' },
+  done: { label: msg('Finished'), tone: 'success' },
+};
+
+function orderOf({ needsReoptimize, orderedBy }) {
+  if (!orderedBy) return { label: msg('Not optimized'), tone: 'warning' };
+  if (needsReoptimize) return { label: msg('Changed'), tone: 'warning' };
+
+  return orderedBy === 'hand'
+    ? { label: msg('Ordered by hand'), tone: 'muted' }
+    : { label: msg('Optimized'), tone: 'success' };
+}
+
+export function RouteStatus({ route, onFixPins }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const total = route.stops.length;
+  const finished = route.stops.filter(isFinished).length;
+  const pills = [STATUSES[route.status], finished < total && orderOf(route)];
+  const progress = t('{{finished}} of {{total}} finished', { finished, total });
+
+  return (
+    <Stack gap="sm">
+      <Row gap="sm" wrap>
+        {pills.filter(Boolean).map(({ label, tone }) => (
+          <Pill key={label} label={t(label)} tone={tone} />
+        ))}
+      </Row>
+
+      {finished > 0 && finished < total && (
+        <Stack gap="xs">
+          <ProgressBar
+            value={finished}
+            max={total}
+            color={route.color}
+            label={progress}
+          />
+          <Text variant="caption" tone="muted">
+            {dotted(
+              progress,
+              route.finishAt &&
+                t('back around {{time}}', {
+                  time: format.time(route.finishAt),
+                }),
+            )}
+          </Text>
+        </Stack>
+      )}
+
+      {route.approximateCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="map-marker-question-outline"
+          message={t('{{count}} approximate pins', {
+            count: route.approximateCount,
+            defaultValue_one: '{{count}} approximate pin',
+          })}
+          action={{ label: t('Fix'), onPress: onFixPins }}
+        />
+      )}
+    </Stack>
+  );
+}

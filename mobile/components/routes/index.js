@@ -1,0 +1,8 @@
+export { DateSheet } from './DateSheet';
+export { DateStepper } from './DateStepper';
+export { GroupCard } from './GroupCard';
+export { PlanSteps } from './PlanSteps';
+export { PositionSheet } from './PositionSheet';
+export { RouteStatus } from './RouteStatus';
+export { DragHandle, SortableStops } from './SortableStops';
+export { StopRow } from './StopRow';

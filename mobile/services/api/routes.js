@@ -1,0 +1,15 @@
+import { api, company } from './client';
+
+const PLANNING = { timeout: 90_000 };
+
+export const routesApi = {
+  day: (date) => api.get(company('/routes/day'), { date }),
+  autoAssign: (body) =>
+    api.post(company('/routes/auto-assign'), body, PLANNING),
+  optimize: (id) => api.post(`/routes/${id}/optimize`, {}, PLANNING),
+  publish: (id) => api.post(company(`/routes/${id}/publish`)),
+  moveStops: (body) => api.post(company('/routes/move-stops'), body),
+  handOver: ({ id, ...body }) =>
+    api.post(company(`/routes/${id}/hand-over`), body),
+  changeSettings: (body) => api.patch(company('/routes/settings'), body),
+};
