@@ -80,6 +80,15 @@ export async function markNoticesRead(ctx, userId, where) {
   }
 }
 
+/** Takes back these people's alerts with a key, or with any of several. */
+export async function withdrawAlerts(ctx, userIds, key) {
+  const where = { userId: userIds, key, customerId: null };
+
+  if (await Notice.of(ctx).destroy({ where })) {
+    await ctx.changed(['notifications'], { userIds });
+  }
+}
+
 export const forgetOldAlerts = (ctx) =>
   Notice.of(ctx).destroy({
     where: {

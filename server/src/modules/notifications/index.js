@@ -10,12 +10,12 @@ import { wakeDueLanes, workLane } from './sending.js';
 
 export { renderTemplate } from '@curbloop/domain/notices/templates';
 
-export { alertUsers, markNoticesRead } from './alerts.js';
+export { alertUsers, markNoticesRead, withdrawAlerts } from './alerts.js';
 export { consentsOf, recordConsents } from './consents.js';
+export { countFailedDeliveries, dismissFailures } from './failures.js';
 export { Delivery, Notice } from './models.js';
 export { notifyCustomers, withdrawNotices } from './notices.js';
 export { emailAnyone, retryDeliveries, sendToCustomers } from './queueing.js';
-export { countFailedDeliveries } from './routes/undelivered.js';
 export { checkTemplate, defineNotice, isNoticeOn } from './templates.js';
 
 const laneJobs = Object.entries(SENDERS_BY_LANE).map(([lane, concurrency]) => [

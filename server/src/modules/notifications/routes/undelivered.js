@@ -7,21 +7,9 @@ import {
 import { conflict, route, t } from '#platform';
 
 import { Login } from '../../accounts/index.js';
+import { countHeldUp, dismissFailures, NEEDS_ATTENTION } from '../failures.js';
 import { Delivery } from '../models.js';
 import { retryDeliveries } from '../queueing.js';
-
-const NEEDS_ATTENTION = { status: 'failed', dismissed: false };
-
-export const countFailedDeliveries = (ctx) =>
-  Delivery.of(ctx).count({ where: NEEDS_ATTENTION });
-
-const countHeldUp = (ctx) =>
-  ctx.sql(
-    `SELECT channel, reason, count(*) FROM deliveries
-     WHERE company_id = $companyId AND status = 'queued'
-       AND reason IN ('outage', 'settings')
-     GROUP BY channel, reason ORDER BY channel, reason`,
-  );
 
 async function presentDeliveries(ctx, deliveries) {
   const logins = await Login.of(ctx).byIds(
@@ -89,14 +77,7 @@ export const undeliveredRoutes = [
     body: idChoice,
 
     async handle(ctx, { body: { ids } }) {
-      const dismissed = await Delivery.of(ctx).update(
-        { dismissed: true },
-        { where: { ...NEEDS_ATTENTION, ...(ids && { id: ids }) } },
-      );
-
-      await ctx.changed(['deliveries', 'dashboard']);
-
-      return { dismissed: dismissed.length };
+      return { dismissed: await dismissFailures(ctx, ids && { id: ids }) };
     },
   }),
 ];

@@ -1,0 +1,117 @@
+/** Asking imported customers for the card that could not move with them. */
+import { msg } from '@curbloop/domain/language';
+
+import { conflict, decodeCursor, t, toPage } from '#platform';
+
+import { recordActivity } from '../customers/index.js';
+import { notifyCustomers } from '../notifications/index.js';
+import { WE_MOVED } from './notices.js';
+import { announce, ensureOnboardings } from './records.js';
+import {
+  reachableAmong,
+  refuseIfSwitchedOff,
+  SETUP_LINK,
+  trackWelcomes,
+} from './welcome.js';
+
+const IMPORTED = `(
+  SELECT c.id, c.user_id AS "userId", c.name, c.sort_name AS "sortName",
+    c.street_line AS "streetLine", c.email, c.phone, o.welcome_id AS "noticeId",
+    cards.id IS NOT NULL AS "hasCard",
+    CASE WHEN cards.id IS NOT NULL OR o.waivers -> 'card' IS NOT NULL THEN 'done'
+         WHEN o.welcome_id IS NULL THEN 'untold'
+         ELSE 'waiting' END AS state
+  FROM customers c
+  LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
+  LEFT JOIN cards ON cards.company_id = $companyId AND cards.customer_id = c.id
+  WHERE c.company_id = $companyId AND c.origin = 'import'
+    AND c.status IN ('active', 'paused') AND o.started_on IS NULL
+) imported`;
+
+export async function countImported(ctx) {
+  const rows = await ctx.sql(
+    `SELECT state, count(*) FROM ${IMPORTED} GROUP BY state`,
+  );
+  const counts = rows.map(({ state, count }) => [state, count]);
+
+  return { untold: 0, waiting: 0, done: 0, ...Object.fromEntries(counts) };
+}
+
+export async function listImported(ctx, { state = null, cursor, limit }) {
+  const [name = '', id = ''] = decodeCursor(cursor, 2)?.map(String) ?? [];
+
+  const rows = await ctx.sql(
+    `SELECT page.*, notices.created_at AS "toldAt",
+       (SELECT bool_or(status = 'failed') AND NOT bool_or(status = 'sent')
+        FROM deliveries WHERE company_id = $companyId AND notice_id = notices.id)
+         AS "hasFailed"
+     FROM (
+       SELECT * FROM ${IMPORTED}
+       WHERE state = coalesce($state, state) AND "sortName" >= $name
+         AND ("sortName", id::text) > ($name, $id)
+       ORDER BY "sortName", id LIMIT $limit
+     ) page
+     LEFT JOIN notices ON notices.id = page."noticeId"
+     ORDER BY "sortName", page.id`,
+    { state, name, id, limit: limit + 1 },
+  );
+
+  const page = toPage(rows, limit, ['sortName', 'id']);
+  const reachable = new Set(await reachableAmong(ctx, page.items));
+
+  const present = (row) => ({
+    id: row.id,
+    customerId: row.id,
+    name: row.name,
+    streetLine: row.streetLine,
+    phone: row.phone,
+    state: row.state,
+    hasCard: row.hasCard,
+    toldAt: row.toldAt,
+    hasFailed: Boolean(row.hasFailed),
+    isReachable: reachable.has(row),
+  });
+
+  return { ...page, items: page.items.map(present) };
+}
+
+/** Tells everyone in a state, or those of them picked. Once a day at most. */
+export async function sendMoveNotices(ctx, { state, customerIds = null }) {
+  if (!ctx.billing) {
+    throw conflict('no_processor', t("Card payments aren't connected"));
+  }
+
+  await refuseIfSwitchedOff(ctx, WE_MOVED);
+
+  const chosen = await ctx.sql(
+    `SELECT * FROM ${IMPORTED}
+     WHERE state = $state AND ($customerIds::uuid[] IS NULL OR id = ANY($customerIds))`,
+    { state, customerIds },
+  );
+  const reachable = await reachableAmong(ctx, chosen);
+
+  const key = ctx.today();
+  const notices = await notifyCustomers(
+    ctx,
+    WE_MOVED,
+    reachable.map((customer) => ({ ...SETUP_LINK, customer, key })),
+  );
+  const told = notices.map(({ customerId }) => customerId);
+
+  await ensureOnboardings(ctx, told);
+  await trackWelcomes(ctx, notices);
+  await recordActivity(
+    ctx,
+    told.map((customerId) => ({
+      customerId,
+      text: msg('Asked for a card after the move'),
+    })),
+  );
+  await announce(ctx, []);
+
+  return {
+    sent: told.length,
+    alreadyToday: reachable.length - told.length,
+    unreachable: chosen.length - reachable.length,
+  };
+}

@@ -1,0 +1,75 @@
+import { Op } from 'sequelize';
+
+import { followClean, followSkip } from './first-clean.js';
+import { Onboarding } from './models.js';
+import { announce, reviewCompletion } from './records.js';
+import { withdrawNeedlessReminders } from './reminders.js';
+import { beginOnboarding, SETUP_LINK } from './welcome.js';
+
+const UNDER_WAY = { startedOn: { [Op.ne]: null }, completedAt: null };
+
+/** Most changes are to settled customers, and needn't refresh the queue. */
+async function announceIfNew(ctx, where) {
+  const affected = await Onboarding.of(ctx).findAll({
+    attributes: ['customerId'],
+    where: { ...where, ...UNDER_WAY },
+  });
+
+  if (affected.length > 0) {
+    await announce(
+      ctx,
+      affected.map(({ customerId }) => customerId),
+    );
+  }
+}
+
+const followVisits = (ctx, changes) =>
+  announceIfNew(ctx, { customerId: changes.map(({ job }) => job.customerId) });
+
+async function followSetup(ctx, customerIds) {
+  await withdrawNeedlessReminders(ctx, customerIds);
+  await announceIfNew(ctx, { customerId: customerIds });
+}
+
+export const listeners = {
+  'subscriptions.started': beginOnboarding,
+  'job.completed': followClean,
+  'job.skipped': followSkip,
+
+  'job.reopened': (ctx, { job }) =>
+    reviewCompletion(ctx, { customerId: job.customerId }),
+
+  'invoice.paid': (ctx, { invoice }) =>
+    reviewCompletion(ctx, { ...UNDER_WAY, customerId: invoice.customerId }),
+
+  'jobs.moved': (ctx, { moves }) => followVisits(ctx, moves),
+  'jobs.cancelled': (ctx, { cancellations }) =>
+    followVisits(ctx, cancellations),
+
+  'subscription.changed': (ctx, { subscription }) =>
+    announceIfNew(ctx, { customerId: subscription.customerId }),
+
+  'customer.updated': (ctx, { customer }) => followSetup(ctx, [customer.id]),
+  'customers.pins_moved': (ctx, { customerIds }) =>
+    followSetup(ctx, customerIds),
+
+  async 'card.changed'(ctx, { customerId }) {
+    await withdrawNeedlessReminders(ctx, [customerId]);
+    await announce(ctx, [customerId]);
+  },
+
+  async 'deliveries.settled'(ctx, { deliveries }) {
+    const copies = deliveries.filter(
+      ({ extras }) => extras?.path === SETUP_LINK.path,
+    );
+
+    if (copies.length > 0) {
+      await announceIfNew(ctx, {
+        customerId: copies.map(({ customerId }) => customerId),
+      });
+    }
+  },
+
+  'customer.erased': (ctx, { customer }) =>
+    Onboarding.of(ctx).destroy({ where: { customerId: customer.id } }),
+};

@@ -1,0 +1,92 @@
+import { addDays } from '@curbloop/domain/dates';
+import { isGap, leftForCustomer } from '@curbloop/domain/onboarding/checklist';
+import { isServed } from '@curbloop/domain/customers';
+import { isOffice } from '@curbloop/domain/roles';
+
+import { presentCustomer } from '../customers/index.js';
+import { presentPhoto } from '../media/index.js';
+import { consentsOf } from '../notifications/index.js';
+import { firstCleanOf } from './first-clean.js';
+import { progressOf } from './progress.js';
+import { canBeReminded } from './reminders.js';
+import { Job } from '../schedule/index.js';
+
+const ASK_FOR_RATING_DAYS = 14;
+
+export const presentQueueRow = (progress) => ({
+  id: progress.id,
+  customerId: progress.id,
+  name: progress.name,
+  streetLine: progress.streetLine,
+  phone: progress.phone,
+  stage: progress.startedOn && progress.stage,
+  blockers: progress.blockers,
+  states: progress.states,
+  startedOn: progress.startedOn,
+  firstVisitDate: progress.firstVisitDate,
+  remindedOn: progress.remindedOn,
+  canBeReminded: canBeReminded(progress),
+  snoozedUntil: progress.snoozedUntil,
+  note: progress.note,
+  rating: progress.rating,
+});
+
+const presentClean = (ctx, job) => ({
+  jobId: job.id,
+  date: job.date,
+  photos: job.photoPaths.map((path) => ({
+    ...presentPhoto(ctx, path),
+    isBefore: job.beforePhotoPaths.includes(path),
+  })),
+});
+
+/** Someone who was imported is known already, and is asked only for a card. */
+function tasksOf(progress) {
+  if (!isServed(progress)) return [];
+  if (progress.startedOn) return leftForCustomer(progress);
+
+  return isGap(progress.states.card) ? ['card'] : [];
+}
+
+const visitToMove = (ctx, { id, firstVisitDate }) =>
+  Job.of(ctx).findOne({
+    where: {
+      customerId: id,
+      date: firstVisitDate,
+      status: ['scheduled', 'in_progress', 'skipped'],
+    },
+  });
+
+/** One customer's checklist. They never see what the office wrote on it. */
+export async function presentOnboarding(ctx, customer) {
+  const [progress] = await progressOf(ctx, [customer.id]);
+  const clean = await firstCleanOf(ctx, customer.id);
+  const { sms } = (await consentsOf(ctx, [customer])).get(customer.id);
+
+  const shared = {
+    customerId: customer.id,
+    companyId: customer.companyId,
+    customer: presentCustomer(ctx, customer),
+    isNew: Boolean(progress.startedOn),
+    states: progress.states,
+    tasks: tasksOf(progress),
+    smsConsent: sms,
+    nextVisit: progress.nextVisit,
+    cleanedOn: progress.cleanedOn,
+    firstClean: clean && presentClean(ctx, clean),
+    rating: progress.rating,
+    ratingComment: progress.ratingComment,
+    asksForRating:
+      !progress.rating &&
+      clean?.date >= addDays(ctx.today(), -ASK_FOR_RATING_DAYS),
+  };
+
+  if (!isOffice(ctx.actor.role)) return shared;
+
+  return {
+    ...presentQueueRow(progress),
+    ...shared,
+    waivers: progress.waivers,
+    visitId: (await visitToMove(ctx, progress))?.id ?? null,
+  };
+}

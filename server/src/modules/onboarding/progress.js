@@ -1,0 +1,86 @@
+/** A customer's progress: what the records say, and what that adds up to. */
+import { assess, isSettled } from '@curbloop/domain/onboarding/checklist';
+
+import { isNoticeOn } from '../notifications/index.js';
+import { WELCOME } from './notices.js';
+
+const factsWhere = (condition) => `
+  SELECT c.id, c.user_id AS "userId", c.name, c.email, c.phone, c.status,
+    c.street_line AS "streetLine", c.pin_source AS "pinSource",
+    num_nonnulls(c.placement, c.placement_note, c.placement_photo_path) > 0
+      AS "hasPlacement",
+    o.started_on AS "startedOn", o.completed_at AS "completedAt",
+    o.checked_on AS "checkedOn", o.reminded_on AS "remindedOn",
+    o.snoozed_until AS "snoozedUntil", o.note,
+    coalesce(o.waivers, '{}') AS waivers,
+    o.rating, o.rating_comment AS "ratingComment",
+    visits.*,
+    (SELECT true FROM cards
+     WHERE company_id = $companyId AND customer_id = c.id) AS "hasCard",
+    (SELECT true FROM invoices
+     WHERE company_id = $companyId AND customer_id = c.id
+       AND status IN ('paid', 'refunded') AND kind IN ('visit', 'monthly')
+     LIMIT 1) AS "hasPaid",
+    (SELECT bool_and(total_cents = 0) FROM subscriptions
+     WHERE company_id = $companyId AND customer_id = c.id) AS "isFree",
+    ARRAY(SELECT status FROM deliveries
+          WHERE company_id = $companyId AND notice_id = o.welcome_id)
+      AS "welcomeStatuses"
+  FROM customers c
+  LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
+  CROSS JOIN LATERAL (
+    SELECT min(date) FILTER (WHERE status = 'done') AS "cleanedOn",
+      max(date) FILTER (WHERE status = 'skipped') AS "skippedOn",
+      min(date) FILTER (WHERE status IN ('scheduled', 'in_progress'))
+        AS "nextVisit"
+    FROM jobs WHERE company_id = $companyId AND customer_id = c.id
+  ) visits
+  WHERE c.company_id = $companyId AND ${condition}`;
+
+async function findProgress(ctx, condition, values) {
+  const rows = await ctx.sql(factsWhere(condition), values);
+  const isWelcomeOn = await isNoticeOn(ctx, WELCOME);
+  const takesCards = Boolean(ctx.billing);
+  const today = ctx.today();
+
+  return rows.map((row) => {
+    const sendsWelcome = isWelcomeOn && Boolean(row.startedOn);
+
+    return {
+      ...row,
+      ...assess({ ...row, takesCards, sendsWelcome }, today),
+      snoozedUntil: row.snoozedUntil > today ? row.snoozedUntil : null,
+      firstVisitDate: row.cleanedOn ?? row.skippedOn ?? row.nextVisit,
+    };
+  });
+}
+
+export const progressOf = (ctx, ids) =>
+  findProgress(ctx, 'c.id = ANY($ids::uuid[])', { ids });
+
+/** Every new customer who is still being followed. */
+export const progressUnderWay = (ctx) =>
+  findProgress(
+    ctx,
+    `o.started_on IS NOT NULL AND o.completed_at IS NULL
+     AND c.status IN ('active', 'paused')`,
+  );
+
+/** By customer id, their `stage` and whether each item is settled. */
+export async function checklistsOf(ctx, customers) {
+  const all = await progressOf(
+    ctx,
+    customers.map(({ id }) => id),
+  );
+
+  return new Map(
+    all.map(({ id, states, stage, startedOn }) => {
+      const items = Object.entries(states).map(([item, state]) => [
+        item,
+        isSettled(state),
+      ]);
+
+      return [id, { ...Object.fromEntries(items), stage: startedOn && stage }];
+    }),
+  );
+}
