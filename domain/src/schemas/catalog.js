@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { msg } from '../language.js';
 import { BILLING_MODES, BIN_TYPES, FREQUENCIES } from '../plans.js';
+import { readPostcodeList } from '../postcode-list.js';
 import {
   cents,
   flag,
@@ -10,6 +11,7 @@ import {
   optional,
   postcode,
   requiredText,
+  text,
   weekday,
   wholeNumber,
 } from './fields.js';
@@ -58,6 +60,18 @@ export const zoneInput = z.object({
 });
 
 export const zoneChanges = zoneInput.partial();
+
+/** A zone as it is typed, with its ZIPs as one piece of text. */
+export const zoneForm = zoneInput.extend({
+  postcodes: text(20_000)
+    .transform(readPostcodeList)
+    .refine(
+      ({ unreadable }) => unreadable.length === 0,
+      msg('Each ZIP code needs 5 digits, with any leading zero'),
+    )
+    .transform(({ postcodes }) => postcodes)
+    .pipe(zoneInput.shape.postcodes),
+});
 
 export const catalogQuery = listQuery(
   { archived: flag.optional() },

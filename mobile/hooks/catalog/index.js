@@ -5,3 +5,4 @@ export {
   useSaveZone,
   useZones,
 } from './useCatalog';
+export { useCatalogEditor } from './useCatalogEditor';

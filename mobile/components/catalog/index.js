@@ -1,0 +1,4 @@
+export { PlanRow, ZoneRow } from './CatalogRows';
+export { CatalogSection } from './CatalogSection';
+export { PlanSheet } from './PlanSheet';
+export { ZoneSheet } from './ZoneSheet';
