@@ -16,8 +16,8 @@ import {
   text,
 } from './fields.js';
 
-export const MAX_BULK_VISITS = 2000;
-export const MAX_SKIP_REASONS = 20;
+const MAX_BULK_VISITS = 2000;
+const MAX_SKIP_REASONS = 20;
 
 const MAX_RANGE_DAYS = 366;
 
@@ -125,15 +125,15 @@ export const closureInput = withRange({
   ...closureScope,
 });
 
+export const skipReasonInput = z.object({
+  label: requiredText(60, msg('Enter a reason')),
+  feeCents: cents.nullish().transform((fee) => fee ?? 0),
+  photoRequired: z.boolean().default(false),
+});
+
 export const skipReasonsInput = z.object({
   items: z
-    .array(
-      z.object({
-        label: requiredText(60, msg('Enter a reason')),
-        feeCents: cents.default(0),
-        photoRequired: z.boolean().default(false),
-      }),
-    )
+    .array(skipReasonInput)
     .min(1, msg('Keep at least one reason'))
     .max(MAX_SKIP_REASONS, msg('Keep up to 20 reasons'))
     .refine(

@@ -14,8 +14,9 @@ const countStops = (ctx, { fromDate, toDate }) =>
   ctx.sql(
     `SELECT date::text, sum(stops)::int AS stops, sum(done)::int AS done,
        sum(skipped)::int AS skipped,
+       sum(stops - done - skipped)::int AS pending,
        json_agg(
-         json_build_object('zoneId', zone_id, 'name', name, 'stops', stops)
+         json_build_object('id', zone_id, 'name', name, 'stops', stops)
          ORDER BY stops DESC, name
        ) AS zones
      FROM (

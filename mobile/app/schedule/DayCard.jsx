@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CLOSURE_KINDS } from '../../components/schedule';
+import { Banner, Button, Card, KeyValue, Row } from '../../components/ui';
+import { useFormat } from '../../hooks/data';
+import { MoveDaySheet } from './sheets/MoveDaySheet';
+
+/** The calendar's chosen day: its stops by zone, and what can be done with it. */
+export function DayCard({ date, day, closures }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [moving, setMoving] = useState(null);
+
+  const stops = (count) =>
+    t('{{count}} stops', { count, defaultValue_one: '{{count}} stop' });
+
+  function summary() {
+    if (!day) return t('No stops booked');
+
+    return day.pending === day.stops
+      ? stops(day.stops)
+      : t('{{done}} done · {{skipped}} skipped · {{pending}} left', day);
+  }
+
+  return (
+    <Card title={format.date(date)} subtitle={summary()}>
+      {closures.map(({ id, name, kind }) => {
+        const { label, icon, tone } = CLOSURE_KINDS[kind];
+
+        return (
+          <Banner
+            key={id}
+            tone={tone}
+            icon={icon}
+            title={name}
+            message={t(label)}
+          />
+        );
+      })}
+
+      {day?.zones.map((zone) => (
+        <KeyValue
+          key={zone.id}
+          label={zone.name ?? t('No zone')}
+          value={stops(zone.stops)}
+        />
+      ))}
+
+      {day && (
+        <>
+          <Button
+            icon="map-marker-path"
+            label={t('Open routes')}
+            onPress={() => navigation.navigate('Routes', { date })}
+          />
+
+          <Row gap="sm">
+            <Button
+              flex
+              size="small"
+              variant="tinted"
+              label={t('Visits')}
+              onPress={() => navigation.navigate('Jobs', { date })}
+            />
+
+            {day.pending > 0 && (
+              <Button
+                flex
+                size="small"
+                variant="tinted"
+                label={t('Move day')}
+                onPress={() => setMoving(day)}
+              />
+            )}
+          </Row>
+        </>
+      )}
+
+      {moving && <MoveDaySheet day={moving} onClose={() => setMoving(null)} />}
+    </Card>
+  );
+}

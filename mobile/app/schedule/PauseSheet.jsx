@@ -1,0 +1,77 @@
+import { addDays, addMonths } from '@curbloop/domain/dates';
+import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
+import { pauseInput } from '@curbloop/domain/schemas/schedule';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Chips, DateField, FormSheet, Text } from '../../components/ui';
+import { useFormat, useMe, useNow, useToday } from '../../hooks/data';
+import { usePausePlan, useSubscription } from '../../hooks/schedule';
+import { useFormField, useZodForm } from '../../hooks/ui';
+
+export function PauseSheet({ customer, ...sheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { role, company } = useMe();
+  const cutoffDate = firstChangeableDate(useNow(), company.timeZone);
+  const { nextVisit, pausedUntil } = useSubscription(customer.id).data ?? {};
+  const pause = usePausePlan();
+
+  const form = useZodForm(pauseInput, {
+    until: pausedUntil ?? addMonths(today, 1),
+  });
+  const until = useFormField(form.control, 'until');
+
+  return (
+    <FormSheet
+      title={t('Pause visits')}
+      form={form}
+      dirty={false}
+      submitLabel={t('Pause')}
+      onSubmit={(input) =>
+        pause.mutateAsync({ customerId: customer.id, ...input })
+      }
+      {...sheet}
+    >
+      <Text tone="muted">
+        {t(
+          'There are no visits or new charges during a pause, and the price is kept.',
+        )}
+      </Text>
+
+      <Chips
+        wrap
+        label={t('How long')}
+        value={until.value ?? ''}
+        onChange={(date) => until.onChange(date || null)}
+        options={[
+          { value: addDays(today, 14), label: t('2 weeks') },
+          { value: addMonths(today, 1), label: t('1 month') },
+          { value: addMonths(today, 3), label: t('3 months') },
+          { value: '', label: t('No end date') },
+        ]}
+      />
+
+      <DateField
+        clearable
+        control={form.control}
+        name="until"
+        label={t('Visits start again on')}
+        min={addDays(today, 1)}
+        max={addMonths(today, 12)}
+      />
+
+      {role === 'customer' && Boolean(nextVisit) && nextVisit < cutoffDate && (
+        <Banner
+          tone="warning"
+          message={t(
+            'It is too late to change the visit on {{date}}, so that one goes ahead.',
+            {
+              date: format.date(nextVisit),
+            },
+          )}
+        />
+      )}
+    </FormSheet>
+  );
+}

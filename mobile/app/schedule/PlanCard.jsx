@@ -1,0 +1,204 @@
+import { msg } from '@curbloop/domain/language';
+import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  KeyValue,
+  Pill,
+  QueryState,
+  Row,
+  Text,
+} from '../../components/ui';
+import { useFormat, useMe } from '../../hooks/data';
+import { useResumePlan, useSubscription } from '../../hooks/schedule';
+import { CancelPlanSheet } from './CancelPlanSheet';
+import { PauseSheet } from './PauseSheet';
+import { PlanSheet } from './PlanSheet';
+
+const STATUSES = {
+  active: { label: msg('Active'), tone: 'success' },
+  paused: { label: msg('Paused'), tone: 'warning' },
+  past_due: { label: msg('Past due'), tone: 'error' },
+};
+
+const SHEETS = { plan: PlanSheet, pause: PauseSheet, cancel: CancelPlanSheet };
+
+function PauseBanner({ subscription: { pauseCause, pausedUntil }, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  if (pauseCause === 'payment') {
+    return (
+      <Banner
+        tone="error"
+        message={t(
+          'Paused because a payment failed. Visits start again once it is paid.',
+        )}
+      />
+    );
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      icon="pause-circle-outline"
+      message={
+        pausedUntil
+          ? t('Paused until {{date}}', { date: format.date(pausedUntil) })
+          : t('Paused with no end date')
+      }
+      action={{ label: t('Change'), onPress: onChange }}
+    />
+  );
+}
+
+function LivePlan({ subscription, openSheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isCustomer = useMe().role === 'customer';
+  const resume = useResumePlan();
+
+  const { customerId, status, nextVisit, comingPrice } = subscription;
+  const billing = BILLING_MODES[subscription.billingMode];
+  const isPaused = status === 'paused';
+  const mayResume =
+    isPaused && !(isCustomer && subscription.pauseCause === 'payment');
+
+  return (
+    <Card
+      icon="tag-outline"
+      title={subscription.planName}
+      subtitle={t(billing.label)}
+      action={
+        <Pill label={t(STATUSES[status].label)} tone={STATUSES[status].tone} />
+      }
+    >
+      {isPaused && (
+        <PauseBanner
+          subscription={subscription}
+          onChange={() => openSheet('pause')}
+        />
+      )}
+
+      <KeyValue
+        label={
+          subscription.hasOwnPrice && !isCustomer
+            ? t('Their own price')
+            : t('Price')
+        }
+        value={`${format.money(subscription.totalCents)} ${t(billing.unit)}`}
+      />
+      <KeyValue
+        label={t('How often')}
+        value={t(FREQUENCIES[subscription.frequency].label)}
+      />
+      <KeyValue
+        label={t('Next visit')}
+        value={nextVisit ? format.date(nextVisit) : t('None booked')}
+      />
+
+      {comingPrice && (
+        <Banner
+          tone="info"
+          message={t(
+            'From {{date}} this plan costs {{price}}, plus {{extra}} for each extra bin.',
+            {
+              date: format.date(comingPrice.date, 'short'),
+              price: format.money(comingPrice.priceCents),
+              extra: format.money(comingPrice.extraBinCents),
+            },
+          )}
+        />
+      )}
+
+      <Row wrap gap="sm">
+        {mayResume && (
+          <Button
+            size="small"
+            label={t('Resume')}
+            loading={resume.isPending}
+            onPress={() => resume.mutate({ customerId })}
+          />
+        )}
+        <Button
+          size="small"
+          variant="tinted"
+          label={t('Change plan')}
+          onPress={() => openSheet('plan')}
+        />
+        {!isPaused && (
+          <Button
+            size="small"
+            variant="tinted"
+            label={t('Pause')}
+            onPress={() => openSheet('pause')}
+          />
+        )}
+        <Button
+          size="small"
+          variant="dangerQuiet"
+          label={t('Cancel plan')}
+          onPress={() => openSheet('cancel')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function NoPlan({ last, onStart }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Card
+      icon="tag-off-outline"
+      tone="muted"
+      title={t('No plan')}
+      subtitle={
+        last
+          ? t('{{plan}} was cancelled on {{date}}', {
+              plan: last.planName,
+              date: format.dateTime(last.cancelledAt, 'full'),
+            })
+          : t('Visits are booked as soon as a plan starts.')
+      }
+    >
+      {Boolean(last?.cancelReason) && (
+        <Text tone="muted">
+          {t('Reason: {{reason}}', { reason: last.cancelReason })}
+        </Text>
+      )}
+
+      <Button label={t('Start a plan')} onPress={onStart} />
+    </Card>
+  );
+}
+
+/** A customer's plan and all that can be done with it, for them or the office. */
+export function PlanCard({ customer }) {
+  const query = useSubscription(customer.id);
+  const [sheet, openSheet] = useState(null);
+  const OpenSheet = SHEETS[sheet];
+
+  return (
+    <>
+      <QueryState query={query} compact>
+        {(subscription) =>
+          subscription && subscription.status !== 'cancelled' ? (
+            <LivePlan subscription={subscription} openSheet={openSheet} />
+          ) : (
+            <NoPlan last={subscription} onStart={() => openSheet('plan')} />
+          )
+        }
+      </QueryState>
+
+      {OpenSheet && (
+        <OpenSheet customer={customer} onClose={() => openSheet(null)} />
+      )}
+    </>
+  );
+}

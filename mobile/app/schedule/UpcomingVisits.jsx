@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { ShowMore, VisitRow } from '../../components/schedule';
+import {
+  Card,
+  EmptyState,
+  Menu,
+  QueryState,
+  Section,
+} from '../../components/ui';
+
+/** `rowProps(job)` says what each row does. */
+export function UpcomingVisits({ query, action, rowProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('Upcoming')} action={action}>
+      <QueryState query={query} compact>
+        <Menu>
+          {query.items.map((job) => (
+            <VisitRow key={job.id} job={job} {...rowProps(job)} />
+          ))}
+        </Menu>
+
+        {query.items.length === 0 && (
+          <Card>
+            <EmptyState
+              compact
+              icon="calendar-blank-outline"
+              title={t('No visits booked')}
+              message={t('Start or resume a plan to book them.')}
+            />
+          </Card>
+        )}
+
+        <ShowMore query={query} label={t('Show later visits')} />
+      </QueryState>
+    </Section>
+  );
+}

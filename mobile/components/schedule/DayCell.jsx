@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/data';
+import { makeStyles, useLayout, useTheme } from '../../hooks/ui';
+import { Icon, Text, Touchable } from '../ui';
+import { CLOSURE_KINDS } from './closureKinds';
+
+function toneOf({ pending }, isPast) {
+  if (!isPast) return 'brand';
+
+  return pending > 0 ? 'error' : 'muted';
+}
+
+export function DayCell({ date, today, day, closure, selected, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  const { isWide } = useLayout();
+
+  const isToday = date === today;
+  const isFirst = date.endsWith('-01');
+  const kind = closure && CLOSURE_KINDS[closure.kind];
+  const tone = day && tones[kind?.tone ?? toneOf(day, date < today)];
+  const stops = t('{{count}} stops', {
+    count: day?.stops ?? 0,
+    defaultValue_one: '{{count}} stop',
+  });
+
+  return (
+    <Touchable
+      aria-label={[format.date(date), stops, closure?.name]
+        .filter(Boolean)
+        .join(', ')}
+      aria-current={selected ? 'date' : undefined}
+      feedback="fill"
+      onPress={onPress}
+      style={[styles.cell, isWide && styles.roomy, selected && styles.selected]}
+    >
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text
+          variant={isWide ? 'label' : 'tag'}
+          numberOfLines={1}
+          color={
+            isToday ? colors.onBrand : colors[date < today ? 'muted' : 'text']
+          }
+        >
+          {isFirst && isWide
+            ? format.date(date, 'short')
+            : Number(date.slice(8))}
+        </Text>
+
+        {kind && !isToday && (
+          <Icon name={kind.icon} tone={kind.tone} size={13} />
+        )}
+      </View>
+
+      {day && (
+        <View style={[styles.stops, { backgroundColor: tone.tint }]}>
+          <Text
+            variant="tag"
+            color={tone.color}
+            align="center"
+            numberOfLines={1}
+          >
+            {isWide ? stops : day.stops}
+          </Text>
+        </View>
+      )}
+
+      {day && isWide && (
+        <Text variant="caption" tone="muted" align="center" numberOfLines={2}>
+          {day.zones.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  cell: {
+    flex: 1,
+    minHeight: 60,
+    padding: 2,
+    gap: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.sm,
+  },
+  roomy: { minHeight: 104, padding: space.xs, gap: space.xs },
+  selected: { borderColor: colors.brand },
+  number: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: 24,
+    minHeight: 24,
+    borderRadius: radius.round,
+  },
+  today: { backgroundColor: colors.brand, paddingHorizontal: space.xs },
+  stops: { paddingVertical: 3, borderRadius: radius.xs },
+}));

@@ -1,0 +1,42 @@
+import { skipReasonInput } from '@curbloop/domain/schemas/schedule';
+import { useTranslation } from 'react-i18next';
+
+import { useZodForm } from '../../hooks/ui';
+import { FormSheet, MoneyField, SwitchField, TextField } from '../ui';
+
+export function SkipReasonSheet({ reason, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const form = useZodForm(skipReasonInput, {
+    label: reason.label ?? '',
+    feeCents: reason.feeCents || null,
+    photoRequired: reason.photoRequired ?? false,
+  });
+
+  return (
+    <FormSheet
+      title={reason.label ? t('Edit reason') : t('Add a reason')}
+      form={form}
+      onSubmit={onSubmit}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="label"
+        label={t('Reason')}
+        hint={t('The customer reads this in their notice.')}
+      />
+      <MoneyField
+        control={form.control}
+        name="feeCents"
+        label={t('Fee')}
+        hint={t('Leave blank to charge nothing.')}
+      />
+      <SwitchField
+        control={form.control}
+        name="photoRequired"
+        icon="camera-outline"
+        label={t('Driver must take a photo')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,13 @@
+export { CalendarGrid } from './CalendarGrid';
+export { CLOSURE_KINDS } from './closureKinds';
+export { PastVisitCard } from './PastVisitCard';
+export { Preview } from './Preview';
+export { RebookSheet } from './RebookSheet';
+export { ShowMore } from './ShowMore';
+export { SkipReasonSheet } from './SkipReasonSheet';
+export { StopRow } from './StopRow';
+export { useVisitWords } from './useVisitWords';
+export { VisitFacts } from './VisitFacts';
+export { VisitPhotos } from './VisitPhotos';
+export { VisitRow } from './VisitRow';
+export { VisitsPreview } from './VisitsPreview';

@@ -1,0 +1,32 @@
+import { msg } from '@curbloop/domain/language';
+import { useQuery } from '@tanstack/react-query';
+
+import { subscriptionsApi } from '../../services/api/subscriptions';
+import { useScheduleAction } from './useScheduleAction';
+
+/** A customer's latest subscription, or null. */
+export const useSubscription = (customerId) =>
+  useQuery({
+    queryKey: ['subscriptions', { customerId }],
+    queryFn: () => subscriptionsApi.list({ customerId, limit: 1 }),
+    select: ({ items }) => items[0] ?? null,
+  });
+
+export const usePlanOptions = (customerId) =>
+  useQuery({
+    queryKey: ['subscriptions', 'options', customerId],
+    queryFn: () => subscriptionsApi.options(customerId),
+    staleTime: 0,
+  });
+
+export const useChoosePlan = () =>
+  useScheduleAction(subscriptionsApi.choose, msg('Plan saved'));
+
+export const usePausePlan = () =>
+  useScheduleAction(subscriptionsApi.pause, msg('Plan paused'));
+
+export const useResumePlan = () =>
+  useScheduleAction(subscriptionsApi.resume, msg('Plan resumed'));
+
+export const useCancelPlan = () =>
+  useScheduleAction(subscriptionsApi.cancel, msg('Plan cancelled'));
