@@ -42,3 +42,34 @@ export function describeService({ serviceDate, serviceEndDate }, format, t) {
     to: format.date(serviceEndDate, 'full'),
   });
 }
+
+export const PAID_WITH = {
+  gift: msg('Paid with gift money'),
+  credit: msg('Paid with credit'),
+  card: msg('Paid by card'),
+  cash: msg('Paid in cash'),
+  check: msg('Paid by check'),
+};
+
+/** The `{label, value, strong}` rows under an invoice's lines. */
+export function sumsOf(invoice, format, t) {
+  const { taxCents, refundedCents, paidCents, dueCents } = invoice;
+  const rate = format.percent(invoice.taxPercent / 100, 4);
+
+  const row = (label, cents, strong = false) => ({
+    label,
+    value: format.money(cents),
+    strong,
+  });
+
+  return [
+    taxCents > 0 && row(t('Subtotal'), invoice.subtotalCents),
+    taxCents > 0 && row(t('Sales tax at {{rate}}', { rate }), taxCents),
+    row(t('Total'), invoice.amountCents, true),
+    ...invoice.paidWith.map(({ method, cents }) =>
+      row(t(PAID_WITH[method]), cents),
+    ),
+    refundedCents > 0 && row(t('Refunded'), refundedCents),
+    paidCents > 0 && dueCents > 0 && row(t('Amount due'), dueCents, true),
+  ].filter(Boolean);
+}

@@ -1,4 +1,8 @@
-import { cardLabel, expiryOf } from '@curbloop/domain/billing/cards';
+import {
+  cardLabel,
+  expiryOf,
+  warningDateOf,
+} from '@curbloop/domain/billing/cards';
 import { isServed } from '@curbloop/domain/customers';
 import { addDays, timeIn } from '@curbloop/domain/dates';
 import { msg } from '@curbloop/domain/language';
@@ -11,7 +15,6 @@ import { Card } from '../models.js';
 import { CARD_EXPIRING } from '../notices.js';
 import { queueCharges } from './charge-queue.js';
 
-const WARNING_DAYS = 21;
 const WARNING_TIME = '10:00';
 
 /** Cards by customer. With no processor connected, nobody has one. */
@@ -35,7 +38,6 @@ async function announceCard(ctx, customerId, activity) {
 /** Puts a confirmed card on file, and tries it on whatever is unpaid. */
 export async function putCardOnFile(ctx, customerId, details) {
   const { customerRef, brand, last4, expMonth, expYear } = details;
-  const expiry = expiryOf(details);
 
   await Card.of(ctx).destroy({ where: { customerId } });
 
@@ -46,7 +48,7 @@ export async function putCardOnFile(ctx, customerId, details) {
     last4,
     expMonth,
     expYear,
-    warnOn: expiry && addDays(expiry, -WARNING_DAYS),
+    warnOn: warningDateOf(details),
   });
 
   await queueCharges(ctx, { customerId });

@@ -4,6 +4,7 @@ import {
   reversiblePayments,
   standingPayments,
 } from '@curbloop/domain/billing/ledger';
+import { METHODS } from '@curbloop/domain/billing/words';
 import { isOffice } from '@curbloop/domain/roles';
 
 import { notFound } from '#platform';
@@ -61,6 +62,25 @@ function historyOf(invoice, entries, attempts) {
     .sort((a, b) => a.at - b.at);
 }
 
+/** What each method paid, leaving out payments that were taken back. */
+function paidWith(entries) {
+  const sum = (kind, end, method) =>
+    sumCents(
+      entries.filter((entry) => entry.kind === kind && entry[end] === method),
+    );
+
+  return Object.keys(METHODS)
+    .map((method) => ({
+      method,
+      cents:
+        sum('payment', 'source', method) - sum('reversal', 'target', method),
+    }))
+    .filter(({ cents }) => cents > 0);
+}
+
+const touchesInvoice = ({ source, target }) =>
+  source === 'invoice' || target === 'invoice';
+
 /** An invoice with all that happened to it. Names and notes are the office's. */
 export async function describeInvoice(ctx, id) {
   const isForOffice = isOffice(ctx.actor.role);
@@ -80,6 +100,7 @@ export async function describeInvoice(ctx, id) {
   const refunding = attempts.filter(
     ({ kind, status }) => kind === 'refund' && status === 'pending',
   );
+  const lastRefund = attempts.findLast(({ kind }) => kind === 'refund');
   const standing = standingPayments(entries, refunding);
   const reversible = reversiblePayments(invoice, standing);
   const history = historyOf(invoice, entries, attempts);
@@ -93,6 +114,11 @@ export async function describeInvoice(ctx, id) {
     ridesNextCharge:
       Boolean(card) && dueCents > 0 && isBelowMinimum(ctx, dueCents),
     refundingCents: sumCents(refunding),
+    refundRefusal:
+      lastRefund?.status === 'declined'
+        ? { cents: lastRefund.cents, reason: lastRefund.reason }
+        : null,
+    paidWith: paidWith(entries.filter(touchesInvoice)),
     payments: standing.map((part) => ({
       id: part.payment.id,
       method: part.payment.source,

@@ -34,7 +34,8 @@ export async function listBalanceChanges(ctx, customerId, { cursor, limit }) {
 
   const rows = await ctx.sql(
     `SELECT changes.id, changes.balance, changes.cents, entries.kind,
-            entries.source, changes.created_at AS "createdAt",
+            entries.source, entries.date::text,
+            changes.created_at AS "createdAt",
             entries.invoice_id AS "invoiceId", invoices.number AS "invoiceNumber",
             CASE WHEN entries.source = 'company' THEN entries.note END AS reason
      FROM balance_changes AS changes

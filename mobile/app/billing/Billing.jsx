@@ -1,0 +1,175 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionMenu,
+  Button,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  SplitView,
+  Stack,
+  Text,
+} from '../../components/ui';
+import {
+  useBillingParams,
+  useBillingSummary,
+  useInvoices,
+} from '../../hooks/billing';
+import { useFormat, useMe } from '../../hooks/data';
+import { useDisclosure, useLayout } from '../../hooks/ui';
+import { ChargeSheet } from './ChargeSheet';
+import { ExportSheet } from './ExportSheet';
+import { InvoicePage } from './Invoice';
+import { InvoiceFilters, LIST_WIDTH } from './InvoiceFilters';
+import { InvoiceList, useRetryAll } from './InvoiceList';
+
+function Figures({ summary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const figures = [
+    [t('Revenue this month'), summary?.revenueThisMonthCents],
+    [t('Owed to you'), summary?.unpaid.dueCents],
+  ];
+
+  return (
+    <Row gap="xxxl" align="start">
+      {figures.map(([label, cents]) => (
+        <Stack key={label} gap="none">
+          <Text variant="title">{summary ? format.money(cents) : '–'}</Text>
+          <Text tone="muted">{label}</Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+function HeaderActions({ retryAll, onCharge, onExport, onSalesTax }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const isOwner = useMe().role === 'owner';
+
+  const charge = {
+    label: t('One-off charge'),
+    icon: 'plus',
+    onPress: onCharge,
+  };
+  const books = {
+    label: t('Export'),
+    icon: 'tray-arrow-down',
+    onPress: onExport,
+  };
+
+  const more = [
+    !isWide && books,
+    retryAll,
+    isOwner && {
+      label: t('Sales tax'),
+      icon: 'percent-outline',
+      onPress: onSalesTax,
+    },
+  ];
+
+  return (
+    <>
+      {isWide && <Button size="small" variant="onHeader" {...books} />}
+      {isOwner &&
+        (isWide ? (
+          <Button size="small" {...charge} />
+        ) : (
+          <IconButton {...charge} />
+        ))}
+      {more.some(Boolean) && (
+        <ActionMenu
+          label={t('More for billing')}
+          title={t('Billing')}
+          actions={more}
+        />
+      )}
+    </>
+  );
+}
+
+export function Billing({ navigation }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const chargeSheet = useDisclosure();
+  const exportSheet = useDisclosure();
+
+  const list = useBillingParams();
+  const invoices = useInvoices(list.filter);
+  const summary = useBillingSummary().data;
+  const retryAll = useRetryAll(summary);
+
+  const openId = isWide ? list.openId : undefined;
+  const open = ({ id }) =>
+    isWide ? list.change({ id }) : navigation.navigate('Invoice', { id });
+
+  const hasNone =
+    invoices.isSuccess &&
+    !invoices.isPlaceholderData &&
+    invoices.items.length === 0 &&
+    !list.isFiltered;
+
+  return (
+    <Screen
+      title={t('Billing')}
+      width="full"
+      scroll={false}
+      header={<Figures summary={summary} />}
+      actions={
+        <HeaderActions
+          retryAll={retryAll}
+          onCharge={chargeSheet.open}
+          onExport={exportSheet.open}
+          onSalesTax={() => navigation.navigate('SalesTax')}
+        />
+      }
+    >
+      {hasNone ? (
+        <EmptyState
+          icon="receipt-text-outline"
+          title={t('No invoices yet')}
+          message={t(
+            'Each finished visit, and each month of a monthly plan, is invoiced here by itself.',
+          )}
+          action={{
+            label: t('Plan a route'),
+            onPress: () => navigation.navigate('Routes'),
+          }}
+        />
+      ) : (
+        <>
+          <InvoiceFilters list={list} summary={summary} />
+
+          <SplitView
+            listWidth={LIST_WIDTH}
+            list={
+              <InvoiceList
+                query={invoices}
+                list={list}
+                openId={openId}
+                retryAll={retryAll}
+                onOpen={open}
+              />
+            }
+            detail={openId && <InvoicePage key={openId} id={openId} />}
+            placeholder={
+              <EmptyState
+                icon="receipt-text-outline"
+                title={t('Choose an invoice')}
+                message={t('Its lines, payments and retries open here.')}
+              />
+            }
+          />
+        </>
+      )}
+
+      {chargeSheet.visible && (
+        <ChargeSheet onCharged={open} onClose={chargeSheet.close} />
+      )}
+      {exportSheet.visible && <ExportSheet onClose={exportSheet.close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { useTranslation } from 'react-i18next';
+
+import { InvoiceRow } from '../../components/billing';
+import { PagedList } from '../../components/lists';
+import { Button, EmptyState, Row, Text } from '../../components/ui';
+import { useInvoiceTotals, useRetryFailed } from '../../hooks/billing';
+import { useFormat, useMe } from '../../hooks/data';
+import { useConfirm } from '../../hooks/ui';
+
+/** An action that asks, and then retries every failed invoice. */
+export function useRetryAll(summary) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const { services } = useMe();
+  const retry = useRetryFailed();
+
+  async function onPress() {
+    const { count, dueCents } = summary.failed;
+
+    const agreed = await confirm({
+      title: t('Retry {{count}} failed invoices?', {
+        count,
+        defaultValue_one: 'Retry {{count}} failed invoice?',
+      }),
+      message: t(
+        'Their cards are tried now for {{amount}} in all. The automatic retries keep their dates.',
+        {
+          amount: format.money(dueCents),
+        },
+      ),
+      confirmLabel: t('Retry all'),
+    });
+
+    if (agreed) retry.mutate();
+  }
+
+  return (
+    services.billing &&
+    summary?.failed.count > 0 && {
+      label: t('Retry all failed'),
+      icon: 'refresh',
+      onPress,
+    }
+  );
+}
+
+function Totals({ filter }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const totals = useInvoiceTotals(filter).data;
+
+  if (!totals?.count) return null;
+
+  const { count, billedCents, dueCents } = totals;
+  const isAboutDebt = ['unpaid', 'open', 'failed'].includes(filter.status);
+
+  return (
+    <Row justify="between" wrap>
+      <Text tone="muted">
+        {t('{{number}} invoices', {
+          count,
+          number: format.number(count),
+          defaultValue_one: '{{number}} invoice',
+        })}
+      </Text>
+
+      {billedCents > 0 && (
+        <Text variant="label">
+          {isAboutDebt
+            ? t('{{amount}} due', { amount: format.money(dueCents) })
+            : t('{{amount}} billed', { amount: format.money(billedCents) })}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function InvoiceList({ query, list, openId, retryAll, onOpen }) {
+  const { t } = useTranslation();
+  const { status, ...narrowing } = list.filter;
+
+  const isWholeStatus = !Object.values(narrowing).some(Boolean);
+  const isAllClear = isWholeStatus && ['unpaid', 'failed'].includes(status);
+
+  const empty = isAllClear
+    ? {
+        icon: 'check-all',
+        title: t('Nothing to chase'),
+        message: t('No invoice is in this state right now.'),
+      }
+    : {
+        icon: 'text-box-search-outline',
+        title: t('No invoices match'),
+        message: t('Try fewer words, or another filter.'),
+      };
+
+  return (
+    <PagedList
+      key={JSON.stringify(list.filter)}
+      query={query}
+      label={t('Invoices')}
+      header={
+        <>
+          <Totals filter={list.filter} />
+          {retryAll && isWholeStatus && status === 'failed' && (
+            <Button variant="outline" size="small" {...retryAll} />
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          {...empty}
+          action={{ label: t('Show all invoices'), onPress: list.clear }}
+        />
+      }
+      renderItem={({ item }) => (
+        <InvoiceRow
+          card
+          byCustomer
+          invoice={item}
+          selected={item.id === openId}
+          onPress={() => onOpen(item)}
+        />
+      )}
+    />
+  );
+}

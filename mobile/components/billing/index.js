@@ -1,0 +1,12 @@
+export { AmountCard } from './AmountCard';
+export { BalanceChangeRow } from './BalanceChangeRow';
+export { CardOnFile } from './CardOnFile';
+export { CreditSheet } from './CreditSheet';
+export { DateRangeFields, periodsAround } from './DateRangeFields';
+export { InvoiceBanner } from './InvoiceBanner';
+export { InvoiceHistory } from './InvoiceHistory';
+export { InvoiceLines } from './InvoiceLines';
+export { InvoiceRow, InvoiceStatus } from './InvoiceRow';
+export { PaymentSheet } from './PaymentSheet';
+export { ReasonSheet } from './ReasonSheet';
+export { RefundSheet } from './RefundSheet';
