@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogSection, PlanRow, PlanSheet } from '../../components/catalog';
@@ -5,6 +6,7 @@ import { useCatalogEditor, usePlans, useSavePlan } from '../../hooks/catalog';
 
 export function PlanSection({ customerCounts = {} }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const plans = usePlans();
 
   const editor = useCatalogEditor({
@@ -13,6 +15,15 @@ export function PlanSection({ customerCounts = {} }) {
     archiveMessage: t(
       'Nobody new can choose it. Its customers keep their visits and prices.',
     ),
+
+    moreActions: ({ id: planId, frequency }) => [
+      customerCounts[planId] > 0 &&
+        frequency !== 'one_time' && {
+          label: t('Change the price for its customers'),
+          icon: 'cash-edit',
+          onPress: () => navigation.navigate('PriceChanges', { planId }),
+        },
+    ],
   });
 
   return (

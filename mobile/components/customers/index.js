@@ -1,2 +1,10 @@
+export { ActiveFilters } from './ActiveFilters';
 export { BinsField } from './BinsField';
+export { ContactFields, zoneIn } from './ContactFields';
+export { CustomerRow } from './CustomerRow';
 export { CustomerStatus } from './CustomerStatus';
+export { BinsCard, ContactCard, EditableCard, NotesCard } from './DetailCards';
+export { DetailLine } from './DetailLine';
+export { FilterFields } from './FilterFields';
+export { Standing } from './Standing';
+export { StatusChips } from './StatusChips';

@@ -9,7 +9,12 @@ import { useConfirm } from '../ui';
  * What can be done with plans or with zones. `filter` is the customer list's
  * parameter for one of them. Staff may only look.
  */
-export function useCatalogEditor({ save, filter, archiveMessage }) {
+export function useCatalogEditor({
+  save,
+  filter,
+  archiveMessage,
+  moreActions,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -32,6 +37,7 @@ export function useCatalogEditor({ save, filter, archiveMessage }) {
       icon: 'pencil-outline',
       onPress: () => setEditing(record),
     },
+    ...(moreActions?.(record) ?? []),
     record.archived
       ? {
           label: t('Restore'),

@@ -14,3 +14,5 @@ export {
   useUpdateCustomer,
 } from './useCustomers';
 export { useSelection } from './useSelection';
+export { useFilterFields } from './useFilterFields';
+export { useListParams } from './useListParams';

@@ -1,0 +1,87 @@
+import { tagChanges } from '@curbloop/domain/schemas/customers';
+import { useTranslation } from 'react-i18next';
+
+import { BulkBar, FormSheet, TagsField } from '../../components/ui';
+import {
+  useChangeTags,
+  useExportCustomers,
+  useTagNames,
+} from '../../hooks/customers';
+import { useFormat } from '../../hooks/data';
+import { useDisclosure, useZodForm } from '../../hooks/ui';
+
+function TagSheet({ selection, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const known = useTagNames();
+  const changeTags = useChangeTags();
+  const form = useZodForm(tagChanges, { add: [], remove: [] });
+
+  async function save(changes) {
+    await changeTags.mutateAsync({ ...selection.request, ...changes });
+    selection.finish();
+  }
+
+  return (
+    <FormSheet
+      title={t('Tag {{number}} customers', {
+        count: selection.count,
+        number: format.number(selection.count),
+        defaultValue_one: 'Tag {{number}} customer',
+      })}
+      form={form}
+      submitLabel={t('Save tags')}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <TagsField
+        control={form.control}
+        name="add"
+        label={t('Tags to add')}
+        suggestions={known}
+      />
+
+      {known.length > 0 && (
+        <TagsField
+          control={form.control}
+          name="remove"
+          label={t('Tags to remove')}
+          suggestions={known}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function BulkActions({ selection }) {
+  const { t } = useTranslation();
+  const exportCustomers = useExportCustomers();
+  const tagSheet = useDisclosure();
+
+  const actions = [
+    { label: t('Tag'), icon: 'label-outline', onPress: tagSheet.open },
+    {
+      label: t('Export'),
+      icon: 'tray-arrow-down',
+      loading: exportCustomers.isPending,
+      onPress: () => exportCustomers.mutate(selection.request),
+    },
+  ];
+
+  return (
+    <>
+      <BulkBar
+        count={selection.count}
+        actions={actions.map((action) => ({
+          ...action,
+          disabled: selection.count === 0,
+        }))}
+        onClear={selection.finish}
+      />
+
+      {tagSheet.visible && (
+        <TagSheet selection={selection} onClose={tagSheet.close} />
+      )}
+    </>
+  );
+}

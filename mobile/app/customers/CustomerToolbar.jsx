@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActiveFilters,
+  FilterFields,
+  StatusChips,
+} from '../../components/customers';
+import {
+  Button,
+  ChipsField,
+  IconButton,
+  Row,
+  SearchBar,
+  Sheet,
+  Stack,
+} from '../../components/ui';
+import { useFilterFields } from '../../hooks/customers';
+import { useFormat } from '../../hooks/data';
+import { useDisclosure, useLayout } from '../../hooks/ui';
+
+export const LIST_WIDTH = 360;
+
+function FilterSheet({ list, fields, total = 0, ...sheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Sheet
+      {...sheet}
+      title={t('Filter and sort')}
+      size="small"
+      footer={
+        <Row>
+          <Button variant="outline" label={t('Clear')} onPress={list.clear} />
+          <Button
+            flex
+            label={t('Show {{number}} customers', {
+              count: total,
+              number: format.number(total),
+              defaultValue_one: 'Show {{number}} customer',
+            })}
+            onPress={sheet.onClose}
+          />
+        </Row>
+      }
+    >
+      <FilterFields
+        fields={fields}
+        filter={list.filter}
+        onChange={list.change}
+      />
+
+      <ChipsField
+        label={t('Sort')}
+        options={[
+          { value: undefined, label: t('By name') },
+          { value: 'newest', label: t('Newest first') },
+        ]}
+        value={list.sort}
+        onChange={(sort) => list.change({ sort })}
+      />
+    </Sheet>
+  );
+}
+
+/** Search and filters. `summary` is the list's first page, with its counts. */
+export function CustomerToolbar({ list, summary }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { filter, change } = list;
+  const fields = useFilterFields(filter);
+  const sheet = useDisclosure();
+
+  return (
+    <>
+      <Stack
+        gap={isWide ? 'xl' : 'md'}
+        style={isWide && { flexDirection: 'row', alignItems: 'center' }}
+      >
+        <Row gap="sm" style={isWide && { width: LIST_WIDTH, maxWidth: '46%' }}>
+          <Stack flex>
+            <SearchBar
+              value={list.text}
+              onChange={list.setText}
+              placeholder={t('Name, address, phone, email')}
+            />
+          </Stack>
+
+          <IconButton
+            icon="tune-variant"
+            variant="tinted"
+            label={t('Filter and sort')}
+            onPress={sheet.open}
+          />
+        </Row>
+
+        <StatusChips
+          counts={summary?.statusCounts}
+          value={filter.status}
+          onChange={(status) => change({ status })}
+        />
+      </Stack>
+
+      <ActiveFilters fields={fields} filter={filter} onChange={change} />
+
+      <FilterSheet
+        visible={sheet.visible}
+        list={list}
+        fields={fields}
+        total={summary?.total}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}

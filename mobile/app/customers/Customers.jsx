@@ -1,0 +1,209 @@
+import { useTranslation } from 'react-i18next';
+
+import { CustomerRow } from '../../components/customers';
+import { PagedList } from '../../components/lists';
+import {
+  ActionMenu,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SplitView,
+} from '../../components/ui';
+import {
+  useCustomers,
+  useExportCustomers,
+  useListParams,
+  useSelection,
+} from '../../hooks/customers';
+import { useFormat } from '../../hooks/data';
+import { useDisclosure, useLayout } from '../../hooks/ui';
+import { AddCustomerSheet } from './AddCustomerSheet';
+import { BulkActions } from './BulkActions';
+import { CustomerPage } from './Customer';
+import { CustomerToolbar, LIST_WIDTH } from './CustomerToolbar';
+
+function HeaderActions({ filter, selection, onAdd, onImport }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const exportCustomers = useExportCustomers();
+
+  if (selection.isPicking) {
+    return (
+      <Button
+        size="small"
+        variant="onHeader"
+        label={selection.isEveryone ? t('Select none') : t('Select all')}
+        onPress={selection.isEveryone ? selection.pickNone : selection.pickAll}
+      />
+    );
+  }
+
+  const add = { label: t('Add customer'), icon: 'plus', onPress: onAdd };
+  const select = {
+    label: t('Select'),
+    icon: 'checkbox-multiple-marked-outline',
+    onPress: selection.pickNone,
+  };
+
+  return (
+    <>
+      {isWide && <Button size="small" variant="onHeader" {...select} />}
+      {isWide ? <Button size="small" {...add} /> : <IconButton {...add} />}
+
+      <ActionMenu
+        label={t('More for this list')}
+        title={t('Customers')}
+        actions={[
+          !isWide && {
+            ...select,
+            hint: t('Tag, message or export several at once'),
+          },
+          {
+            label: t('Export this list'),
+            hint: t('As a spreadsheet'),
+            icon: 'tray-arrow-down',
+            onPress: () => exportCustomers.mutate({ filter }),
+          },
+          {
+            label: t('Import customers'),
+            hint: t('From a spreadsheet or another app'),
+            icon: 'tray-arrow-up',
+            onPress: onImport,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function NoCustomers({ list, onAdd, onImport }) {
+  const { t } = useTranslation();
+
+  if (Object.values(list.filter).some(Boolean)) {
+    return (
+      <EmptyState
+        icon="account-search-outline"
+        title={t('No customers match')}
+        message={t('Try fewer words, or another filter.')}
+        action={{ label: t('Show everyone'), onPress: list.clear }}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon="account-group-outline"
+      title={t('No customers yet')}
+      message={t(
+        'Add them here, bring them from a spreadsheet, or let them sign up online.',
+      )}
+      action={{ label: t('Add your first customer'), onPress: onAdd }}
+    >
+      <Button
+        variant="quiet"
+        label={t('Import customers')}
+        onPress={onImport}
+      />
+    </EmptyState>
+  );
+}
+
+export function Customers({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isWide } = useLayout();
+  const addSheet = useDisclosure();
+
+  const list = useListParams();
+  const { filter, sort, openId } = list;
+  const customers = useCustomers({ ...filter, sort });
+  const summary = customers.data?.pages[0];
+  const selection = useSelection(filter, summary?.total);
+
+  const open = (id) =>
+    isWide ? list.change({ id }) : navigation.navigate('Customer', { id });
+  const ways = {
+    onAdd: addSheet.open,
+    onImport: () => navigation.navigate('Import'),
+  };
+  const hasNobody =
+    summary?.total === 0 &&
+    !customers.isPlaceholderData &&
+    !Object.values(filter).some(Boolean);
+
+  const rows = (
+    <PagedList
+      key={JSON.stringify([filter, sort])}
+      query={customers}
+      label={t('Customers')}
+      empty={<NoCustomers list={list} {...ways} />}
+      renderItem={({ item }) => (
+        <CustomerRow
+          customer={item}
+          isOpen={isWide && item.id === openId}
+          selection={selection}
+          onOpen={open}
+        />
+      )}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('Customers')}
+      subtitle={
+        summary &&
+        t('{{number}} customers', {
+          count: summary.total,
+          number: format.number(summary.total),
+          defaultValue_one: '{{number}} customer',
+        })
+      }
+      width="full"
+      scroll={false}
+      actions={
+        <HeaderActions filter={filter} selection={selection} {...ways} />
+      }
+      footer={selection.isPicking && <BulkActions selection={selection} />}
+    >
+      {hasNobody ? (
+        <NoCustomers list={list} {...ways} />
+      ) : (
+        <>
+          <CustomerToolbar list={list} summary={summary} />
+
+          <SplitView
+            listWidth={LIST_WIDTH}
+            list={rows}
+            detail={
+              openId && (
+                <CustomerPage
+                  key={openId}
+                  id={openId}
+                  isPane
+                  tab={list.tab}
+                  onTab={(tab) => list.change({ tab })}
+                  onOpenCustomer={open}
+                />
+              )
+            }
+            placeholder={
+              <EmptyState
+                icon="card-account-details-outline"
+                title={t('Choose a customer')}
+                message={t(
+                  'Their plan, visits, invoices and messages open here.',
+                )}
+              />
+            }
+          />
+        </>
+      )}
+
+      {addSheet.visible && (
+        <AddCustomerSheet onOpen={open} onClose={addSheet.close} />
+      )}
+    </Screen>
+  );
+}

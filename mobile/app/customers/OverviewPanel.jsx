@@ -1,0 +1,58 @@
+import { isServed } from '@curbloop/domain/customers';
+import { useTranslation } from 'react-i18next';
+
+import { BinsCard, ContactCard, NotesCard } from '../../components/customers';
+import { Banner, Grid, Stack } from '../../components/ui';
+import { useMe } from '../../hooks/data';
+import { OnboardingPanel } from '../onboarding/OnboardingPanel';
+import { PlanCard } from '../schedule/PlanCard';
+import { AddressCard } from './AddressCard';
+import { ReferralsCard } from './ReferralsCard';
+
+export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
+  const { t } = useTranslation();
+  const { services } = useMe();
+  const { zone, postcode, subscription, onboarding } = customer;
+
+  const checklist = isServed(customer) && (
+    <OnboardingPanel customer={customer} />
+  );
+  const isSettlingIn =
+    Boolean(onboarding?.stage) && onboarding.stage !== 'complete';
+
+  return (
+    <>
+      {!zone?.postcodes.includes(postcode) && (
+        <Banner
+          tone="warning"
+          message={t('None of your zones has ZIP {{postcode}}.', { postcode })}
+        />
+      )}
+
+      {Boolean(zone ?? subscription) && <PlanCard customer={customer} />}
+      {isSettlingIn && checklist}
+
+      <Grid minWidth={290} maxColumns={2}>
+        <Stack>
+          <ContactCard
+            customer={customer}
+            offersTexts={services.sms}
+            onEdit={() => openSheet('contact')}
+          />
+          <NotesCard customer={customer} onEdit={() => openSheet('notes')} />
+          <BinsCard customer={customer} onEdit={() => openSheet('bins')} />
+        </Stack>
+
+        <Stack>
+          <AddressCard
+            customer={customer}
+            onEdit={() => openSheet('contact')}
+          />
+          <ReferralsCard customer={customer} onOpen={onOpenCustomer} />
+        </Stack>
+      </Grid>
+
+      {!isSettlingIn && checklist}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useDebounced } from '../ui';
+
+const SEARCH_DELAY_MS = 150;
+
+const FILTER_NAMES = [
+  'q',
+  'status',
+  'segment',
+  'zoneId',
+  'planId',
+  'tag',
+  'postcode',
+];
+
+const filterIn = (params) =>
+  Object.fromEntries(FILTER_NAMES.map((name) => [name, params[name]]));
+
+/** The customer list's state, which lives in its URL. `text` runs ahead of `q`. */
+export function useListParams() {
+  const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const { q = '' } = params;
+
+  const [text, setText] = useState(q);
+  const [seenQ, setSeenQ] = useState(q);
+  const settled = useDebounced(text, SEARCH_DELAY_MS);
+
+  // A link or Back changed the search.
+  if (q !== seenQ) {
+    setSeenQ(q);
+
+    if (q !== settled) setText(q);
+  }
+
+  const search = useEffectEvent((typed) => {
+    if (typed !== q) navigation.setParams({ q: typed || undefined });
+  });
+
+  useEffect(() => search(settled), [settled]);
+
+  return {
+    filter: filterIn(params),
+    sort: params.sort,
+    openId: params.id,
+    tab: params.tab,
+    text,
+    setText,
+    change: (changes) => navigation.setParams(changes),
+    clear: () => navigation.setParams(filterIn({})),
+  };
+}
