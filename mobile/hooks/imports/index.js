@@ -1,2 +1,12 @@
-export { useUploadProgress } from './useUploadProgress';
+export {
+  useCustomerImport,
+  useCustomerImports,
+  useImportedCustomers,
+  useImportTemplate,
+  useInviteImported,
+  useProblemRows,
+  useUndoImport,
+} from './useCustomerImports';
+export { IMPORT_STEPS, useImportWizard } from './useImportWizard';
 export { usePickFile } from './usePickFile';
+export { useUploadProgress } from './useUploadProgress';

@@ -17,8 +17,9 @@ const COMMA_AFTER_NUMBER = /^#?(\d+[A-Z]?) ?,? (?=\D)/i;
 
 const UNIT_WORD = [...UNIT_KINDS.keys()].join('|');
 const UNIT_NAME = '[A-Z]{0,2}-?\\d[\\w-]*|[A-Z]';
+const UNIT_PLACE = 'Rear|Upper|Lower|Upstairs|Downstairs|Basement';
 const UNIT = new RegExp(
-  `(?:^| )((?:(?:${UNIT_WORD})(?: #?|(?=\\d))|#)(?:${UNIT_NAME}))(?= |$)`,
+  `(?:^| )((?:(?:${UNIT_WORD})(?: #?|(?=\\d))|#)(?:${UNIT_NAME})(?= |$)|(?:${UNIT_PLACE})$)`,
   'gi',
 );
 
@@ -112,7 +113,10 @@ export function describeAddress({
   const known = lookupPostcode(postcode);
   const city = given.city || known?.city || null;
   const state = given.state ?? known?.state ?? null;
-  const streetLine = spaced(number, street, unit);
+
+  // Without its comma, "The Cottage" would be read back as part of the street.
+  const separator = unit.replace(UNIT, '').trim() ? ',' : '';
+  const streetLine = spaced(number, street + separator, unit);
   const keys = streetKeys(street);
 
   return {

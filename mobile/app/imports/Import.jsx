@@ -1,0 +1,116 @@
+import { CUSTOMER_FILE_LIMITS } from '@curbloop/domain/schemas/imports';
+import { useTranslation } from 'react-i18next';
+
+import { UploadProgress } from '../../components/imports';
+import {
+  Banner,
+  Button,
+  Card,
+  IconDisc,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { usePlans, useZones } from '../../hooks/catalog';
+import { useFormat } from '../../hooks/data';
+import {
+  useImportTemplate,
+  useImportWizard,
+  usePickFile,
+} from '../../hooks/imports';
+import { ImportWizard } from './ImportWizard';
+import { PastImports } from './PastImports';
+
+export function Import({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const catalog = [
+    usePlans({ archived: false }),
+    useZones({ archived: false }),
+  ];
+  const template = useImportTemplate();
+  const pickFile = usePickFile(CUSTOMER_FILE_LIMITS);
+
+  const openImport = ({ id }) => navigation.navigate('ImportDetail', { id });
+  const wizard = useImportWizard({ onImported: openImport });
+
+  async function chooseFile() {
+    const file = await pickFile();
+
+    if (file) wizard.open(file);
+  }
+
+  if (wizard.draft) return <ImportWizard wizard={wizard} />;
+
+  return (
+    <Screen
+      title={t('Import customers')}
+      subtitle={t('Move in from another system')}
+    >
+      {catalog.some(({ data }) => data?.items.length === 0) && (
+        <Banner
+          tone="warning"
+          title={t('Set up plans and zones first')}
+          message={t('Customers need both to get their visits.')}
+          action={{
+            label: t('Plans & Zones'),
+            onPress: () => navigation.navigate('Plans'),
+          }}
+        />
+      )}
+
+      <Card gap="lg">
+        <Stack align="center" gap="sm" padding="sm">
+          <IconDisc icon="account-arrow-right-outline" size={72} />
+          <Text variant="heading" level={2} align="center">
+            {t('Bring your customer list')}
+          </Text>
+          <Text tone="muted" align="center">
+            {t(
+              'Use an export from Jobber, Housecall Pro, QuickBooks, Square or Google Contacts, or your own spreadsheet. You see a preview first, and nothing is sent or charged.',
+            )}
+          </Text>
+        </Stack>
+
+        {wizard.error && (
+          <Banner
+            tone="error"
+            title={t("We couldn't use that file")}
+            message={wizard.error.message}
+          />
+        )}
+
+        {wizard.isBusy ? (
+          <UploadProgress
+            progress={wizard.progress}
+            workLabel={t('Reading the file')}
+          />
+        ) : (
+          <Stack gap="sm">
+            <Button
+              label={t('Choose a file')}
+              icon="tray-arrow-up"
+              onPress={chooseFile}
+            />
+            <Button
+              label={t('Download a template')}
+              icon="tray-arrow-down"
+              variant="quiet"
+              loading={template.isPending}
+              onPress={() => template.mutate()}
+            />
+          </Stack>
+        )}
+
+        <Text variant="caption" tone="muted" align="center">
+          {t('CSV or Excel (.xlsx), up to {{rows}} rows and {{megabytes}} MB', {
+            rows: format.number(CUSTOMER_FILE_LIMITS.rows),
+            megabytes: CUSTOMER_FILE_LIMITS.megabytes,
+          })}
+        </Text>
+      </Card>
+
+      <PastImports onOpen={openImport} />
+    </Screen>
+  );
+}

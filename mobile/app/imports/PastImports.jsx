@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListRow, Menu, Pill, QueryState } from '../../components/ui';
+import { useFormat } from '../../hooks/data';
+import { useCustomerImports } from '../../hooks/imports';
+
+export function PastImports({ onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const imports = useCustomerImports();
+
+  if (imports.data && imports.items.length === 0) return null;
+
+  return (
+    <QueryState query={imports} compact>
+      {() => (
+        <>
+          <Menu title={t('Past imports')}>
+            {imports.items.map((record) => (
+              <ListRow
+                key={record.id}
+                icon="file-table-outline"
+                tone={record.undoneAt ? 'muted' : 'info'}
+                title={record.fileName}
+                hint={t('{{created}} new, {{updated}} updated · {{time}}', {
+                  created: format.number(record.created),
+                  updated: format.number(record.updated),
+                  time: format.dateTime(record.createdAt),
+                })}
+                trailing={
+                  record.undoneAt && <Pill tone="muted" label={t('Undone')} />
+                }
+                onPress={() => onOpen(record)}
+              />
+            ))}
+          </Menu>
+
+          {imports.hasNextPage && (
+            <Button
+              variant="quiet"
+              label={t('Show more')}
+              onPress={() => imports.fetchNextPage()}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,45 @@
+import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
+import { Op } from 'sequelize';
+
+import { Customer } from '../../customers/index.js';
+
+const SERVED = { status: ['active', 'paused'] };
+
+const APPROXIMATE = {
+  ...SERVED,
+  [Op.or]: [{ pinSource: null }, { pinSource: { [Op.notIn]: EXACT_SOURCES } }],
+};
+
+/** The ZIPs of the company's zones and customers. */
+export async function servedPostcodes(ctx) {
+  const rows = await ctx.sql(
+    `SELECT unnest(postcodes) AS postcode FROM zones
+     WHERE company_id = $companyId AND NOT archived
+     UNION
+     SELECT postcode FROM customers
+     WHERE company_id = $companyId AND erased_at IS NULL
+     ORDER BY postcode`,
+  );
+
+  return rows.map((row) => row.postcode);
+}
+
+/** A page of the served homes that need a pin, and how many do and don't. */
+export async function approximatePins(ctx, { cursor, limit }) {
+  const customers = Customer.of(ctx);
+
+  const [page, served, approximate] = await Promise.all([
+    customers.page({
+      where: APPROXIMATE,
+      attributes: ['id', 'name', 'address', 'lat', 'lng', 'pinSource'],
+      raw: true,
+      by: ['name'],
+      cursor,
+      limit,
+    }),
+    customers.count({ where: SERVED }),
+    customers.count({ where: APPROXIMATE }),
+  ]);
+
+  return { ...page, approximate, exact: served - approximate };
+}

@@ -1,0 +1,91 @@
+/** Each reads one filled cell, or throws a Problem that says what is wrong. */
+import { msg } from '@curbloop/domain/language';
+import { MAX_CENTS, parseDollars } from '@curbloop/domain/money';
+import { MAX_BINS_OF_A_TYPE } from '@curbloop/domain/schemas/catalog';
+
+import { headingKey } from '../files/header.js';
+import { Problem } from '../files/problem.js';
+
+function choice(meanings, message) {
+  const byWord = new Map(
+    meanings.flatMap(([meaning, words]) =>
+      words.split(' ').map((word) => [word, meaning]),
+    ),
+  );
+
+  return (value) => {
+    const meaning = byWord.get(headingKey(value));
+
+    if (meaning === undefined) throw new Problem(message, { value });
+
+    return meaning;
+  };
+}
+
+const YES = 'yes y true t 1 x';
+const NO = 'no n false f 0';
+
+export const readYesOrNo = choice(
+  [
+    [true, `${YES} optedin subscribed`],
+    [false, `${NO} optedout unsubscribed`],
+  ],
+  msg('"{{value}}" is not a yes or a no.'),
+);
+
+export const readStatus = choice(
+  [
+    ['active', `${YES} active current customer subscribed pastdue`],
+    ['paused', 'paused pause hold onhold suspended'],
+    ['cancelled', `${NO} cancelled canceled inactive archived former closed`],
+    ['lead', 'lead prospect quote quoted'],
+    ['waitlist', 'waitlist waitlisted waiting waitinglist'],
+  ],
+  msg(
+    '"{{value}}" is not a status. Use active, paused, cancelled, lead or waitlist.',
+  ),
+);
+
+export const readWeekday = choice(
+  [
+    'sunday sundays sun su',
+    'monday mondays mon mo m',
+    'tuesday tuesdays tues tue tu',
+    'wednesday wednesdays weds wed we w',
+    'thursday thursdays thurs thur thu th',
+    'friday fridays fri fr f',
+    'saturday saturdays sat sa',
+  ].map((words, weekday) => [weekday, words]),
+  msg('"{{value}}" is not one day of the week.'),
+);
+
+/** Takes "$1,200.50", "20,00", "20 USD" and an accountant's "(20.00)". */
+export function readCents(value) {
+  const cents = parseDollars(
+    value
+      .replace(/USD|US(?=\$)/i, '')
+      .replace('−', '-')
+      .replace(/^\$? ?\((.*)\)$|^(.*)-$/, '-$1$2')
+      .replace(/^([^.,]*),(\d\d?\D*)$/, '$1.$2')
+      .replace(/(\.\d\d)0+$/, '$1'),
+  );
+
+  if (cents === null || Math.abs(cents) > MAX_CENTS) {
+    throw new Problem(msg('"{{value}}" is not an amount like $20.00.'), {
+      value,
+    });
+  }
+
+  return cents || 0;
+}
+
+export function readBinCount(value) {
+  const [, count] =
+    /^(\d+)(?:[.,]0+)?(?: ?(?:bin|can|cart)s?)?$/i.exec(value) ?? [];
+
+  if (!count || count > MAX_BINS_OF_A_TYPE) {
+    throw new Problem(msg('"{{value}}" is not a number of bins.'), { value });
+  }
+
+  return Number(count);
+}

@@ -1,0 +1,298 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  addCustomer,
+  openCompany,
+  TUESDAYS,
+  uploadPhoto,
+} from '../support/company.js';
+import { hire, signInAs } from '../support/people.js';
+import { useServer } from '../support/use-server.js';
+import { customersOf, runImport } from './support.js';
+
+const server = useServer();
+
+const ANN =
+  'Name,Email,Phone,Street,ZIP,Notes\nAnn Lee,ann@example.com,4045550101,5 Oak St,30301,Old note';
+
+const home = (number) => `Person ${number},${number} Oak St,30301`;
+const homes = (count) =>
+  [
+    'Name,Street,ZIP',
+    ...Array.from({ length: count }, (_, index) => home(index + 1)),
+  ].join('\n');
+
+describe('an import', () => {
+  it('carries everything that the file has', async () => {
+    const company = await openCompany(server);
+    const fridays = await company.owner.post('C/zones', {
+      ...TUESDAYS,
+      serviceWeekday: 5,
+    });
+
+    const { problems } = await runImport(
+      company,
+      `Name,Address,Plan,Price,Bins,Recycling,Trash day,Next visit,Status,Tags,Notes,Lat,Lng,Balance,Processor reference
+Ann,5 Oak St 30301,weekly,$18.50,2,1,Fri,1/22/2027,Active,VIP; Corner,Side gate,33.85,-84.47,$40,cus_1
+Bo,6 Oak St 30301,,,,,Tuesday,,On hold,vip,,,,(5.00),
+Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
+    );
+
+    expect(problems).toEqual([]);
+    expect(await customersOf(company)).toMatchObject([
+      {
+        status: 'active',
+        zoneId: fridays.id,
+        bins: [
+          { type: 'trash', count: 2 },
+          { type: 'recycling', count: 1 },
+        ],
+        tags: ['VIP', 'Corner'],
+        notes: 'Side gate',
+        lat: 33.85,
+        pinSource: 'manual',
+        paymentCustomerRef: 'cus_1',
+        subscription: { totalCents: 1850, nextVisit: '2027-01-22' },
+      },
+      { status: 'paused', tags: ['VIP'], creditBalanceCents: 500 },
+      { status: 'cancelled', subscription: null },
+    ]);
+  });
+
+  it('previews without saving, reports a repeated person, and can be run again', async () => {
+    const company = await openCompany(server);
+    const file = `${homes(24)}\nPERSON 3,3 Oak Street,30301`;
+    const expected = {
+      created: 24,
+      problems: [{ row: 26, message: expect.stringContaining('as row 4') }],
+    };
+
+    expect(await runImport(company, file, { dryRun: true })).toMatchObject(
+      expected,
+    );
+    expect(await runImport(company, file)).toMatchObject(expected);
+    expect(await runImport(company, file)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 24,
+    });
+  });
+
+  it('creates each customer once when sent twice at the same time', async () => {
+    const company = await openCompany(server);
+    const results = await Promise.all(
+      [1, 2].map(() => runImport(company, homes(5))),
+    );
+
+    expect(results.map(({ created }) => created).sort()).toEqual([0, 5]);
+  });
+
+  it("takes a corrected file's changes, and keeps the office's own", async () => {
+    const company = await openCompany(server);
+
+    await runImport(company, ANN);
+
+    const [{ id }] = await customersOf(company);
+
+    await company.owner.patch(`C/customers/${id}`, { notes: 'Typed here' });
+
+    expect(
+      (
+        await runImport(
+          company,
+          ANN.replace('0101', '0102').replace('Old', 'New'),
+        )
+      ).updated,
+    ).toBe(1);
+    expect(await customersOf(company)).toMatchObject([
+      { phone: '+14045550102', notes: 'Typed here' },
+    ]);
+  });
+
+  it('says who is outside every zone, and schedules them once it is added', async () => {
+    const company = await openCompany(server);
+    const file = ANN.replace('30301', '30305');
+
+    expect((await runImport(company, file)).problems).toMatchObject([
+      {
+        row: 2,
+        isLeftOut: false,
+        message: expect.stringContaining('waitlist'),
+      },
+    ]);
+
+    await company.owner.post('C/zones', { ...TUESDAYS, postcodes: ['30305'] });
+    await runImport(company, file);
+
+    expect(await customersOf(company)).toMatchObject([{ status: 'active' }]);
+  });
+
+  it('lets only the owner bring in prices and balances', async () => {
+    const company = await openCompany(server);
+    const staff = await hire(server, company.owner, 'staff');
+
+    const { created, problems } = await runImport(
+      { ...company, owner: staff },
+      `Name,Street,ZIP,Price,Balance\n${home(1)},15,0\n${home(2)},9,\n${home(3)},,-50`,
+    );
+
+    expect(created).toBe(1);
+    expect(problems).toMatchObject(
+      [3, 4].map((row) => ({
+        row,
+        message: expect.stringContaining('Only the owner'),
+      })),
+    );
+  });
+
+  it('never overrides an opt-out from texts', async () => {
+    const company = await openCompany(server);
+    const phone = '+14045550101';
+
+    await addCustomer(company, {
+      name: 'Ann',
+      address: '5 Oak St 30301',
+      phone,
+      smsConsent: true,
+    });
+    await server.nobody.post('/dev/inbound-sms', {
+      companyId: company.owner.companyId,
+      from: phone,
+      text: 'STOP',
+    });
+    await runImport(
+      company,
+      `Name,Phone,Address,SMS consent\nAnn,${phone},5 Oak St 30301,yes\nBo,4045550102,6 Oak St 30301,yes`,
+    );
+
+    expect(await customersOf(company)).toMatchObject([
+      { smsConsent: false },
+      { smsConsent: true },
+    ]);
+  });
+});
+
+describe('going live', () => {
+  const OWING =
+    'Name,Email,Address,Balance\nAnn,ann@example.com,5 Oak St 30301,40';
+
+  const issued = async ({ owner }) =>
+    (await owner.get('C/invoices')).items
+      .filter(({ status }) => status !== 'draft')
+      .map(({ amountCents }) => amountCents)
+      .sort();
+
+  it('is when reminders and billing start, and can be put off', async () => {
+    const company = await openCompany(server, {
+      plan: { billingMode: 'monthly' },
+    });
+    const { id } = await runImport(company, OWING, {
+      goLiveDate: '2027-01-10',
+    });
+
+    await company.owner.patch(`C/customer-imports/${id}`, {
+      goLiveDate: '2027-02-01',
+    });
+    await server.travelTo('2027-01-11 15:30');
+    await server.travelTo('2027-01-31 12:00');
+
+    expect(await server.emailsTo('ann@example.com')).toEqual([]);
+    expect(await issued(company)).toEqual([]);
+
+    await server.travelTo('2027-02-01 15:30');
+
+    expect(await issued(company)).toEqual([4000]);
+    expect(await server.emailsTo('ann@example.com')).toHaveLength(2);
+
+    await server.travelTo('2027-02-12 12:00');
+
+    expect(await issued(company)).toEqual([1500, 4000]);
+  });
+
+  it('asks those without a card for one, once a day', async () => {
+    const company = await openCompany(server);
+    const { owner } = company;
+    const { id } = await runImport(
+      company,
+      'Name,Email,Address,Processor reference\nAnn,ann@example.com,5 Oak St 30301,\nBo,bo@example.com,6 Oak St 30301,cus_1',
+    );
+    const path = `C/customer-imports/${id}`;
+
+    expect(await owner.post(`${path}/invitations`)).toEqual({ invited: 1 });
+    expect(await owner.post(`${path}/invitations`)).toEqual({ invited: 0 });
+    expect(await server.emailsTo('ann@example.com')).toMatchObject([
+      { text: expect.stringContaining('/link/') },
+    ]);
+    expect(await server.emailsTo('bo@example.com')).toEqual([]);
+    expect(await owner.get(path)).toMatchObject({
+      withCard: 1,
+      withoutCard: 1,
+    });
+    expect(
+      (await owner.get(`${path}/customers`, { hasCard: true })).items,
+    ).toMatchObject([{ name: 'Bo' }]);
+    expect((await owner.get('C/onboarding')).items).toEqual([]);
+  });
+});
+
+describe('undoing an import', () => {
+  it('removes its customers and visits, and restores what it changed', async () => {
+    const company = await openCompany(server);
+    const ann = await addCustomer(company, {
+      name: 'Ann Lee',
+      address: '5 Oak St 30301',
+    });
+    const { id } = await runImport(
+      company,
+      `${ANN.replace('Notes', 'Notes,Balance')}\nBo,,,6 Oak St,30301,,-5\nCy,,,7 Oak St,30301,,9`,
+    );
+
+    await company.owner.delete(`C/customer-imports/${id}`);
+
+    expect(await customersOf(company)).toMatchObject([
+      { id: ann.id, phone: null, notes: '' },
+    ]);
+    expect(
+      (await company.owner.get('C/jobs', { date: '2027-01-12' })).items,
+    ).toHaveLength(1);
+    expect((await company.owner.get('C/invoices')).items).toEqual([]);
+  });
+
+  it.each([
+    [
+      'an edit',
+      (owner, { id }) =>
+        owner.patch(`C/customers/${id}`, { phone: '4045550109' }),
+    ],
+    [
+      'a new note',
+      (owner, { id }) =>
+        owner.patch(`C/customers/${id}`, { notes: 'Typed here' }),
+    ],
+    ['a sign-in', (_, customer) => signInAs(server, customer)],
+    [
+      'a visit',
+      async (owner) => {
+        const [job] = (await owner.get('C/jobs')).items;
+
+        await owner.post(`C/jobs/${job.id}/complete`, {
+          photoPaths: [await uploadPhoto(owner)],
+        });
+      },
+    ],
+  ])('is refused after %s', async (_, act) => {
+    const company = await openCompany(server);
+    const { id } = await runImport(company, ANN);
+
+    await act(company.owner, (await customersOf(company))[0]);
+
+    const { status, body } = await company.owner.try.delete(
+      `C/customer-imports/${id}`,
+    );
+
+    expect([status, body.message]).toEqual([
+      409,
+      expect.stringContaining('Ann Lee'),
+    ]);
+  });
+});
