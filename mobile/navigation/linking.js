@@ -1,3 +1,4 @@
+import { PHONE_RETURN_LINK } from '@curbloop/domain/billing/cards';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
@@ -32,8 +33,12 @@ export function createLinking(screens) {
     });
   }
 
-  const routeAt = (path) =>
-    getStateFromPath(path, config)?.routes[0] ?? { name: 'NotFound' };
+  function routeAt(path) {
+    // The route keeps this path for the address bar, so it must be absolute.
+    const state = getStateFromPath(path.replace(/^[/\\]*/, '/'), config);
+
+    return state?.routes[0] ?? { name: 'NotFound' };
+  }
 
   function signedOutRoutes(path) {
     if (segmentsOf(path).length === 0) return [{ name: 'SignIn' }];
@@ -74,6 +79,9 @@ export function createLinking(screens) {
   return {
     config,
     prefixes: [createURL('/'), API_URL].filter(Boolean),
+
+    // The card page's return is for the screen that opened it.
+    filter: (url) => !url.startsWith(PHONE_RETURN_LINK),
 
     getStateFromPath(path) {
       const routes = screens ? signedInRoutes(path) : signedOutRoutes(path);

@@ -16,11 +16,14 @@ function isAppFile(url) {
   );
 }
 
-async function dropOtherVersions(cache, url) {
-  for (const kept of await cache.keys()) {
-    const sameFile = kept.url.replace(HASH, '') === url.replace(HASH, '');
+async function dropOtherVersions(cache, urls) {
+  const names = urls.map((url) => url.replace(HASH, ''));
 
-    if (sameFile && kept.url !== url) await cache.delete(kept);
+  for (const { url } of await cache.keys()) {
+    const isReplaced =
+      names.includes(url.replace(HASH, '')) && !urls.includes(url);
+
+    if (isReplaced) await cache.delete(url);
   }
 }
 
@@ -56,8 +59,16 @@ async function keepRelease(urls) {
   const cache = await caches.open(CACHE);
 
   await Promise.all(urls.map(appFile));
-  await cache.add(new Request(PAGE, { headers: { Accept: 'text/html' } }));
-  await Promise.all(urls.map((url) => dropOtherVersions(cache, url)));
+
+  const latest = await fetch(PAGE, { headers: { Accept: 'text/html' } });
+  const scripts = (await latest.clone().text()).match(/\/_expo\/[^"]+\.js/g);
+  const paths = urls.map((url) => new URL(url).pathname);
+
+  // A newer release's page is of no use offline until its scripts are here.
+  if (!scripts?.every((script) => paths.includes(script))) return;
+
+  await cache.put(PAGE, latest);
+  await dropOtherVersions(cache, urls);
 }
 
 // The card page, photos and downloads are the server's own pages.

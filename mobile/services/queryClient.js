@@ -25,9 +25,27 @@ const under = (resources) => (query) =>
     partialMatchKey(query.queryKey, [resource].flat()),
   );
 
+/**
+ * TanStack Query restarts a refetch that is under way, but not a first fetch,
+ * whose answer may be older than the change. So those go round again.
+ */
+async function refetch(filters) {
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstFetches.includes(query),
+  });
+}
+
 /** Refetches what is on screen now, and the rest when it is next shown. */
 export const refetchResources = (resources) =>
-  queryClient.invalidateQueries({ predicate: under(resources) });
+  refetch({ predicate: under(resources) });
+
+export const refetchEverything = () => refetch({});
 
 /** Refetches every cached copy, and throws unless all are now up to date. */
 export async function catchUp(resources) {
@@ -41,7 +59,7 @@ export async function catchUp(resources) {
     predicate: under(resources),
     refetchType: 'none',
   });
-  await queryClient.refetchQueries({ predicate });
+  await refetch({ predicate, refetchType: 'all' });
 
   for (const { state } of queryClient.getQueryCache().findAll({ predicate })) {
     if (state.error && !state.error.isRefusal) throw state.error;

@@ -1,7 +1,9 @@
+import { isOffice } from '@curbloop/domain/roles';
 import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  Columns,
   Screen,
   Section,
   Segmented,
@@ -24,7 +26,7 @@ function Choice(props) {
 
 export function Settings() {
   const { t } = useTranslation();
-  const { company } = useMe();
+  const { company, role } = useMe();
   const { theme, setTheme } = usePreferences();
   const language = useLanguageChoice();
 
@@ -34,9 +36,8 @@ export function Settings() {
     { value: 'system', label: t('System') },
   ];
 
-  return (
-    <Screen title={t('Settings')} subtitle={company.name}>
-      <ScreenMenu group="companySettings" title={t('Company')} />
+  const own = (
+    <Stack gap="lg">
       <ScreenMenu group="ownSettings" title={t('Your account')} />
 
       <Section title={t('Display')}>
@@ -50,6 +51,23 @@ export function Settings() {
           <Choice {...language} />
         </Card>
       </Section>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={t('Settings')}
+      subtitle={company.name}
+      width={isOffice(role) ? 'wide' : 'readable'}
+    >
+      {isOffice(role) ? (
+        <Columns>
+          <ScreenMenu group="companySettings" title={t('Company')} />
+          {own}
+        </Columns>
+      ) : (
+        own
+      )}
     </Screen>
   );
 }

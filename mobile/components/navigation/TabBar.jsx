@@ -118,7 +118,7 @@ const useStyles = makeStyles(({ colors, shadow, space }) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
-  frost: { flex: 1, backgroundColor: colors.card, opacity: 0.88 },
+  frost: { flex: 1, backgroundColor: colors.card, opacity: 0.95 },
   side: { flex: 1, flexDirection: 'row' },
   tab: {
     flex: 1,

@@ -4,6 +4,7 @@ export async function keepAppForOffline() {
   if (!window.isSecureContext) return;
 
   await navigator.serviceWorker.register('/service-worker.js');
+  await document.fonts.ready;
 
   const { active } = await navigator.serviceWorker.ready;
   const loaded = performance.getEntriesByType('resource');

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import mitt from 'mitt';
 
 import { accessToken } from '../api/client';
-import { queryClient, refetchResources } from '../queryClient';
+import { refetchEverything, refetchResources } from '../queryClient';
 
 const BATCH_MS = 150;
 
@@ -52,7 +52,7 @@ export function startRealtime(connect) {
 
     onConnect() {
       onlineManager.setOnline(true);
-      queryClient.invalidateQueries();
+      refetchEverything();
       events.emit('connect');
     },
   });
