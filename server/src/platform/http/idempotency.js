@@ -5,6 +5,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { refused, unavailable } from '../errors.js';
 import { t } from '../language.js';
 import { digest } from '../secrets.js';
+import { Download } from './route.js';
 
 const WAIT_MS = 100;
 const MAX_WAITS = 300;
@@ -36,9 +37,20 @@ async function claim(ctx, entry) {
   return rows.length > 0;
 }
 
+const free = (ctx, key) =>
+  ctx.database.sql('DELETE FROM answers WHERE key = $key', { key });
+
 async function actAndRemember(ctx, { key }, act, inTransaction) {
   try {
     const result = await act();
+
+    // An export changes nothing, so a repeat makes it again.
+    if (result instanceof Download) {
+      await free(ctx, key);
+
+      return result;
+    }
+
     const answer = await ctx.signer.seal(JSON.parse(JSON.stringify(result)));
 
     await ctx.database.sql(
@@ -49,9 +61,7 @@ async function actAndRemember(ctx, { key }, act, inTransaction) {
     return result;
   } catch (error) {
     // In a transaction, the rollback frees the key.
-    if (!inTransaction) {
-      await ctx.database.sql('DELETE FROM answers WHERE key = $key', { key });
-    }
+    if (!inTransaction) await free(ctx, key);
 
     throw error;
   }

@@ -29,7 +29,10 @@ async function admit(rootCtx, access, route, req) {
   const { companyId = ctx.company.id } = req.params;
 
   if (companyId !== ctx.company.id) throw notFound();
-  if (!route.roles.includes(ctx.actor.role)) throw forbidden();
+
+  if (!route.isPublic && !route.roles.includes(ctx.actor.role)) {
+    throw forbidden();
+  }
 
   return ctx;
 }
