@@ -8,7 +8,6 @@ CREATE TABLE customer_imports (
   updated integer NOT NULL,
   unchanged integer NOT NULL,
   left_out integer NOT NULL,
-  invited_at timestamptz,
   undone_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (company_id, id)

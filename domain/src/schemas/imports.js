@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { msg } from '../language.js';
-import { date, flag, id, listQuery, optional } from './fields.js';
+import { date, flag, id, optional } from './fields.js';
 
 export const CUSTOMER_FILE_LIMITS = {
   megabytes: 25,
@@ -90,5 +90,3 @@ export const customerImportInput = z.object({
 });
 
 export const goLiveInput = z.object({ goLiveDate: date });
-
-export const importedCustomersQuery = listQuery({ hasCard: flag.optional() });

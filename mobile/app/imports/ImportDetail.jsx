@@ -1,27 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportCounts } from '../../components/imports';
-import { PagedList } from '../../components/lists';
 import {
   Banner,
   Button,
-  Chips,
   EmptyState,
   ListRow,
-  Pill,
+  Menu,
   QueryState,
   Screen,
-  Stack,
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
-import {
-  useCustomerImport,
-  useImportedCustomers,
-  useUndoImport,
-} from '../../hooks/imports';
+import { useCustomerImport, useUndoImport } from '../../hooks/imports';
 import { useConfirm } from '../../hooks/ui';
-import { CardRequestCard } from './CardRequestCard';
 import { GoLiveCard } from './GoLiveCard';
 
 function UndoButton({ id }) {
@@ -53,43 +44,61 @@ function UndoButton({ id }) {
   );
 }
 
+function NextSteps({ navigation }) {
+  const { t } = useTranslation();
+  const { services } = useMe();
+
+  return (
+    <Menu title={t('What to do next')}>
+      <ListRow
+        icon="account-group-outline"
+        title={t('Look over your customers')}
+        hint={t('Check a few plans, prices and visit dates')}
+        onPress={() => navigation.navigate('Customers')}
+      />
+      <ListRow
+        icon="map-marker-multiple-outline"
+        tone="info"
+        title={t('Put their homes on the map')}
+        hint={t('Exact pins make short routes')}
+        onPress={() => navigation.navigate('Addresses')}
+      />
+      {services.billing && (
+        <ListRow
+          icon="credit-card-outline"
+          tone="violet"
+          title={t('Ask them to add a card')}
+          hint={t("Say that you've moved, when you are ready")}
+          onPress={() => navigation.navigate('ImportedCustomers')}
+        />
+      )}
+    </Menu>
+  );
+}
+
 export function ImportDetail({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { role, services } = useMe();
-  const [hasCard, setHasCard] = useState(null);
+  const isOwner = useMe().role === 'owner';
   const query = useCustomerImport(route.params.id);
-  const customers = useImportedCustomers(route.params.id, { hasCard });
   const record = query.data;
-  const isOwner = role === 'owner';
 
-  if (!record || record.undoneAt) {
-    return (
-      <Screen title={t('Import')} subtitle={record?.fileName}>
-        <QueryState query={query}>
-          {() => (
-            <EmptyState
-              icon="undo-variant"
-              title={t('This import was undone')}
-              message={t('Its customers were removed on {{time}}.', {
-                time: format.dateTime(record.undoneAt),
-              })}
-              action={{
-                label: t('Import another file'),
-                onPress: () => navigation.popTo('Import'),
-              }}
-            />
-          )}
-        </QueryState>
-      </Screen>
-    );
-  }
+  const undone = () => (
+    <EmptyState
+      icon="undo-variant"
+      title={t('This import was undone')}
+      message={t('Its customers were removed on {{time}}.', {
+        time: format.dateTime(record.undoneAt),
+      })}
+      action={{
+        label: t('Import another file'),
+        onPress: () => navigation.popTo('Import'),
+      }}
+    />
+  );
 
-  const showsCards =
-    services.billing && record.withCard + record.withoutCard > 0;
-
-  const header = (
-    <Stack>
+  const standing = () => (
+    <>
       <ImportCounts {...record} />
 
       {record.leftOut > 0 && (
@@ -102,53 +111,24 @@ export function ImportDetail({ navigation, route }) {
       )}
 
       <GoLiveCard record={record} isOwner={isOwner} />
-
-      {showsCards && <CardRequestCard record={record} isOwner={isOwner} />}
-      {showsCards && (
-        <Chips
-          label={t('Customers to show')}
-          options={[
-            { value: null, label: t('All') },
-            { value: false, label: t('No card'), count: record.withoutCard },
-            { value: true, label: t('Card on file'), count: record.withCard },
-          ]}
-          value={hasCard}
-          onChange={setHasCard}
-        />
-      )}
-    </Stack>
-  );
-
-  const renderItem = ({ item }) => (
-    <ListRow
-      card
-      title={item.name}
-      hint={`${item.streetLine} · ${item.email ?? t('No email')}`}
-      trailing={
-        showsCards && (
-          <Pill
-            tone={item.hasCard ? 'success' : 'warning'}
-            label={item.hasCard ? t('Card on file') : t('No card')}
-          />
-        )
-      }
-      onPress={() => navigation.navigate('Customer', { id: item.id })}
-    />
+      <NextSteps navigation={navigation} />
+    </>
   );
 
   return (
     <Screen
       title={t('Import')}
-      subtitle={`${record.fileName} · ${format.dateTime(record.createdAt)}`}
-      actions={isOwner && <UndoButton id={record.id} />}
-      scroll={false}
+      subtitle={
+        record && `${record.fileName} · ${format.dateTime(record.createdAt)}`
+      }
+      actions={
+        isOwner && record && !record.undoneAt && <UndoButton id={record.id} />
+      }
+      onRefresh={query.refetch}
     >
-      <PagedList
-        query={customers}
-        label={t('Imported customers')}
-        header={header}
-        renderItem={renderItem}
-      />
+      <QueryState query={query}>
+        {record?.undoneAt ? undone : standing}
+      </QueryState>
     </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { isPlaced, shownAt } from './scene';
 
 const EDGE = 32;
 const TRUCK_EDGE = 54;
+const DEPOT_ZOOM_COST = 0.6;
 const UNMEASURED = { width: 320, height: 320 };
 
-function fitContent(
+function fitEverything(
   { stops, trucks, depot, scenery, offsets },
   { width, height },
 ) {
@@ -31,6 +32,16 @@ function fitContent(
   }
 
   return view;
+}
+
+/** A depot across town would shrink the stops to a blot, so it is left out. */
+function fitContent(content, size) {
+  const whole = fitEverything(content, size);
+  const closer = fitEverything({ ...content, depot: null }, size);
+
+  return content.stops.length > 1 && closer.zoom - whole.zoom > DEPOT_ZOOM_COST
+    ? closer
+    : whole;
 }
 
 function isInView(point, view, { width, height }) {

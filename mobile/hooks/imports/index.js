@@ -1,9 +1,8 @@
 export {
+  useChangeGoLive,
   useCustomerImport,
   useCustomerImports,
-  useImportedCustomers,
   useImportTemplate,
-  useInviteImported,
   useProblemRows,
   useUndoImport,
 } from './useCustomerImports';

@@ -1,6 +1,5 @@
 import { msg } from '@curbloop/domain/language';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useQuery } from '@tanstack/react-query';
 
 import { customerImportsApi } from '../../services/api/customerImports';
 import { useAction, usePagedQuery } from '../data';
@@ -14,13 +13,6 @@ export const useCustomerImport = (id) =>
     queryKey: ['customer-imports', id],
     queryFn: () => customerImportsApi.get(id),
   });
-
-export const useImportedCustomers = (id, filters) =>
-  usePagedQuery(
-    ['customer-imports', id, filters],
-    (page) => customerImportsApi.customers(id, { ...filters, ...page }),
-    { placeholderData: keepPreviousData },
-  );
 
 export const useImportTemplate = () =>
   useDownload(customerImportsApi.template, {
@@ -39,19 +31,6 @@ export const useChangeGoLive = () =>
     refetch: ['customer-imports'],
     done: msg('Go-live date saved'),
   });
-
-export function useInviteImported() {
-  const { t } = useTranslation();
-
-  return useAction(customerImportsApi.invite, {
-    refetch: ['customer-imports'],
-    done: ({ invited }) =>
-      t('Sending to {{count}} customers', {
-        count: invited,
-        defaultValue_one: 'Sending to {{count}} customer',
-      }),
-  });
-}
 
 export const useUndoImport = () =>
   useAction(customerImportsApi.undo, {

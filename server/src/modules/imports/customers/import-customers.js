@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import { addDays, addMonths } from '@curbloop/domain/dates';
 import { missingColumn } from '@curbloop/domain/schemas/imports';
 
 import { fieldError, refused, t } from '#platform';
@@ -8,26 +7,13 @@ import { fieldError, refused, t } from '#platform';
 import { openZones, Plan } from '../../catalog/index.js';
 import { progressReporter } from '../files/progress.js';
 import { guessMapping, guessProduct } from './columns.js';
+import { requireUpcoming, suggestedGoLive } from './go-live.js';
 import { matchRows } from './match-rows.js';
 import { CustomerImport } from './models.js';
 import { describeColumns, summarize } from './preview.js';
 import { readRows } from './read-rows.js';
 import { readSheet } from './read-sheet.js';
 import { saveRows } from './save-rows.js';
-
-/** The first of a month that is at least a week away. */
-const suggestedGoLive = (today) =>
-  addMonths(`${addDays(today, 7).slice(0, 8)}01`, 1);
-
-export function requireUpcoming(ctx, goLiveDate) {
-  if (goLiveDate < ctx.today()) {
-    throw fieldError(
-      'goLiveDate',
-      'past_date',
-      t('Choose today or a later day'),
-    );
-  }
-}
 
 /** All that reading a row needs to know of the company. */
 async function loadCompany(ctx, defaults) {

@@ -12,7 +12,6 @@ export const CustomerImport = defineTable('customer_imports', {
   updated: INTEGER,
   unchanged: INTEGER,
   leftOut: INTEGER,
-  invitedAt: DATE,
   undoneAt: DATE,
 });
 

@@ -4,21 +4,15 @@ import {
   CUSTOMER_FILE_LIMITS,
   customerImportInput,
   goLiveInput,
-  importedCustomersQuery,
 } from '@curbloop/domain/schemas/imports';
 
 import { download, route } from '#platform';
 
 import { refuseFile } from '../files/problem.js';
 import { TEMPLATE_HEADINGS } from './columns.js';
+import { changeGoLive } from './go-live.js';
 import { importCustomers } from './import-customers.js';
 import { CustomerImport } from './models.js';
-import {
-  askForCards,
-  changeGoLive,
-  countCards,
-  listMovedIn,
-} from './moving-in.js';
 import { toCsv } from './preview.js';
 import { undoImport } from './undo.js';
 
@@ -32,7 +26,6 @@ const presentImport = (record) => ({
   updated: record.updated,
   unchanged: record.unchanged,
   leftOut: record.leftOut,
-  invitedAt: record.invitedAt,
   undoneAt: record.undoneAt,
   createdAt: record.createdAt,
 });
@@ -73,27 +66,11 @@ export const customerImportRoutes = [
   }),
 
   route('GET /companies/:companyId/customer-imports/:id', {
-    summary: 'Read an import, with how many of its customers have a card',
+    summary: 'Read an import',
     roles: OFFICE,
 
     async handle(ctx, { params }) {
-      const record = await CustomerImport.of(ctx).find(params.id);
-
-      return { ...presentImport(record), ...(await countCards(ctx, record)) };
-    },
-  }),
-
-  route('GET /companies/:companyId/customer-imports/:id/customers', {
-    summary: "List an import's customers who have a plan",
-    roles: OFFICE,
-    query: importedCustomersQuery,
-
-    async handle(ctx, { params, query }) {
-      return listMovedIn(
-        ctx,
-        await CustomerImport.of(ctx).find(params.id),
-        query,
-      );
+      return presentImport(await CustomerImport.of(ctx).find(params.id));
     },
   }),
 
@@ -108,19 +85,6 @@ export const customerImportRoutes = [
       });
 
       return presentImport(await changeGoLive(ctx, record, body.goLiveDate));
-    },
-  }),
-
-  route('POST /companies/:companyId/customer-imports/:id/invitations', {
-    summary: "Ask an import's customers to add their card",
-    roles: OWNER,
-
-    async handle(ctx, { params }) {
-      const record = await CustomerImport.of(ctx).find(params.id, {
-        lock: true,
-      });
-
-      return { invited: await askForCards(ctx, record) };
     },
   }),
 

@@ -29,6 +29,11 @@ async function firstTouched(ctx, record) {
          OR ${since('devices', 'user_id = customers.user_id')}
          OR ${since('customers', 'referred_by = customers.id')}
          OR EXISTS (
+           SELECT FROM threads
+           WHERE company_id = $companyId AND customer_id = customers.id
+             AND last_seq > 0
+         )
+         OR EXISTS (
            SELECT FROM invoices
            WHERE company_id = $companyId AND customer_id = customers.id
              AND (kind <> 'opening' OR status <> 'draft')
