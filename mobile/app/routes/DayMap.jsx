@@ -16,10 +16,12 @@ import {
 import { useAddressDots } from '../../hooks/places';
 import { space } from '../../styles';
 
-function markersOf(groups, openId, pickedIds) {
+const ZOOM_BUTTONS_WIDTH = 64;
+
+function markersOf(groups, openId, picked) {
   return groups.flatMap(({ id, isRoute, color, stops }) =>
     stops.map((stop, index) => {
-      const isPicked = pickedIds?.includes(stop.id);
+      const isPicked = picked?.includes(stop);
 
       return {
         id: stop.id,
@@ -52,10 +54,10 @@ export function DayMap({ day, board, showsTrucks }) {
   const dots = useAddressDots();
   const marginBottom = useBottomClearance();
 
-  const { groups, openId, pickedIds, focusId } = board;
+  const { groups, openId, picked, focusId } = board;
   const stops = useMemo(
-    () => markersOf(groups, openId, pickedIds),
-    [groups, openId, pickedIds],
+    () => markersOf(groups, openId, picked),
+    [groups, openId, picked],
   );
   const lines = useMemo(() => linesOf(groups, openId), [groups, openId]);
   const focused = board.locate(focusId);
@@ -84,7 +86,7 @@ export function DayMap({ day, board, showsTrucks }) {
           dots={dots}
           selectedId={focusId}
           fitKey={day.date}
-          onPressStop={board.press}
+          onPressStop={(id) => board.press(id, board.locate(id).group.id)}
           onPressMap={board.blur}
           style={styles.fill}
         />
@@ -118,7 +120,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.sm,
     left: space.sm,
-    right: space.sm,
+    right: ZOOM_BUTTONS_WIDTH,
     maxWidth: 380,
   },
 });

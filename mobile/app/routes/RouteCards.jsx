@@ -30,6 +30,11 @@ function routeActions(route, { day, board, planner, t }) {
         icon: 'account-switch-outline',
         onPress: opens('handOver'),
       },
+    isOpen && {
+      label: t('Message its customers'),
+      icon: 'message-text-outline',
+      onPress: () => board.showSheet('message', { routeId: route.id }),
+    },
     route.stops.length > 0 && {
       label: t('Print the route sheet'),
       icon: 'printer-outline',

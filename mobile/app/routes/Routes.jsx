@@ -22,6 +22,7 @@ import { BoardSheet } from './sheets/BoardSheet';
 
 /** From this width, the date and the buttons fit beside the title. */
 const ONE_LINE_HEADER = 1240;
+const SMALL_PHONE = 360;
 
 function summarize({ routes, unrouted }, t) {
   const total = routes.flatMap(({ stops }) => stops).length + unrouted.length;
@@ -102,7 +103,10 @@ export function Routes({ route: { params }, navigation }) {
       ) : (
         <Button
           variant="onHeader"
-          icon={showsMap ? 'format-list-numbered' : 'map-outline'}
+          icon={
+            width > SMALL_PHONE &&
+            (showsMap ? 'format-list-numbered' : 'map-outline')
+          }
           label={showsMap ? t('List') : t('Map')}
           onPress={() =>
             navigation.setParams({ view: showsMap ? undefined : 'map' })
@@ -120,11 +124,11 @@ export function Routes({ route: { params }, navigation }) {
       width="full"
       scroll={false}
       header={!isOneLine && controls}
-      footer={board.pickedIds && <PickingBar board={board} />}
+      footer={board.picked && <PickingBar board={board} />}
       actions={
         <>
           {isOneLine && controls}
-          <DayMenu day={day} board={board} />
+          <DayMenu date={date} day={day} board={board} />
         </>
       }
     >

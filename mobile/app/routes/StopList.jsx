@@ -1,13 +1,19 @@
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DragHandle, SortableStops, StopRow } from '../../components/routes';
 import { Button, Checkbox } from '../../components/ui';
 import { useReorder } from '../../hooks/routes';
 
-const PREVIEW = 6;
 const PAGE = 150;
+
+/** Few enough to leave the other trucks in sight, unless that hides very few. */
+function previewLength(stops, groups) {
+  const preview = groups.length > 1 ? 6 : 20;
+
+  return stops.length <= preview + 6 ? stops.length : preview;
+}
 
 /** A short list begins at the next stop to be made. */
 function visibleStops(stops, limit) {
@@ -17,42 +23,62 @@ function visibleStops(stops, limit) {
   return stops.slice(from, from + limit);
 }
 
+const ListedStop = memo(function ListedStop({
+  groupId,
+  isPicked,
+  press,
+  showSheet,
+  ...row
+}) {
+  const { stop, number } = row;
+  const onPress = () => press(stop.id, groupId);
+
+  const before =
+    isPicked === undefined ? (
+      number && <DragHandle stop={stop} />
+    ) : (
+      <Checkbox
+        label={stop.streetLine}
+        value={isPicked}
+        disabled={isFinished(stop)}
+        onChange={onPress}
+      />
+    );
+
+  return (
+    <StopRow
+      {...row}
+      before={before}
+      onPress={onPress}
+      onMenu={() => showSheet('stop', stop.id)}
+    />
+  );
+});
+
 export function StopList({ group, board, scrollRef }) {
   const { t } = useTranslation();
   const reorder = useReorder();
   const [pages, setPages] = useState(0);
 
   const { stops, isRoute } = group;
-  const isPicking = board.pickedIds !== null;
+  const isPicking = board.picked !== null;
   const shown = visibleStops(
     stops,
-    pages * PAGE || (isPicking ? PAGE : PREVIEW),
+    pages * PAGE || (isPicking ? PAGE : previewLength(stops, board.groups)),
   );
   const numberOf = ({ id }) => stops.findIndex((stop) => stop.id === id) + 1;
 
-  function controlFor(stop) {
-    if (!isPicking) return isRoute && <DragHandle stop={stop} />;
-
-    return (
-      <Checkbox
-        label={stop.streetLine}
-        value={board.pickedIds.includes(stop.id)}
-        disabled={isFinished(stop)}
-        onChange={() => board.togglePick(stop)}
-      />
-    );
-  }
-
   const renderStop = (stop) => (
-    <StopRow
+    <ListedStop
       key={stop.id}
       stop={stop}
+      groupId={group.id}
       number={isRoute ? numberOf(stop) : undefined}
       color={group.color}
       isFocused={stop.id === board.focusId}
-      before={controlFor(stop)}
-      onPress={() => board.press(stop.id)}
-      onMenu={() => board.showSheet('stop', stop.id)}
+      isPicked={board.picked?.includes(stop)}
+      press={board.press}
+      showSheet={board.showSheet}
     />
   );
 

@@ -2,9 +2,11 @@ import { msg } from '@curbloop/domain/language';
 import { isFinished } from '@curbloop/domain/routing/stops';
 import { dotted } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/data';
-import { Banner, Pill, ProgressBar, Row, Stack, Text } from '../ui';
+import { size, space } from '../../styles';
+import { Icon, Pill, ProgressBar, Row, Stack, Text, Touchable } from '../ui';
 
 const STATUSES = {
   draft: { label: msg('Draft'), tone: 'muted' },
@@ -60,16 +62,28 @@ export function RouteStatus({ route, onFixPins }) {
       )}
 
       {route.approximateCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="map-marker-question-outline"
-          message={t('{{count}} approximate pins', {
-            count: route.approximateCount,
-            defaultValue_one: '{{count}} approximate pin',
-          })}
-          action={{ label: t('Fix'), onPress: onFixPins }}
-        />
+        <Touchable onPress={onFixPins} style={styles.pins}>
+          <Icon name="map-marker-question-outline" size={18} tone="warning" />
+          <Text variant="tag" tone="warning" flex style={styles.link}>
+            {t('Fix {{count}} approximate pins', {
+              count: route.approximateCount,
+              defaultValue_one: 'Fix {{count}} approximate pin',
+            })}
+          </Text>
+        </Touchable>
       )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as a thumb, in the room of one line.
+  pins: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    marginVertical: -space.md,
+  },
+  link: { textDecorationLine: 'underline' },
+});

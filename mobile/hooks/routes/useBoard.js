@@ -1,4 +1,4 @@
-import { idsOf, isFinished, without } from '@curbloop/domain/routing/stops';
+import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
 import { useMemo, useState } from 'react';
 
 import { useTheme } from '../ui';
@@ -28,70 +28,81 @@ function groupsOn(day, colors) {
   return day.unrouted.length > 0 ? [unassigned, ...routes] : routes;
 }
 
+/** `{group, stop, number}`, or undefined once the stop has left the day. */
+function locate(groups, stopId) {
+  const group = groups.find(({ stops }) => idsOf(stops).includes(stopId));
+  const index = group && idsOf(group.stops).indexOf(stopId);
+
+  return group && { group, stop: group.stops[index], number: index + 1 };
+}
+
+const toggled = (ids, id) =>
+  ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+
+const onDate = (state, date) =>
+  state.date === date ? state : { ...FRESH, date };
+
+function createActions(setState, date, showsMap) {
+  const update = (changesFor) =>
+    setState((state) => ({
+      ...onDate(state, date),
+      ...changesFor(onDate(state, date)),
+    }));
+  const change = (changes) => update(() => changes);
+
+  return {
+    /** Picks the stop while stops are being picked, or else points it out. */
+    press: (id, groupId) =>
+      update(({ pickedIds }) => {
+        if (pickedIds) return { pickedIds: toggled(pickedIds, id) };
+
+        return showsMap
+          ? { focusId: id, openId: groupId }
+          : { sheet: { name: 'stop', subject: id } };
+      }),
+
+    open: (openId) => change({ openId, focusId: null }),
+    blur: () => change({ focusId: null }),
+    pick: (stops) => change({ pickedIds: idsOf(stops) }),
+    stopPicking: () => change({ pickedIds: null }),
+    showSheet: (name, subject) => change({ sheet: { name, subject } }),
+    closeSheet: () => change({ sheet: null }),
+  };
+}
+
 /**
  * What the list and the map share: which group of stops is open, which stop is
  * in focus, which are picked, and which sheet shows. Each date starts afresh.
+ * The actions keep their identity, so that a long list can skip its rows.
  */
 export function useBoard(date, day, showsMap) {
   const { colors } = useTheme();
-  const [kept, setKept] = useState({ date, ...FRESH });
+  const [state, setState] = useState(FRESH);
+  const { openId, focusId, pickedIds, sheet } = onDate(state, date);
+
   const groups = useMemo(() => groupsOn(day, colors), [day, colors]);
+  const actions = useMemo(
+    () => createActions(setState, date, showsMap),
+    [date, showsMap],
+  );
+  const picked = useMemo(
+    () =>
+      pickedIds &&
+      groups
+        .flatMap(({ stops }) => stops)
+        .filter((stop) => pickedIds.includes(stop.id) && !isFinished(stop)),
+    [groups, pickedIds],
+  );
 
-  const onThisDate = (state) => (state.date === date ? state : FRESH);
-  const change = (changes) =>
-    setKept((state) => ({ ...onThisDate(state), ...changes, date }));
-
-  const { openId, focusId, pickedIds, sheet } = onThisDate(kept);
   const opened = groups.find(({ id }) => id === openId) ?? groups[0];
 
-  /** `{group, stop, number}`, or undefined once the stop has left the day. */
-  function locate(stopId) {
-    const group = groups.find(({ stops }) => idsOf(stops).includes(stopId));
-    const index = group && idsOf(group.stops).indexOf(stopId);
-
-    return group && { group, stop: group.stops[index], number: index + 1 };
-  }
-
-  const pick = (stops) =>
-    change({ pickedIds: idsOf(stops.filter((stop) => !isFinished(stop))) });
-
-  const picked = groups
-    .flatMap(({ stops }) => stops)
-    .filter((stop) => pickedIds?.includes(stop.id) && !isFinished(stop));
-
-  const togglePick = (stop) =>
-    pick(
-      pickedIds.includes(stop.id) ? without(picked, [stop]) : [...picked, stop],
-    );
-
-  /** Picks the stop while stops are being picked, or else points it out. */
-  function press(id) {
-    const { group, stop } = locate(id);
-
-    if (pickedIds) togglePick(stop);
-    else if (showsMap) change({ focusId: id, openId: group.id });
-    else change({ sheet: { name: 'stop', subject: id } });
-  }
-
   return {
+    ...actions,
     groups,
-    locate,
-    press,
-
-    openId: openId === null ? null : opened?.id,
-    open: (id) => change({ openId: id, focusId: null }),
-
     focusId,
-    blur: () => change({ focusId: null }),
-
-    pickedIds,
     picked,
-    pick,
-    togglePick,
-    stopPicking: () => change({ pickedIds: null }),
-
     sheet,
-    showSheet: (name, subject) => change({ sheet: { name, subject } }),
-    closeSheet: () => change({ sheet: null }),
+    openId: openId === null ? null : opened?.id,
+    locate: (stopId) => locate(groups, stopId),
   };
 }

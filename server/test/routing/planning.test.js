@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { Piscina } from 'piscina';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { hire, signUp } from '../support/people.js';
 import { useServer } from '../support/use-server.js';
@@ -160,6 +161,48 @@ describe('optimize', () => {
     expect(isDepotSet).toBe(false);
     expect(depot.lat).toBeCloseTo((one.lat + other.lat) / 2, 6);
     expect(distanceM).toBeGreaterThan(0);
+  });
+});
+
+describe('the worker pool', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  it('says to try later when it fails, and the list still works', async () => {
+    const { assign, reload, owner } = await openTuesday(server, {
+      stops: 3,
+      drivers: 0,
+    });
+    const [route] = await assign();
+
+    vi.spyOn(Piscina.prototype, 'run').mockRejectedValue(
+      new Error('No thread'),
+    );
+
+    const { status, body } = await owner.try.post(
+      `/routes/${route.id}/optimize`,
+    );
+
+    expect([status, body.message]).toEqual([503, 'Try again later']);
+    expect(await reload(route)).toEqual(route);
+    expect(server.takeErrors()).toHaveLength(1);
+  });
+
+  it('starts again when a stop leaves during the search', async () => {
+    const { assign, optimize, owner } = await openTuesday(server, {
+      stops: 4,
+      drivers: 0,
+    });
+    const [route] = await assign();
+    const [gone, ...left] = route.stopIds;
+
+    vi.spyOn(Piscina.prototype, 'run').mockImplementationOnce(async () => {
+      await owner.post(`C/jobs/${gone}/reschedule`, { date: '2027-01-14' });
+
+      return route.stopIds;
+    });
+
+    expect((await optimize(route)).sequence.sort()).toEqual(left.sort());
+    expect((await owner.get(`C/jobs/${gone}`)).routeId).toBeNull();
   });
 });
 

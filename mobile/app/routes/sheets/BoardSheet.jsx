@@ -1,3 +1,4 @@
+import { MessageCustomersSheet } from '../../messages/MessageCustomersSheet';
 import { CrewSheet } from './CrewSheet';
 import { HandOverSheet } from './HandOverSheet';
 import { MoveSheet } from './MoveSheet';
@@ -6,9 +7,14 @@ import { RoutePrintSheet } from './RoutePrintSheet';
 import { RouteSettingsSheet } from './RouteSettingsSheet';
 import { StopSheets } from './StopSheets';
 
+const MessageSheet = ({ subject: audience, onClose }) => (
+  <MessageCustomersSheet {...audience} onClose={onClose} />
+);
+
 const SHEETS = {
   crew: CrewSheet,
   handOver: HandOverSheet,
+  message: MessageSheet,
   move: MoveSheet,
   pins: PinsSheet,
   print: RoutePrintSheet,

@@ -131,7 +131,9 @@ export const listeners = {
   'customers.pins_moved': (ctx, { customerIds }) =>
     editRoutesOf(ctx, customerIds, flag),
 
-  'customer.updated': (ctx, { customer }) => editRoutesOf(ctx, [customer.id]),
+  async 'customer.updated'(ctx, { customer, changed }) {
+    if (changed.includes('bins')) await editRoutesOf(ctx, [customer.id]);
+  },
 
   async 'company.updated'(ctx, { changed }) {
     if (!changed.includes('depot')) return;
