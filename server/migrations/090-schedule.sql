@@ -11,6 +11,18 @@ CREATE TABLE closures (
   UNIQUE (company_id, id)
 );
 
+-- Whoever is booked for a day after it was moved goes with the rest.
+CREATE TABLE day_moves (
+  id uuid PRIMARY KEY,
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  date date NOT NULL,
+  to_date date NOT NULL,
+  zone_ids uuid[],
+  created_at timestamptz NOT NULL
+);
+
+CREATE INDEX ON day_moves (company_id, date);
+
 CREATE TABLE price_changes (
   id uuid PRIMARY KEY,
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,

@@ -17,7 +17,7 @@ export function firstChangeableDate(now, timeZone) {
   return addDays(today, isPastCutoff ? 2 : 1);
 }
 
-export const coversZone = ({ zoneIds }, zoneId) =>
+const coversZone = ({ zoneIds }, zoneId) =>
   !zoneIds || zoneIds.includes(zoneId);
 
 export const coversDate = ({ fromDate, toDate }, date) =>
@@ -32,43 +32,53 @@ export const closuresOverlap = (one, other) =>
   other.fromDate <= lastDayOf(one) &&
   (!one.zoneIds || one.zoneIds.some((id) => coversZone(other, id)));
 
-/** One zone's days, given the company's closures. */
-export function zoneCalendar(zone, allClosures) {
-  const closures = allClosures.filter((each) => coversZone(each, zone.id));
-  const closureOn = (date) => closures.find((each) => coversDate(each, date));
+/** Where a visit's day stands after a closure or a `moved` day. */
+function afterChange(day, change) {
+  if (!day) return null;
+
+  if (change.kind === 'moved') {
+    return change.date === day.date
+      ? { date: change.toDate, closureId: null }
+      : day;
+  }
+
+  if (!coversDate(change, day.date)) return day;
+
+  return change.kind === 'late'
+    ? { date: addDays(day.date, 1), closureId: change.id }
+    : null;
+}
+
+/** One zone's days, given closures and moved days in the order they were made. */
+export function zoneCalendar(zone, allChanges) {
+  const changes = allChanges.filter((change) => coversZone(change, zone.id));
 
   /** The day on which a visit due on a date is made, or null if dropped. */
-  function serve(due) {
-    const closure = closureOn(due);
-
-    if (!closure) return { date: due, closureId: null };
-
-    return closure.kind === 'late'
-      ? { date: addDays(due, 1), closureId: closure.id }
-      : null;
-  }
+  const serve = (date) =>
+    changes.reduce(afterChange, { date, closureId: null });
 
   /** Nobody drives in a dropped range, or on the holiday of a late week. */
-  function isClosed(date) {
-    const closure = closureOn(date);
-
-    return closure?.kind === 'dropped' || closure?.fromDate === date;
-  }
+  const isClosed = (date) =>
+    changes.some((change) =>
+      change.kind === 'dropped'
+        ? coversDate(change, date)
+        : change.fromDate === date,
+    );
 
   /** The next service days, from a date on. */
   function serviceDays(from, count) {
-    const days = [];
+    const days = new Set();
 
-    // Yesterday's round may be running a day late.
-    let due = weekdayAfter(addDays(from, -2), zone.serviceWeekday);
+    // The past week's round may be running late.
+    let due = weekdayAfter(addDays(from, -8), zone.serviceWeekday);
 
-    for (; days.length < count; due = addDays(due, 7)) {
+    for (; days.size < count; due = addDays(due, 7)) {
       const date = serve(due)?.date;
 
-      if (date >= from) days.push(date);
+      if (date >= from) days.add(date);
     }
 
-    return days;
+    return [...days].sort();
   }
 
   return { weekday: zone.serviceWeekday, serve, isClosed, serviceDays };

@@ -6,7 +6,7 @@ import { addDays } from '../dates.js';
 import { cadenceDates, dueDate } from './cadence.js';
 import { CANCEL_CAUSES, isOpen } from './jobs.js';
 
-const HORIZON_DAYS = 56;
+export const HORIZON_DAYS = 56;
 
 /** A new weekday and a late week put a visit this far from its count, at most. */
 export const MAX_DRIFT_DAYS = 7;

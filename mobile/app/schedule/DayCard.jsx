@@ -1,10 +1,12 @@
+import { daysBetween } from '@curbloop/domain/dates';
+import { HORIZON_DAYS } from '@curbloop/domain/schedule/plan-visits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CLOSURE_KINDS } from '../../components/schedule';
-import { Banner, Button, Card, KeyValue, Row } from '../../components/ui';
-import { useFormat } from '../../hooks/data';
+import { Banner, Button, Card, KeyValue, Row, Text } from '../../components/ui';
+import { useFormat, useToday } from '../../hooks/data';
 import { MoveDaySheet } from './sheets/MoveDaySheet';
 
 /** The calendar's chosen day: its stops by zone, and what can be done with it. */
@@ -12,6 +14,7 @@ export function DayCard({ date, day, closures }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isFarOff = daysBetween(useToday(), date) > HORIZON_DAYS;
   const [moving, setMoving] = useState(null);
 
   const stops = (count) =>
@@ -40,6 +43,12 @@ export function DayCard({ date, day, closures }) {
           />
         );
       })}
+
+      {isFarOff && (
+        <Text tone="muted">
+          {t('Regular visits are booked eight weeks ahead.')}
+        </Text>
+      )}
 
       {day?.zones.map((zone) => (
         <KeyValue

@@ -14,7 +14,7 @@ import {
 import { usePlans } from '../../hooks/catalog';
 import { useFormat, useToday } from '../../hooks/data';
 import { usePriceChanges, useWithdrawPriceChange } from '../../hooks/schedule';
-import { useConfirm, useDisclosure } from '../../hooks/ui';
+import { useConfirm } from '../../hooks/ui';
 import { PriceChangeSheet } from './sheets/PriceChangeSheet';
 
 function PriceChangeCard({ change, planName }) {
@@ -77,16 +77,18 @@ function PriceChangeCard({ change, planName }) {
   );
 }
 
-export function PriceChanges({ navigation }) {
+export function PriceChanges({ route, navigation }) {
   const { t } = useTranslation();
   const changes = usePriceChanges();
   const plans = usePlans().data?.items ?? [];
-  const sheet = useDisclosure();
 
   const recurring = plans.filter(({ frequency }) => frequency !== 'one_time');
+  const plan = recurring.find(({ id }) => id === route.params?.planId);
+  const edit = (planId) => navigation.setParams({ planId });
+
   const action =
     recurring.length > 0
-      ? { label: t('Change a price'), onPress: sheet.open }
+      ? { label: t('Change a price'), onPress: () => edit(recurring[0].id) }
       : { label: t('Add a plan'), onPress: () => navigation.navigate('Plans') };
 
   return (
@@ -120,8 +122,12 @@ export function PriceChanges({ navigation }) {
         <ShowMore query={changes} label={t('Show more')} />
       </QueryState>
 
-      {sheet.visible && (
-        <PriceChangeSheet plans={recurring} onClose={sheet.close} />
+      {plan && (
+        <PriceChangeSheet
+          plans={recurring}
+          firstPlan={plan}
+          onClose={() => edit(undefined)}
+        />
       )}
     </Screen>
   );

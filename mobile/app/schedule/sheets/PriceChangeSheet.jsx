@@ -48,7 +48,7 @@ const describePreview = (t, format) => (preview) => ({
   })),
 });
 
-export function PriceChangeSheet({ plans, onClose }) {
+export function PriceChangeSheet({ plans, firstPlan, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -56,9 +56,9 @@ export function PriceChangeSheet({ plans, onClose }) {
   const { min, max } = PRICE_NOTICE_DAYS;
 
   const form = useZodForm(priceChangeInput, {
-    planId: plans[0].id,
-    priceCents: plans[0].priceCents,
-    extraBinCents: plans[0].extraBinCents,
+    planId: firstPlan.id,
+    priceCents: firstPlan.priceCents,
+    extraBinCents: firstPlan.extraBinCents,
     date: addDays(today, max),
     includeOwnPrices: false,
   });

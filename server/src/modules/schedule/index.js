@@ -17,6 +17,7 @@ export { droppedRanges, firstVisitDates } from './calendar/service-days.js';
 export { Job, Subscription } from './models.js';
 export { presentJob, presentSubscription } from './presenters.js';
 export { subscriptionsOf } from './subscriptions/find.js';
+export { moveGoLive } from './subscriptions/go-live.js';
 export { startSubscriptions } from './subscriptions/start.js';
 export {
   cancelSubscription,
@@ -42,6 +43,7 @@ export const scheduleModule = {
   ],
   emits: [
     'subscriptions.started',
+    'subscriptions.repricing',
     'subscription.changed',
     'jobs.created',
     'jobs.moved',

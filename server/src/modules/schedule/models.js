@@ -75,6 +75,12 @@ export const Closure = defineTable('closures', {
   zoneIds: ARRAY(UUID),
 });
 
+export const DayMove = defineTable('day_moves', {
+  date: DATEONLY,
+  toDate: DATEONLY,
+  zoneIds: ARRAY(UUID),
+});
+
 export const PriceChange = defineTable('price_changes', {
   planId: UUID,
   priceCents: INTEGER,

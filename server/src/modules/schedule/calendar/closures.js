@@ -14,16 +14,15 @@ import { lockJobs } from '../visits/access.js';
 import { withdrawJobs } from '../visits/cancel.js';
 import { moveJobs } from '../visits/move.js';
 import { previewChanges } from './preview.js';
-import { currentClosures, lockCalendar } from './service-days.js';
+import { lockCalendar } from './service-days.js';
 
 async function requireRoom(ctx, closure) {
   if (closure.fromDate < ctx.today()) {
     throw fieldError('fromDate', 'past_date', t('Choose today or a later day'));
   }
 
-  const other = (await currentClosures(ctx)).find((each) =>
-    closuresOverlap(each, closure),
-  );
+  const closures = await Closure.of(ctx).findAll({ raw: true });
+  const other = closures.find((each) => closuresOverlap(each, closure));
 
   if (other) {
     throw fieldError(
@@ -48,6 +47,27 @@ const changesBy = (closure, jobs) =>
     closureId: closure.id,
   }));
 
+/** The subscriptions that are running in a closure's zones. */
+const subscriptionsIn = (ctx, { zoneIds }) =>
+  ctx.sql(
+    `SELECT subscriptions.id, customer_id AS "customerId", frequency,
+       counted_from::text AS "countedFrom"
+     FROM subscriptions JOIN customers ON customers.id = customer_id
+     WHERE subscriptions.company_id = $companyId AND next_visit IS NOT NULL
+       AND ($zoneIds::uuid[] IS NULL OR zone_id = ANY($zoneIds))`,
+    { zoneIds },
+  );
+
+/** Customers who would lose a visit, even one too far off to be booked yet. */
+async function customersDropped(ctx, closure) {
+  const { kind, fromDate, toDate } = closure;
+  const running = kind === 'dropped' ? await subscriptionsIn(ctx, closure) : [];
+
+  return running
+    .filter((each) => cadenceDates(each, fromDate).next().value <= toDate)
+    .map(({ customerId }) => customerId);
+}
+
 export async function previewClosure(ctx, input) {
   await requireRoom(ctx, input);
 
@@ -58,7 +78,11 @@ export async function previewClosure(ctx, input) {
     raw: true,
   });
 
-  return previewChanges(ctx, changesBy(input, jobs));
+  return previewChanges(
+    ctx,
+    changesBy(input, jobs),
+    await customersDropped(ctx, input),
+  );
 }
 
 async function runLate(ctx, closure, jobs) {
@@ -71,25 +95,13 @@ async function runLate(ctx, closure, jobs) {
   );
 }
 
-/** The subscriptions that are running in a closure's zones. */
-const subscriptionsIn = (ctx, { zoneIds }) =>
-  ctx.sql(
-    `SELECT subscriptions.id, customer_id AS "customerId", frequency,
-       counted_from::text AS "countedFrom"
-     FROM subscriptions JOIN customers ON customers.id = customer_id
-     WHERE subscriptions.company_id = $companyId AND next_visit IS NOT NULL
-       AND ($zoneIds::uuid[] IS NULL OR zone_id = ANY($zoneIds))`,
-    { zoneIds },
-  );
-
 async function drop(ctx, closure, jobs) {
   const { name, fromDate, toDate } = closure;
 
-  // Those whose visits in the range are too far off to be booked lose them too.
-  const unbooked = (await subscriptionsIn(ctx, closure)).filter(
-    (subscription) =>
-      cadenceDates(subscription, fromDate).next().value <= toDate,
-  );
+  const customerIds = [
+    ...jobs.map((job) => job.customerId),
+    ...(await customersDropped(ctx, closure)),
+  ];
 
   await withdrawJobs(ctx, jobs, 'closure');
   await settleAfter(ctx, jobs);
@@ -103,7 +115,7 @@ async function drop(ctx, closure, jobs) {
   await tellCustomers(
     ctx,
     closureNotice,
-    [...jobs, ...unbooked].map(({ customerId }) => ({ customerId, values })),
+    customerIds.map((customerId) => ({ customerId, values })),
   );
 }
 

@@ -1,11 +1,11 @@
 import { OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
 
-import { Job } from '../models.js';
+import { DayMove, Job } from '../models.js';
 import { tellOfMoves } from '../tell-customers.js';
 import { lockJobs } from '../visits/access.js';
 import { moveJobs } from '../visits/move.js';
 import { previewChanges } from './preview.js';
-import { requireOpenDay } from './service-days.js';
+import { lockCalendar, requireOpenDay } from './service-days.js';
 
 const stopsLeft = ({ date, zoneIds }) => ({
   date,
@@ -33,7 +33,16 @@ export async function previewDayMove(ctx, input) {
 
 /** Moves what is left of a day. Later visits keep their dates. */
 export async function moveDay(ctx, input) {
+  await lockCalendar(ctx);
+
   const jobs = await lockJobs(ctx, stopsLeft(input));
+
+  if (jobs.length > 0 && input.date > ctx.today()) {
+    const zoneIds = [...new Set(jobs.map((job) => job.zoneId))];
+
+    await DayMove.of(ctx).create({ ...input, zoneIds });
+  }
+
   const moves = await moveJobs(ctx, await movesOf(ctx, jobs, input.toDate));
 
   await tellOfMoves(ctx, moves, () => input.reason);

@@ -4,12 +4,14 @@ import { findMerges } from '../visits/move.js';
 const PREVIEW_ROWS = 50;
 
 /** Who some `{job, date}` changes would affect. A null date drops the visit. */
-export async function previewChanges(ctx, changes) {
+export async function previewChanges(ctx, changes, alsoTold = []) {
   const { merged } = await findMerges(
     ctx,
     changes.filter(({ date }) => date),
   );
-  const customerIds = [...new Set(changes.map(({ job }) => job.customerId))];
+  const customerIds = [
+    ...new Set([...changes.map(({ job }) => job.customerId), ...alsoTold]),
+  ];
   const shown = changes.slice(0, PREVIEW_ROWS);
 
   const customers = await Customer.of(ctx).byIds(

@@ -3,12 +3,13 @@ import {
   firstChangeableDate,
   zoneCalendar,
 } from '@curbloop/domain/schedule/calendar';
+import { MAX_DRIFT_DAYS } from '@curbloop/domain/schedule/plan-visits';
 import { Op } from 'sequelize';
 
 import { fieldError, t } from '#platform';
 
 import { Zone } from '../../catalog/index.js';
-import { Closure } from '../models.js';
+import { Closure, DayMove } from '../models.js';
 
 export const tomorrow = (ctx) => addDays(ctx.today(), 1);
 
@@ -16,12 +17,23 @@ export const tomorrow = (ctx) => addDays(ctx.today(), 1);
 export const cutoffDate = (ctx) =>
   firstChangeableDate(ctx.now(), ctx.company.timeZone);
 
-export const currentClosures = (ctx) =>
-  Closure.of(ctx).findAll({
-    where: { toDate: { [Op.gte]: addDays(ctx.today(), -1) } },
-    order: ['fromDate'],
+/** What bears on the coming days, oldest first, as ids grow with time. */
+async function currentChanges(ctx) {
+  const recently = { [Op.gte]: addDays(ctx.today(), -MAX_DRIFT_DAYS) };
+  const closures = await Closure.of(ctx).findAll({
+    where: { toDate: recently },
     raw: true,
   });
+  const moves = await DayMove.of(ctx).findAll({
+    where: { date: recently },
+    raw: true,
+  });
+
+  return [
+    ...closures,
+    ...moves.map((move) => ({ ...move, kind: 'moved' })),
+  ].sort((one, other) => one.id.localeCompare(other.id));
+}
 
 /** Whoever changes the open days waits for those who are booking them. */
 export const lockCalendar = (ctx) => ctx.lock('calendar');
@@ -38,16 +50,16 @@ export const shareCalendar = (ctx) =>
  * weekday of its usual date.
  */
 export async function loadCalendars(ctx) {
-  const closures = await currentClosures(ctx);
+  const changes = await currentChanges(ctx);
   const zones = await Zone.of(ctx).findAll({ raw: true });
 
   const calendars = new Map(
-    zones.map((zone) => [zone.id, zoneCalendar(zone, closures)]),
+    zones.map((zone) => [zone.id, zoneCalendar(zone, changes)]),
   );
 
   return (zoneId, usualDate) =>
     calendars.get(zoneId) ??
-    zoneCalendar({ serviceWeekday: weekdayOf(usualDate) }, closures);
+    zoneCalendar({ serviceWeekday: weekdayOf(usualDate) }, changes);
 }
 
 /** The open days on which a new customer of a zone could start. */
@@ -55,10 +67,7 @@ export async function firstVisitDates(ctx, zone, { count = 1, after } = {}) {
   const today = ctx.today();
   const from = addDays(after > today ? after : today, 1);
 
-  return zoneCalendar(zone, await currentClosures(ctx)).serviceDays(
-    from,
-    count,
-  );
+  return zoneCalendar(zone, await currentChanges(ctx)).serviceDays(from, count);
 }
 
 /** Every `{fromDate, toDate, zoneIds}` without service. Null is every zone. */

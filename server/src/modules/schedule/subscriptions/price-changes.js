@@ -211,6 +211,14 @@ export function applyDuePrices(ctx) {
       { today: ctx.today() },
     );
 
+    if (due.length === 0) return;
+
+    await ctx.emit('subscriptions.repricing', {
+      changes: due.map(({ id, price }) => ({
+        subscriptionId: id,
+        date: price.date,
+      })),
+    });
     await updateEach(
       ctx,
       'subscriptions',

@@ -1,12 +1,14 @@
 /** Putting a visit on the calendar by hand: a new one, or one that had left it. */
 import { msg } from '@curbloop/domain/language';
 import { countBins } from '@curbloop/domain/plans';
+import { dueDate } from '@curbloop/domain/schedule/cadence';
 import { isOpen } from '@curbloop/domain/schedule/jobs';
 import { extraVisitPrice } from '@curbloop/domain/schedule/prices';
 
 import { conflict, fieldError, forbidden, t } from '#platform';
 
-import { requireOpenDay } from '../calendar/service-days.js';
+import { Customer } from '../../customers/index.js';
+import { loadCalendars, requireOpenDay } from '../calendar/service-days.js';
 import { Job, Subscription } from '../models.js';
 import { hold, subscriptionsOf } from '../subscriptions/find.js';
 import { settleAfter } from '../subscriptions/settle.js';
@@ -71,11 +73,11 @@ export async function addExtraVisit(ctx, customer, input) {
   return job;
 }
 
-async function requireRightToRestore(ctx, job) {
-  const { status, pausedUntil } = await Subscription.of(ctx).find(
-    job.subscriptionId,
-  );
-
+/** The day that a cancelled visit returns to. The zone's may have changed since. */
+async function dayToRestore(ctx, job) {
+  const subscription = await Subscription.of(ctx).find(job.subscriptionId);
+  const { status, pausedUntil, frequency } = subscription;
+  const { zoneId } = await Customer.of(ctx).find(job.customerId);
   const isInPause =
     status === 'paused' && (!pausedUntil || job.date < pausedUntil);
 
@@ -83,7 +85,24 @@ async function requireRightToRestore(ctx, job) {
     throw conflict('plan_stopped', t('The plan is not running on that day'));
   }
 
-  if (job.date >= ctx.today()) await requireFreeDay(ctx, job);
+  if (job.date < ctx.today()) return {};
+
+  const calendar = (await loadCalendars(ctx))(zoneId, job.date);
+  const followsZone = !job.datedByHand && frequency !== 'one_time';
+  const usual =
+    followsZone &&
+    calendar.serve(dueDate(subscription, job.madeFor, calendar.weekday));
+  const day = usual || { date: job.date };
+
+  requireBeforeCutoff(ctx, day.date);
+
+  await requireFreeDay(ctx, {
+    customerId: job.customerId,
+    zoneId,
+    date: day.date,
+  });
+
+  return day;
 }
 
 /** The office reopens any visit, and a customer one that they asked to skip. */
@@ -99,7 +118,7 @@ export async function reopenJob(ctx, job) {
 
   requireBeforeCutoff(ctx, job.date);
 
-  if (job.status === 'cancelled') await requireRightToRestore(ctx, job);
+  const day = job.status === 'cancelled' && (await dayToRestore(ctx, job));
 
   if (job.status === 'done' && job.isFirst) {
     await Subscription.of(ctx).update(
@@ -109,6 +128,7 @@ export async function reopenJob(ctx, job) {
   }
 
   await job.update({
+    ...day,
     status: 'scheduled',
     cancelCause: null,
     skipReason: null,

@@ -1,0 +1,302 @@
+import { describe, expect, test } from 'vitest';
+
+import { openCompany, WEEKLY } from '../support/company.js';
+import { hire } from '../support/people.js';
+import { useServer } from '../support/use-server.js';
+import { addHome, complete, openHome } from './home.js';
+
+const server = useServer();
+
+const addPlan = ({ owner }, plan) =>
+  owner.post('C/plans', { ...WEEKLY, ...plan });
+
+describe('a new subscription', () => {
+  test("starts on the zone's first weekday after today", async () => {
+    const friday = await openHome(server);
+
+    await server.travelTo('2027-01-12 07:00');
+
+    const tuesday = await addHome(server, friday);
+
+    expect(await friday.visitOn('01-12')).toMatchObject({
+      isFirst: true,
+      amountCents: 2000,
+      binCount: 2,
+    });
+    expect(await tuesday.dates(1)).toEqual(['01-19']);
+  });
+
+  test('counts from the first visit, not from the day of signing up', async () => {
+    const company = await openCompany(server, {
+      plan: { frequency: 'biweekly' },
+    });
+
+    for (const day of ['2027-01-10', '2027-01-11']) {
+      await server.travelTo(`${day} 12:00`);
+
+      const home = await addHome(server, company);
+
+      expect(await home.dates(3)).toEqual(['01-12', '01-26', '02-09']);
+    }
+  });
+
+  test('keeps eight weeks of visits ahead as time passes', async () => {
+    const home = await openHome(server);
+
+    expect((await home.dates()).at(-1)).toBe('03-02');
+
+    await server.travelTo('2027-01-20 09:00');
+
+    expect((await home.dates()).slice(-3)).toEqual(['03-02', '03-09', '03-16']);
+    expect((await home.read()).subscription.nextVisit).toBe('2027-01-26');
+  });
+
+  test('always has its next visit, however far off', async () => {
+    const home = await openHome(server, { plan: { frequency: 'quarterly' } });
+
+    await complete(home.owner, await home.visitOn('01-12'));
+
+    expect(await home.dates()).toEqual(['04-13']);
+  });
+});
+
+describe('pausing', () => {
+  test('until a date ends by itself', async () => {
+    const home = await openHome(server);
+
+    await home.self.post(`${home.path}/pause`, { until: '2027-01-26' });
+
+    expect(await home.dates(2)).toEqual(['01-26', '02-02']);
+    expect((await home.read()).status).toBe('paused');
+
+    await server.travelTo('2027-01-26 00:05');
+
+    expect((await home.read()).status).toBe('active');
+    expect(await home.visitOn('01-26')).toMatchObject({
+      status: 'scheduled',
+      isFirst: true,
+    });
+  });
+
+  test('and resuming keeps what the customer had skipped', async () => {
+    const home = await openHome(server);
+
+    await home.self.post(`C/jobs/${(await home.visitOn('01-26')).id}/cancel`);
+    await home.owner.post(`${home.path}/pause`);
+
+    expect(await home.dates()).toEqual([]);
+
+    await server.travelTo('2027-01-14 09:00');
+    await home.self.post(`${home.path}/resume`);
+
+    expect(await home.dates(2)).toEqual(['01-19', '02-02']);
+  });
+
+  test('is no way around the cutoff', async () => {
+    const home = await openHome(server);
+
+    await server.travelTo('2027-01-11 19:00');
+    await home.self.post(`${home.path}/pause`);
+
+    expect(await home.dates()).toEqual(['01-12']);
+  });
+
+  test('puts off a one-time clean instead of losing it', async () => {
+    const home = await openHome(server, { plan: { frequency: 'one_time' } });
+
+    await home.self.post(`${home.path}/pause`);
+    await server.travelTo('2027-03-03 09:00');
+    await home.self.post(`${home.path}/resume`);
+
+    expect(await home.dates()).toEqual(['03-09']);
+  });
+});
+
+test('cancelling ends the visits, and a new plan can follow', async () => {
+  const home = await openHome(server);
+
+  await home.self.post(`${home.path}/cancel`, { reason: 'Moving away' });
+
+  expect(await home.dates()).toEqual([]);
+  expect(await home.read()).toMatchObject({
+    status: 'cancelled',
+    subscription: { cancelReason: 'Moving away', nextVisit: null },
+  });
+
+  await home.self.post(`${home.path}/subscription`, {
+    planId: home.plan.id,
+    firstDate: '2027-01-19',
+  });
+
+  expect(await home.dates(2)).toEqual(['01-19', '01-26']);
+});
+
+describe('changing plan', () => {
+  test('gives the price and the next visit that it quoted', async () => {
+    const home = await openHome(server);
+    const { id: planId } = await addPlan(home, {
+      frequency: 'every_4_weeks',
+      priceCents: 3000,
+    });
+    const { plans } = await home.self.get(`${home.path}/plan-options`);
+    const change = (quotedCents) =>
+      home.self.try.post(`${home.path}/subscription`, { planId, quotedCents });
+
+    expect(plans[1]).toMatchObject({
+      totalCents: 3500,
+      nextVisit: '2027-01-12',
+    });
+    expect((await change(3000)).body.code).toBe('price_changed');
+
+    await change(3500);
+
+    expect(await home.dates()).toEqual(['01-12', '02-09']);
+    expect((await home.visitOn('01-12')).amountCents).toBe(3500);
+  });
+
+  test('to more frequent visits does not wait for the booked one', async () => {
+    const home = await openHome(server, { plan: { frequency: 'quarterly' } });
+
+    await server.travelTo('2027-01-12 12:00');
+    await complete(home.owner, await home.visitOn('01-12'));
+    await home.self.post(`${home.path}/subscription`, {
+      planId: (await addPlan(home)).id,
+    });
+
+    expect(await home.dates(2)).toEqual(['01-19', '01-26']);
+  });
+
+  test('from monthly billing charges nothing for the month already paid', async () => {
+    const home = await openHome(server, { plan: { billingMode: 'monthly' } });
+
+    await server.travelTo('2027-01-20 09:00');
+    await home.self.post(`${home.path}/subscription`, {
+      planId: (await addPlan(home)).id,
+    });
+
+    expect((await home.visitOn('02-09')).amountCents).toBe(0);
+    expect((await home.visitOn('02-16')).amountCents).toBe(2000);
+  });
+
+  test('to an own price is for the owner alone, and staff cannot undo it', async () => {
+    const home = await openHome(server);
+    const staff = await hire(server, home.owner, 'staff');
+    const address = `${home.path}/subscription`;
+    const own = { planId: home.plan.id, priceCents: 1200 };
+
+    expect((await staff.try.post(address, own)).status).toBe(403);
+    expect((await home.self.try.post(address, own)).status).toBe(403);
+
+    await home.owner.post(address, own);
+    await staff.post(address, { planId: home.plan.id });
+
+    expect((await home.visitOn('01-12')).amountCents).toBe(1200);
+  });
+});
+
+describe('visits follow', () => {
+  test('a change of bins, at the agreed prices', async () => {
+    const home = await openHome(server);
+
+    await home.owner.patch(`C/plans/${home.plan.id}`, { extraBinCents: 900 });
+    await home.self.patch(home.path, { bins: [{ type: 'trash', count: 3 }] });
+
+    expect(await home.visitOn('01-19')).toMatchObject({
+      binCount: 3,
+      amountCents: 2500,
+    });
+  });
+
+  test("the zone's new weekday, with one notice", async () => {
+    const home = await openHome(server, { plan: { frequency: 'biweekly' } });
+
+    await home.owner.patch(`C/zones/${home.zone.id}`, { serviceWeekday: 4 });
+    await server.travelTo('2027-01-13 09:00');
+
+    expect(await home.dates()).toEqual([
+      '01-14',
+      '01-28',
+      '02-11',
+      '02-25',
+      '03-11',
+    ]);
+    expect(await home.mail(/now Thursday/)).toHaveLength(1);
+  });
+
+  test('a move to another zone, but not out of the area', async () => {
+    const home = await openHome(server);
+    const zone = await home.owner.post('C/zones', {
+      name: 'Mondays',
+      postcodes: ['30305'],
+      serviceWeekday: 1,
+    });
+    const moveTo = (zip) =>
+      home.self.try.patch(home.path, {
+        address: `9 Oak St, Atlanta, GA ${zip}`,
+      });
+
+    expect((await moveTo('30318')).status).toBe(422);
+
+    await moveTo('30305');
+
+    expect(await home.dates(2)).toEqual(['01-11', '01-18']);
+    expect((await home.visitOn('01-11')).zoneId).toBe(zone.id);
+  });
+});
+
+describe('a price change', () => {
+  const rise = ({ plan }, date) => ({
+    planId: plan.id,
+    priceCents: 1800,
+    extraBinCents: 500,
+    date,
+  });
+
+  test('needs 7 to 30 days of notice', async () => {
+    const home = await openHome(server);
+    const preview = (date) =>
+      home.owner.try.post('C/price-changes/preview', rise(home, date));
+
+    expect((await preview('2027-01-14')).body.code).toBe('notice_period');
+    expect((await preview('2027-02-08')).body.code).toBe('notice_period');
+    expect((await preview('2027-01-15')).body).toMatchObject({
+      monthlyGainCents: 1300,
+      customers: [{ fromCents: 2000, toCents: 2300 }],
+    });
+  });
+
+  test('is announced, starts on its date and spares own prices', async () => {
+    const home = await openHome(server);
+    const friend = await addHome(server, home);
+
+    await home.owner.post(`${friend.path}/subscription`, {
+      planId: home.plan.id,
+      priceCents: 1000,
+    });
+    await home.owner.post('C/price-changes', rise(home, '2027-01-19'));
+
+    const [notice] = await home.mail(/price changes/);
+
+    expect(notice.text).toContain('$23.00 a visit instead of $20.00');
+
+    await server.travelTo('2027-01-19 06:00');
+
+    expect((await home.visitOn('01-12')).amountCents).toBe(2000);
+    expect((await home.visitOn('01-19')).amountCents).toBe(2300);
+    expect((await home.read()).subscription.totalCents).toBe(2300);
+    expect((await friend.visitOn('01-19')).amountCents).toBe(1000);
+  });
+
+  test('can be called off', async () => {
+    const home = await openHome(server);
+    const { id } = await home.owner.post(
+      'C/price-changes',
+      rise(home, '2027-01-19'),
+    );
+
+    await home.owner.delete(`C/price-changes/${id}`);
+
+    expect((await home.visitOn('01-19')).amountCents).toBe(2000);
+    expect(await home.mail(/stays the same/)).toHaveLength(1);
+  });
+});
