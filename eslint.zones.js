@@ -5,6 +5,7 @@ const MODULE_LEVELS = [
   ['catalog', 'notifications'],
   ['customers', 'support'],
   ['schedule', 'messaging'],
+  ['audiences'],
   ['routing', 'billing', 'campaigns'],
   ['fieldwork', 'onboarding', 'referrals', 'gift-cards', 'imports'],
   ['crm', 'dispatch', 'enrollment', 'portal', 'reports'],

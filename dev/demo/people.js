@@ -1,13 +1,18 @@
 /** Made-up customers: their names, contact details and quirks. */
 import { searchWords } from '@curbloop/domain/search';
 
-const FIRST_NAMES = `Aaliyah Adam Aisha Alan Alice Amara André Anika Ben Bianca
-  Caleb Camila Carl Chloé Claire Darnell David Deborah Diego Eli Emma Farah Felix
-  Gloria Grace Hannah Hassan Henry Imani Isaac Jamal Janet Joon José Julia Keisha
-  Kenji Laura Leo Linh Lucía Malik Maya Miles Naomi Nikhil Nora Omar Owen Paula
-  Quentin Renée Rosa Ruth Samuel Simone Tara Tyrone Vera Walter Zoë`.split(
-  /\s+/,
-);
+const FIRST_NAMES = `Aaliyah Aaron Abby Abel Ada Adam Adele Adrian Ahmed
+  Aiden Aisha Alan Alice Amara André Anika Asha Barbara Beatriz Ben Bianca
+  Blake Brenda Brian Caleb Camila Carl Carmen Cedric Chloé Chris Claire Colin
+  Daniel Darnell David Deborah Denise Derek Diego Dorothy Edgar Edith Eli Emma
+  Eric Esther Ethan Farah Felix Fiona Frank Gabriel Gail George Gloria Grace
+  Hannah Hassan Helen Henry Hugo Ian Imani Iris Isaac Ivan Jamal Janet Jasmine
+  Jerome Joon José Joyce Julia Karen Keisha Kenji Kevin Laura Layla Leo Linh
+  Louis Lucía Lydia Malik Maria Martin Maya Megan Miles Monica Nadia Naomi
+  Nathan Neil Nikhil Nora Olga Omar Oscar Owen Paula Peter Phoebe Quentin
+  Rachel Rafael Ravi Renée Robert Rosa Ruth Samuel Sarah Scott Simone Sofia
+  Stanley Tamika Tara Thomas Tyrone Vera Victor Walter Wendy Xavier Yusuf
+  Yvonne Zach Zoë`.split(/\s+/);
 
 const LAST_NAMES = `Abbott Adeyemi Alvarez Baker Banks Bennett Brooks Calloway
   Carter Chen Coleman Dalton Desai Díaz Douglas Ellis Farley Fischer Fleming

@@ -48,7 +48,8 @@ CREATE TABLE customers (
 
 CREATE INDEX ON customers (company_id, sort_name, id);
 CREATE INDEX ON customers (company_id, created_at, id);
-CREATE INDEX ON customers (company_id, status, zone_id) WHERE erased_at IS NULL;
+CREATE INDEX ON customers (company_id, status, zone_id)
+  INCLUDE (id, pin_source) WHERE erased_at IS NULL;
 CREATE INDEX ON customers (company_id, zone_id);
 CREATE INDEX ON customers (company_id, postcode);
 CREATE INDEX ON customers (company_id, address_key);

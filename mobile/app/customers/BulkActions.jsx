@@ -9,6 +9,7 @@ import {
 } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 import { useDisclosure, useZodForm } from '../../hooks/ui';
+import { MessageCustomersSheet } from '../messages/MessageCustomersSheet';
 
 function TagSheet({ selection, onClose }) {
   const { t } = useTranslation();
@@ -57,9 +58,15 @@ export function BulkActions({ selection }) {
   const { t } = useTranslation();
   const exportCustomers = useExportCustomers();
   const tagSheet = useDisclosure();
+  const messageSheet = useDisclosure();
 
   const actions = [
     { label: t('Tag'), icon: 'label-outline', onPress: tagSheet.open },
+    {
+      label: t('Message'),
+      icon: 'message-outline',
+      onPress: messageSheet.open,
+    },
     {
       label: t('Export'),
       icon: 'tray-arrow-down',
@@ -82,6 +89,14 @@ export function BulkActions({ selection }) {
       {tagSheet.visible && (
         <TagSheet selection={selection} onClose={tagSheet.close} />
       )}
+
+      <MessageCustomersSheet
+        {...selection.request}
+        visible={messageSheet.visible}
+        count={selection.count}
+        onSent={selection.finish}
+        onClose={messageSheet.close}
+      />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/data';
 import { useLayout } from '../../hooks/ui';
 import { optionsOf } from '../../utils/optionsOf';
 import { BillingPanel } from '../billing/BillingPanel';
+import { MessagesPanel } from '../messages/MessagesPanel';
 import { CancelPlanSheet } from '../schedule/CancelPlanSheet';
 import { PauseSheet } from '../schedule/PauseSheet';
 import { VisitsPanel } from '../schedule/VisitsPanel';
@@ -30,6 +31,7 @@ const TABS = {
   overview: { label: msg('Overview'), Panel: OverviewPanel, isPersonal: true },
   visits: { label: msg('Visits'), Panel: VisitsPanel },
   billing: { label: msg('Billing'), Panel: BillingPanel },
+  messages: { label: msg('Messages'), Panel: MessagesPanel, isPersonal: true },
   history: { label: msg('History'), Panel: HistoryPanel },
 };
 

@@ -80,7 +80,7 @@ function HeaderActions({ filter, selection, onAdd, onImport }) {
 function NoCustomers({ list, onAdd, onImport }) {
   const { t } = useTranslation();
 
-  if (Object.values(list.filter).some(Boolean)) {
+  if (list.isFiltered) {
     return (
       <EmptyState
         icon="account-search-outline"
@@ -128,9 +128,23 @@ export function Customers({ navigation }) {
     onImport: () => navigation.navigate('Import'),
   };
   const hasNobody =
-    summary?.total === 0 &&
-    !customers.isPlaceholderData &&
-    !Object.values(filter).some(Boolean);
+    summary?.total === 0 && !customers.isPlaceholderData && !list.isFiltered;
+
+  function describeTotal(count) {
+    const number = format.number(count);
+
+    return list.isFiltered
+      ? t('{{number}} matches', {
+          count,
+          number,
+          defaultValue_one: '{{number}} match',
+        })
+      : t('{{number}} customers', {
+          count,
+          number,
+          defaultValue_one: '{{number}} customer',
+        });
+  }
 
   const rows = (
     <PagedList
@@ -152,14 +166,7 @@ export function Customers({ navigation }) {
   return (
     <Screen
       title={t('Customers')}
-      subtitle={
-        summary &&
-        t('{{number}} customers', {
-          count: summary.total,
-          number: format.number(summary.total),
-          defaultValue_one: '{{number}} customer',
-        })
-      }
+      subtitle={summary && describeTotal(summary.total)}
       width="full"
       scroll={false}
       actions={

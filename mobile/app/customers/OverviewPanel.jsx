@@ -1,4 +1,3 @@
-import { isServed } from '@curbloop/domain/customers';
 import { useTranslation } from 'react-i18next';
 
 import { BinsCard, ContactCard, NotesCard } from '../../components/customers';
@@ -14,9 +13,7 @@ export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
   const { services } = useMe();
   const { zone, postcode, subscription, onboarding } = customer;
 
-  const checklist = isServed(customer) && (
-    <OnboardingPanel customer={customer} />
-  );
+  const checklist = <OnboardingPanel customer={customer} />;
   const isSettlingIn =
     Boolean(onboarding?.stage) && onboarding.stage !== 'complete';
 

@@ -43,6 +43,7 @@ export function useListParams() {
 
   return {
     filter: filterIn(params),
+    isFiltered: FILTER_NAMES.some((name) => params[name]),
     sort: params.sort,
     openId: params.id,
     tab: params.tab,

@@ -10,7 +10,7 @@ export { createCompany } from './companies.js';
 export {
   closeLogin,
   createCustomerLogins,
-  updateCustomerLogin,
+  updateCustomerLogins,
 } from './logins.js';
 export { deliverSignIn } from './refresh-cookie.js';
 export { openSignIn } from './devices.js';

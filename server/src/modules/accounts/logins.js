@@ -55,18 +55,36 @@ export const createCustomerLogins = (ctx, customers) =>
     })),
   );
 
-/** A corrected email shuts out whoever read the mail at the old one. */
-export async function updateCustomerLogin(ctx, userId, changes) {
-  const login = await Login.of(ctx).find(userId, { lock: true });
-  const { email = login.email } = changes;
+/**
+ * Takes `{userId, name, email, label, language?}` for each. A corrected email
+ * shuts out whoever read the mail at the old one.
+ */
+export async function updateCustomerLogins(ctx, edits) {
+  if (edits.length === 0) return;
 
-  if (login.email && email !== login.email) {
-    await revokeOtherAccess(ctx, userId);
+  const logins = await ctx.sql(
+    `UPDATE logins
+     SET name = edit.name, email = edit.email, label = edit.label,
+         language = coalesce(edit.language, logins.language)
+     FROM json_to_recordset($edits)
+       AS edit ("userId" uuid, name text, email text, label text, language text)
+     JOIN logins AS before ON before.id = edit."userId"
+     WHERE logins.company_id = $companyId AND logins.id = before.id
+     RETURNING logins.id, before.email AS "oldEmail", logins.email`,
+    { edits: JSON.stringify(edits) },
+  );
 
-    if (ctx.actor?.userId !== userId) login.set({ passwordHash: null });
-  }
+  const correctedIds = logins
+    .filter(({ oldEmail, email }) => oldEmail && oldEmail !== email)
+    .map(({ id }) => id);
 
-  return login.set({ ...changes, email }).save();
+  if (correctedIds.length === 0) return;
+
+  await revokeOtherAccess(ctx, correctedIds);
+  await Login.of(ctx).update(
+    { passwordHash: null },
+    { where: { id: correctedIds.filter((id) => id !== ctx.actor?.userId) } },
+  );
 }
 
 /** Ends a login for good. What they wrote keeps `name` as its author. */

@@ -1,5 +1,5 @@
 import { SERVED_STATUSES } from '@curbloop/domain/customers';
-import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
+import { isApproximate, PIN_SOURCES } from '@curbloop/domain/places/pins';
 import { subDays } from 'date-fns/subDays';
 
 import { notFound } from '#platform';
@@ -42,7 +42,8 @@ const SEGMENTS = {
 
   needs_pin: (bind) =>
     `customers.status = ANY(${bind(SERVED_STATUSES)})
-     AND coalesce(customers.pin_source, '') <> ALL(${bind(EXACT_SOURCES)})`,
+     AND (customers.pin_source IS NULL
+       OR customers.pin_source = ANY(${bind(PIN_SOURCES.filter(isApproximate))}))`,
 };
 
 const FILTERS = {

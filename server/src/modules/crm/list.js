@@ -16,10 +16,17 @@ async function findPage(ctx, { sort, cursor, limit, ...filter }) {
   const { where, values } = customerFilterSql(ctx, filter);
   const last = decodeCursor(cursor, 2);
 
+  // Matches bunch together in name order, so walking that index to reach the
+  // "Walters" reads nearly every row. OFFSET 0 finds them first, then sorts.
+  const findsFirst = filter.q?.length > 1;
+
   const rows = await ctx.sql(
-    `SELECT id, ${column} AS key FROM customers
-     WHERE ${where} ${last ? `AND (${column}, id) ${beyond} ($key, $id)` : ''}
-     ORDER BY ${column} ${direction}, id ${direction}
+    `SELECT * FROM (
+       SELECT id, ${column} AS key FROM customers
+       WHERE ${where} ${findsFirst ? 'OFFSET 0' : ''}
+     ) AS found
+     ${last ? `WHERE (key, id) ${beyond} ($key, $id)` : ''}
+     ORDER BY key ${direction}, id ${direction}
      LIMIT $limit`,
     { ...values, ...(last && { key: last[0], id: last[1] }), limit: limit + 1 },
   );

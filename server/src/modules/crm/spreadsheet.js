@@ -58,12 +58,8 @@ async function* csvChunks(ctx, ids) {
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
     const batch = ids.slice(start, start + BATCH_SIZE);
     const subscriptions = await subscriptionsOf(ctx, batch);
-
-    const customers = await Customer.of(ctx).findAll({
-      where: { id: batch },
-      order: ['sortName', 'id'],
-      raw: true,
-    });
+    const found = await Customer.of(ctx).byIds(batch, { raw: true });
+    const customers = batch.flatMap((id) => found.get(id) ?? []);
 
     const rows = customers.map((customer) => ({
       ...customer,

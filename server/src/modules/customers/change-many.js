@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { updateCustomerLogin } from '../accounts/index.js';
+import { updateCustomerLogins } from '../accounts/index.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
-import { searchColumns } from './columns.js';
+import { loginColumns, searchColumns } from './columns.js';
 import { improvePins } from './pins.js';
 
 const COLUMNS = {
@@ -66,13 +66,13 @@ export async function changeCustomers(ctx, edits) {
     { records: JSON.stringify(made.map(({ customer }) => toRecord(customer))) },
   );
 
-  for (const { customer, before } of made) {
-    if ('name' in before || 'email' in before) {
-      const { userId, name, email } = customer;
-
-      await updateCustomerLogin(ctx, userId, { name, email });
-    }
-  }
+  await updateCustomerLogins(
+    ctx,
+    made.map(({ customer }) => ({
+      ...loginColumns(customer),
+      userId: customer.userId,
+    })),
+  );
 
   await recordActivity(
     ctx,

@@ -2,14 +2,14 @@ import { isServed } from '@curbloop/domain/customers';
 
 import { fieldError, t } from '#platform';
 
-import { updateCustomerLogin } from '../accounts/index.js';
+import { updateCustomerLogins } from '../accounts/index.js';
 import { requirePhotos } from '../media/index.js';
 import { geocode } from '../places/index.js';
 import { refuseIfErased } from './access.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
-import { placeColumns, searchColumns } from './columns.js';
+import { loginColumns, placeColumns, searchColumns } from './columns.js';
 import { setTextConsent } from './consent.js';
 import { improvePin } from './pins.js';
 import { spellAsKnown } from './tags.js';
@@ -102,12 +102,9 @@ export async function changeCustomer(ctx, customer, changes) {
     language ||
     ['name', 'email', 'streetLine'].some((field) => customer.changed(field))
   ) {
-    await updateCustomerLogin(ctx, customer.userId, {
-      name: customer.name,
-      email: customer.email,
-      label: customer.streetLine,
-      ...(language && { language }),
-    });
+    await updateCustomerLogins(ctx, [
+      { ...loginColumns(customer), userId: customer.userId, language },
+    ]);
   }
 
   await save(ctx, customer, { zone, smsConsent: changes.smsConsent });

@@ -35,3 +35,10 @@ export function searchColumns(customer) {
     searchText: ` ${[...words].join(' ')} `,
   };
 }
+
+/** What a customer's login repeats of them. */
+export const loginColumns = ({ name, email, streetLine }) => ({
+  name,
+  email,
+  label: streetLine,
+});

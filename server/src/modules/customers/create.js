@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 import { createCustomerLogins } from '../accounts/index.js';
 import { openZones } from '../catalog/index.js';
 import { announceCustomers } from './announce.js';
-import { placeColumns, searchColumns } from './columns.js';
+import { loginColumns, placeColumns, searchColumns } from './columns.js';
 import { Customer } from './models.js';
 import { newReferralCodes } from './referral-codes.js';
 
@@ -48,12 +48,10 @@ export async function createCustomers(ctx, inputs) {
 
   const logins = await createCustomerLogins(
     ctx,
-    rows.map(({ id, name, email, streetLine, language }) => ({
-      customerId: id,
-      name,
-      email,
-      label: streetLine,
-      language,
+    rows.map((row) => ({
+      ...loginColumns(row),
+      customerId: row.id,
+      language: row.language,
     })),
   );
 
