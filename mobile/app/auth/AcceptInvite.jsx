@@ -1,4 +1,3 @@
-import { inviteAcceptanceInput } from '@curbloop/domain/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { AuthPage } from '../../components/auth';
@@ -14,7 +13,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useAcceptInvite, useInvite } from '../../hooks/auth';
-import { useZodForm } from '../../hooks/ui';
+import { useServerForm } from '../../hooks/ui';
 import { openPath } from '../../stores/destination';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 
@@ -23,7 +22,7 @@ export function AcceptInvite({ route }) {
   const { token } = route.params;
   const invite = useInvite(token);
   const signIn = useAcceptInvite();
-  const form = useZodForm(inviteAcceptanceInput, { token, password: '' });
+  const form = useServerForm({ token, password: '' });
 
   if (invite.error?.isRefusal) {
     return (

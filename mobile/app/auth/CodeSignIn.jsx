@@ -1,14 +1,13 @@
-import { codeSignInInput } from '@curbloop/domain/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { useCodeSignIn } from '../../hooks/auth';
-import { useZodForm } from '../../hooks/ui';
+import { useServerForm } from '../../hooks/ui';
 import { EmailedCodePage } from './EmailedCodePage';
 
 export function CodeSignIn({ route }) {
   const { t } = useTranslation();
   const signIn = useCodeSignIn(route.params?.next);
-  const form = useZodForm(codeSignInInput, { email: '', code: '' });
+  const form = useServerForm({ email: '', code: '' });
 
   return (
     <EmailedCodePage

@@ -1,16 +1,15 @@
-import { signUpInput } from '@curbloop/domain/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { AuthPage, deviceTimeZone, TimeZoneField } from '../../components/auth';
 import { Form, KeyValue, PasswordField, TextField } from '../../components/ui';
 import { useCreateCompany } from '../../hooks/auth';
-import { useZodForm } from '../../hooks/ui';
+import { useServerForm } from '../../hooks/ui';
 
 export function CreateCompany({ navigation }) {
   const { t } = useTranslation();
   const signIn = useCreateCompany();
 
-  const form = useZodForm(signUpInput, {
+  const form = useServerForm({
     companyName: '',
     timeZone: deviceTimeZone(),
     currency: 'USD',

@@ -1,4 +1,3 @@
-import { codeRequestInput } from '@curbloop/domain/schemas/accounts';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthPage } from '../../components/auth';
 import { Button, Form, TextField } from '../../components/ui';
 import { useSendCode } from '../../hooks/auth';
-import { useToast, useZodForm } from '../../hooks/ui';
+import { useToast, useServerForm } from '../../hooks/ui';
 import { useTypedEmail } from '../../stores/typedEmail';
 
 /** Asks for an email, sends it a code, then submits `form` with both. */
@@ -22,7 +21,7 @@ export function EmailedCodePage({
   const { params } = useRoute();
   const toast = useToast();
   const sendCode = useSendCode();
-  const emailForm = useZodForm(codeRequestInput, useTypedEmail());
+  const emailForm = useServerForm(useTypedEmail());
   const [sentTo, setSentTo] = useState(null);
 
   async function send({ email }) {

@@ -1,15 +1,14 @@
-import { passwordResetInput } from '@curbloop/domain/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { PasswordField } from '../../components/ui';
 import { usePasswordReset } from '../../hooks/auth';
-import { useZodForm } from '../../hooks/ui';
+import { useServerForm } from '../../hooks/ui';
 import { EmailedCodePage } from './EmailedCodePage';
 
 export function ResetPassword({ route }) {
   const { t } = useTranslation();
   const signIn = usePasswordReset(route.params?.next);
-  const form = useZodForm(passwordResetInput, {
+  const form = useServerForm({
     email: '',
     code: '',
     password: '',

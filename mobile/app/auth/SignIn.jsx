@@ -1,4 +1,3 @@
-import { signInInput } from '@curbloop/domain/schemas/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { AuthPage, CompanyCodeSheet } from '../../components/auth';
@@ -12,14 +11,14 @@ import {
   TextField,
 } from '../../components/ui';
 import { usePasswordSignIn } from '../../hooks/auth';
-import { useDisclosure, useZodForm } from '../../hooks/ui';
+import { useDisclosure, useServerForm } from '../../hooks/ui';
 import { openPath } from '../../stores/destination';
 import { useTypedEmail } from '../../stores/typedEmail';
 
 export function SignIn({ navigation, route }) {
   const { t } = useTranslation();
   const signIn = usePasswordSignIn(route.params?.next);
-  const form = useZodForm(signInInput, { email: '', password: '' });
+  const form = useServerForm({ email: '', password: '' });
   const companyCode = useDisclosure();
 
   const carryOnIn = (screen) => () => {

@@ -1,8 +1,6 @@
-import { msg } from '@curbloop/domain/language';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { useZodForm } from '../../hooks/ui';
+import { useServerForm } from '../../hooks/ui';
 import { FormSheet, TextField } from '../ui';
 
 /** People type the code, type the company's name, or paste the whole link. */
@@ -16,13 +14,15 @@ const slugOf = (typed) =>
     .filter(Boolean)
     .join('-');
 
-const companyCodeInput = z.object({
-  slug: z.string().overwrite(slugOf).min(1, msg('Enter the company code')),
-});
-
 export function CompanyCodeSheet({ visible, onClose, onCode }) {
   const { t } = useTranslation();
-  const form = useZodForm(companyCodeInput, { slug: '' });
+  const form = useServerForm({ code: '' });
+
+  function open({ code }) {
+    if (!slugOf(code)) throw new Error(t('Enter the company code'));
+
+    onCode(slugOf(code));
+  }
 
   return (
     <FormSheet
@@ -32,11 +32,11 @@ export function CompanyCodeSheet({ visible, onClose, onCode }) {
       title={t('Sign up for bin cleaning')}
       form={form}
       submitLabel={t('Continue')}
-      onSubmit={({ slug }) => onCode(slug)}
+      onSubmit={open}
     >
       <TextField
         control={form.control}
-        name="slug"
+        name="code"
         label={t('Company code')}
         hint={t(
           "It is on your cleaner's flyer, at the end of their sign-up link.",

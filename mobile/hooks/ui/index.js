@@ -6,4 +6,4 @@ export { useLinks } from './useLinks';
 export { usePullToRefresh } from './usePullToRefresh';
 export { useReducedMotion } from './useReducedMotion';
 export { makeStyles, useTheme } from './useTheme';
-export { useFormField, useZodForm } from './useZodForm';
+export { useFormField, useServerForm, useZodForm } from './useZodForm';

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,17 +46,13 @@ export function useFormField(control, name) {
   return { value, onChange, onBlur, ref, error: message && t(message) };
 }
 
-/** A form that is checked by the same schema as its request. */
-export function useZodForm(schema, defaults, options) {
+/** A form that only the server checks, which spares public pages zod. */
+export function useServerForm(defaults, options) {
   const { t } = useTranslation();
   const [formError, setFormError] = useState(null);
   const isBusy = useRef(false);
 
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: defaults,
-    ...options,
-  });
+  const form = useForm({ defaultValues: defaults, ...options });
   const { control, formState } = form;
 
   function showUnplaced(problems) {
@@ -115,3 +111,10 @@ export function useZodForm(schema, defaults, options) {
     isDirty: formState.isDirty,
   };
 }
+
+/** A form that is checked by the same schema as its request. */
+export const useZodForm = (schema, defaults, options) =>
+  useServerForm(defaults, {
+    resolver: standardSchemaResolver(schema),
+    ...options,
+  });

@@ -1,11 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Glyph } from './Glyph';
 import { useInk } from './useInk';
-
-// In a browser, the icon that starts the font's download gives up after 12 s and
-// stays blank. Started here, icons appear whenever a slow connection delivers it.
-if (Platform.OS === 'web') MaterialCommunityIcons.loadFont().catch(() => {});
 
 /** Without a label an icon is decoration. Its box is there before its font. */
 export function Icon({ name, size = 20, tone, color, label, style }) {
@@ -17,7 +13,7 @@ export function Icon({ name, size = 20, tone, color, label, style }) {
 
   return (
     <View {...meaning} style={[{ width: size, height: size }, style]}>
-      <MaterialCommunityIcons
+      <Glyph
         name={name}
         size={size}
         color={color ?? ink}
