@@ -9,6 +9,7 @@ import {
   id,
   listQuery,
   optional,
+  phone,
   requiredText,
   text,
   wholeNumber,
@@ -40,7 +41,7 @@ export const followUpChanges = noteInput.extend({
 export const remindersInput = z.object({ customerIds });
 
 /** A corrected email address is saved before the welcome goes to it. */
-export const welcomeInput = z.object({ email: email.optional() });
+export const welcomeInput = z.object({ email: optional(email) });
 
 export const placementChoice = placementInput.refine(
   ({ placement }) => placement,
@@ -49,6 +50,13 @@ export const placementChoice = placementInput.refine(
     message: msg('Choose where the bins will be'),
   },
 );
+
+export const textChoice = z
+  .object({ phone: optional(phone), smsConsent: z.boolean() })
+  .refine((choice) => choice.phone || !choice.smsConsent, {
+    path: ['phone'],
+    message: msg('Enter a 10-digit phone number'),
+  });
 
 export const commentInput = z.object({ comment: optional(text(1000)) });
 

@@ -25,7 +25,7 @@ import { useInsertion } from './useInsertion';
 
 const SAMPLE_CUSTOMER = { name: 'Alex Rivera', address: '418 Maple Ave' };
 const BOTH_CHANNELS = ['email', 'sms'];
-const TALL = { minHeight: 190 };
+const TALL = { minHeight: 140 };
 
 function FieldChips({ fields, onInsert }) {
   const { t } = useTranslation();

@@ -65,8 +65,8 @@ describe('setup reminders', () => {
 
     await server.travelTo('2027-01-09 08:00');
 
-    expect(await remind()).toMatchObject({ reminded: 1, unreachable: 1 });
-    expect(await remind()).toMatchObject({ reminded: 0, alreadyToday: 1 });
+    expect(await remind()).toMatchObject({ sent: 1, unreachable: 1 });
+    expect(await remind()).toMatchObject({ sent: 0, alreadyToday: 1 });
 
     await server.travelTo('2027-01-09 10:00');
 

@@ -14,5 +14,11 @@ export const listeners = {
     for (const table of [Delivery, Notice, Consent]) {
       await table.of(ctx).destroy({ where: { userId: customer.userId } });
     }
+
+    const recipient = [customer.email, customer.phone].filter(Boolean);
+
+    await Delivery.of(ctx).destroy({
+      where: { userId: null, recipient, status: ['sent', 'failed', 'skipped'] },
+    });
   },
 };

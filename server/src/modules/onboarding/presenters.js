@@ -6,10 +6,10 @@ import { isOffice } from '@curbloop/domain/roles';
 import { presentCustomer } from '../customers/index.js';
 import { presentPhoto } from '../media/index.js';
 import { consentsOf } from '../notifications/index.js';
+import { Job } from '../schedule/index.js';
 import { firstCleanOf } from './first-clean.js';
 import { progressOf } from './progress.js';
 import { canBeReminded } from './reminders.js';
-import { Job } from '../schedule/index.js';
 
 const ASK_FOR_RATING_DAYS = 14;
 
@@ -61,7 +61,7 @@ const visitToMove = (ctx, { id, firstVisitDate }) =>
 export async function presentOnboarding(ctx, customer) {
   const [progress] = await progressOf(ctx, [customer.id]);
   const clean = await firstCleanOf(ctx, customer.id);
-  const { sms } = (await consentsOf(ctx, [customer])).get(customer.id);
+  const consent = (await consentsOf(ctx, [customer])).get(customer.id);
 
   const shared = {
     customerId: customer.id,
@@ -70,7 +70,8 @@ export async function presentOnboarding(ctx, customer) {
     isNew: Boolean(progress.startedOn),
     states: progress.states,
     tasks: tasksOf(progress),
-    smsConsent: sms,
+    offersTexts:
+      Boolean(ctx.notifier.sendSms) && !consent.sms && !consent.smsOptedOut,
     nextVisit: progress.nextVisit,
     cleanedOn: progress.cleanedOn,
     firstClean: clean && presentClean(ctx, clean),

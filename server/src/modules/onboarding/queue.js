@@ -17,6 +17,10 @@ const COMPLETE = {
 const filterOf = ({ stage, snoozedUntil }) =>
   snoozedUntil ? 'snoozed' : stage;
 
+/** By first visit, with those who only have yet to pay at the end. */
+const placeOf = ({ cleanedOn, firstVisitDate, id }) =>
+  [cleanedOn ? 1 : 0, firstVisitDate ?? 0, id].join(' ');
+
 async function listComplete(ctx, paging) {
   const page = await Onboarding.of(ctx).page({
     ...paging,
@@ -33,7 +37,6 @@ async function listComplete(ctx, paging) {
   };
 }
 
-/** By first visit, and those with none first. Finished ones, latest first. */
 export async function listQueue(ctx, { stage, cursor, limit }) {
   if (stage === 'complete') return listComplete(ctx, { cursor, limit });
 
@@ -45,7 +48,7 @@ export async function listQueue(ctx, { stage, cursor, limit }) {
     )
     .map((progress) => ({
       ...progress,
-      place: `${progress.firstVisitDate ?? 0} ${progress.id}`,
+      place: placeOf(progress),
     }))
     .filter(({ place }) => place > after)
     .sort((a, b) => (a.place < b.place ? -1 : 1));

@@ -111,7 +111,7 @@ export async function remindNow(ctx, customerIds) {
   );
 
   return {
-    reminded: reminded.length,
+    sent: reminded.length,
     alreadyToday: reachable.length - reminded.length,
     unreachable: unfinished.length - reachable.length,
     nothingToDo: all.length - unfinished.length,

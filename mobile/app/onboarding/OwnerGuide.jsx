@@ -1,0 +1,118 @@
+import { msg } from '@curbloop/domain/language';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { TaskRow } from '../../components/onboarding';
+import { Button, Card, Menu, ProgressBar } from '../../components/ui';
+import { useMe } from '../../hooks/data';
+import { useChangeGuide, useGuide } from '../../hooks/onboarding';
+import { useToast } from '../../hooks/ui';
+import { openPath } from '../../stores/destination';
+
+const STEPS = {
+  plan: { title: msg('Add a plan') },
+  zone: {
+    title: msg('Add a zone'),
+    hint: msg('The ZIP codes you serve, and on which day'),
+    icon: 'map-outline',
+    path: '/plans',
+  },
+  depot: {
+    title: msg('Set your depot'),
+    hint: msg('Where routes start and end'),
+    icon: 'warehouse',
+    path: '/plans',
+  },
+  customers: {
+    title: msg('Bring in your customers'),
+    hint: msg('From a spreadsheet or another app'),
+    icon: 'account-multiple-plus-outline',
+    path: '/import',
+  },
+  driver: {
+    title: msg('Invite a driver'),
+    hint: msg('They get the route on their phone'),
+    icon: 'truck-outline',
+    path: '/settings/staff',
+  },
+  signUpLink: {
+    title: msg('Share your sign-up link'),
+    hint: msg('New customers book themselves'),
+    icon: 'link-variant',
+    path: '/enrollment',
+  },
+};
+
+function Steps({ steps }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const change = useChangeGuide();
+
+  const total = Object.keys(STEPS).length;
+  const done = Object.values(steps).filter(Boolean).length;
+  const progress = t('{{done}} of {{total}} done', { done, total });
+
+  function go(step) {
+    if (step === 'signUpLink') change.mutate({ sharedLink: true });
+
+    openPath(STEPS[step].path);
+  }
+
+  function hide() {
+    change.mutate({ dismissed: true });
+    toast.info(t('Guide hidden'), {
+      action: {
+        label: t('Undo'),
+        onPress: () => change.mutate({ dismissed: false }),
+      },
+    });
+  }
+
+  if (done === total) return null;
+
+  return (
+    <Card
+      title={t('Get ready for your first route')}
+      subtitle={progress}
+      action={
+        <Button variant="quiet" size="small" label={t('Hide')} onPress={hide} />
+      }
+    >
+      <ProgressBar value={done} max={total} label={progress} />
+
+      <Menu plain>
+        {Object.entries(STEPS).map(([step, { title, hint, icon }]) => (
+          <TaskRow
+            key={step}
+            isDone={steps[step]}
+            icon={icon}
+            title={t(title)}
+            hint={hint && t(hint)}
+            onPress={() => go(step)}
+            action={
+              step === 'driver' && (
+                <Button
+                  variant="tinted"
+                  size="small"
+                  label={t('I drive')}
+                  onPress={() => change.mutate({ drivesAlone: true })}
+                />
+              )
+            }
+          />
+        ))}
+      </Menu>
+    </Card>
+  );
+}
+
+/** For the dashboard. It shows from the first plan until every step is done. */
+export function OwnerGuide() {
+  const { role } = useMe();
+  const isFocused = useIsFocused();
+  const guide = useGuide(isFocused && role === 'owner').data;
+
+  return guide?.steps.plan && !guide.dismissed ? (
+    <Steps steps={guide.steps} />
+  ) : null;
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, Screen, WizardSteps } from '../../../components/ui';
+
+/** The frame of a step. `action` has the props of its main button. */
+export function StepScreen({ wizard, title, action, children }) {
+  const { t } = useTranslation();
+  const { subtitle, names, current, next } = wizard;
+
+  return (
+    <Screen
+      centered
+      title={title}
+      subtitle={subtitle}
+      header={
+        names.length > 1 && <WizardSteps steps={names} current={current} />
+      }
+      footer={
+        <Row>
+          <Button variant="outline" label={t('Not now')} onPress={next} />
+          <Button flex {...action} />
+        </Row>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
