@@ -1,2 +1,2 @@
-export { size, space } from './metrics';
+export { radius, size, space } from './metrics';
 export { themes } from './themes';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { msg } from '../language.js';
 import { REPORT_REASONS } from '../messaging/reports.js';
 import { binsInput } from './catalog.js';
+import { customerSelection } from './customers.js';
 import {
   date,
   flag,
@@ -58,6 +59,10 @@ export const reportAction = z.discriminatedUnion(
     input.extend({ action: z.enum([action]) }),
   ),
   msg('Choose one'),
+);
+
+export const customerMessageInput = customerSelection.safeExtend(
+  bulkMessage.shape,
 );
 
 const stopChoice = { routeId: id.optional(), date: date.optional() };

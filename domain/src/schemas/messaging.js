@@ -18,7 +18,6 @@ import {
 
 const MAX_SEQ = 2_000_000_000;
 const MAX_GROUP_SIZE = 200;
-const MAX_RECIPIENTS = 25_000;
 
 const NO_TEXT = msg('Write a message');
 
@@ -89,10 +88,6 @@ export const reactionInput = switchInput.extend({
 export const bulkMessage = z.object({
   text: requiredText(MAX_TEXTED_LENGTH, NO_TEXT),
   channel,
-});
-
-export const customerMessageInput = bulkMessage.extend({
-  customerIds: z.array(id).min(1, msg('Choose one')).max(MAX_RECIPIENTS),
 });
 
 export const savedReplyInput = z.object({

@@ -3,3 +3,4 @@ export { PhotoCapture } from './PhotoCapture';
 export { PhotoGrid } from './PhotoGrid';
 export { PhotoSlot } from './PhotoSlot';
 export { PhotoViewer } from './PhotoViewer';
+export { usePhotoSource } from './usePhotoSource';

@@ -1,6 +1,7 @@
 import { isOffice, OFFICE, TEAM } from '@curbloop/domain/roles';
 import {
   audienceQuery,
+  customerMessageInput,
   reportAction,
   reportInput,
   reportQuery,
@@ -9,6 +10,8 @@ import {
 
 import { notFound, route } from '#platform';
 
+import { selectCustomerIds } from '../audiences/index.js';
+import { messageCustomers } from '../messaging/index.js';
 import { actOnReport } from './actions.js';
 import { messageWaiting, waitingCustomerIds } from './audience.js';
 import { presentReport, presentReports } from './cards.js';
@@ -97,6 +100,20 @@ export const routes = [
       await alertDriver(ctx, report, report.steps.at(-1));
 
       return report;
+    },
+  }),
+
+  route('POST /companies/:companyId/customer-messages', {
+    summary:
+      'Send one message to chosen customers, or to all that a filter finds',
+    roles: OFFICE,
+    body: customerMessageInput,
+    status: 201,
+
+    async handle(ctx, { body }) {
+      const customerIds = await selectCustomerIds(ctx, body);
+
+      return messageCustomers(ctx, { ...body, customerIds });
     },
   }),
 

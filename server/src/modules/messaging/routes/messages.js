@@ -1,7 +1,6 @@
 import { OFFICE, SIGNED_IN, TEAM } from '@curbloop/domain/roles';
 import { listQuery } from '@curbloop/domain/schemas/fields';
 import {
-  customerMessageInput,
   messageChanges,
   messageInput,
   messageQuery,
@@ -14,7 +13,6 @@ import { route } from '#platform';
 
 import { loadMessage, loadThread } from '../access.js';
 import { acknowledge, awaiting, remind } from '../announcements.js';
-import { messageCustomers } from '../bulk-messages.js';
 import { deleteMessage, editMessage, react, setPinned } from '../changing.js';
 import { listMessages, searchMessages } from '../history.js';
 import { Message } from '../models.js';
@@ -139,13 +137,5 @@ export const messageRoutes = [
     summary: 'Remind those who have not acknowledged an announcement',
     roles: OFFICE,
     handle: onMessage(remind),
-  }),
-
-  route('POST /companies/:companyId/customer-messages', {
-    summary: 'Send one message to many customers',
-    roles: OFFICE,
-    body: customerMessageInput,
-    status: 201,
-    handle: (ctx, { body }) => messageCustomers(ctx, body),
   }),
 ];

@@ -1,0 +1,34 @@
+export { useOpenAnnouncements, useRemind } from './useAnnouncements';
+export { useComposer, useThreadDraft } from './useComposer';
+export {
+  useMessageCustomers,
+  useRemoveReply,
+  useSavedReplies,
+  useSaveReply,
+  useWaitingCount,
+} from './useCustomerMessages';
+export { useLiveMessages } from './useLiveMessages';
+export { useMessageChanges, useRetryDelivery } from './useMessageChanges';
+export { useReadMark } from './useReadMark';
+export {
+  useFileReport,
+  useReportAction,
+  useReports,
+  useReportsOn,
+} from './useReports';
+export { useTeam } from './useTeam';
+export {
+  useCustomerThread,
+  useFindThread,
+  useLeaveGroup,
+  useMessagesBadge,
+  useMessageSearch,
+  useMute,
+  useSaveGroup,
+  useSetNeedsReply,
+  useThread,
+  useThreads,
+  useUnread,
+} from './useThreads';
+export { usePins, useTranscript } from './useTranscript';
+export { useTypists } from './useTyping';
