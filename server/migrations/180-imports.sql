@@ -2,7 +2,6 @@ CREATE TABLE customer_imports (
   id uuid PRIMARY KEY,
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
   file_name text NOT NULL,
-  imported_by text NOT NULL,
   go_live_date date NOT NULL,
   created integer NOT NULL,
   updated integer NOT NULL,

@@ -142,7 +142,7 @@ export function AddressFilesCard({ files, postcodes }) {
       <Text variant="caption" tone="muted">
         {isOwner
           ? t(
-              "Free from your county's mapping office, OpenAddresses or the National Address Database. CSV or GeoJSON, up to 1 GB.",
+              "Free from your county's mapping office, OpenAddresses or the National Address Database. Up to 1 GB of CSV or GeoJSON.",
             )
           : t('Only the owner can upload an address file.')}
       </Text>

@@ -97,6 +97,7 @@ describe("an owner's spreadsheet", () => {
         '01/19/2027 08:00',
         '"Tuesday, January 19, 2027"',
         '19-Jan-27',
+        '46406',
       ].map((date) => CLEAN.replace('2027-01-19', date)),
       workbook([
         HEADER.split(','),

@@ -10,23 +10,11 @@ import {
   isFarFromPostcode,
   readCoordinate,
 } from '../files/coordinates.js';
+import { remembering } from '../files/remembering.js';
 
 const MAX_STREET_LENGTH = 80;
-const MAX_REMEMBERED = 50_000;
 
 const cell = (value) => String(value ?? '').trim();
-
-/** A file repeats its streets and neighbourhoods many times over. */
-function remembering(work) {
-  const answers = new Map();
-
-  return (key, ...rest) => {
-    if (answers.size > MAX_REMEMBERED) answers.clear();
-    if (!answers.has(key)) answers.set(key, work(key, ...rest));
-
-    return answers.get(key);
-  };
-}
 
 /** Spreadsheets drop leading zeros, and databases add ".0". */
 function readPostcode(text) {

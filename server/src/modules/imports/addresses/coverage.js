@@ -1,23 +1,24 @@
+import { SERVED_STATUSES } from '@curbloop/domain/customers';
 import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
 import { Op } from 'sequelize';
 
 import { Customer } from '../../customers/index.js';
 
-const SERVED = { status: ['active', 'paused'] };
+const SERVED = { status: SERVED_STATUSES };
 
 const APPROXIMATE = {
   ...SERVED,
   [Op.or]: [{ pinSource: null }, { pinSource: { [Op.notIn]: EXACT_SOURCES } }],
 };
 
-/** The ZIPs of the company's zones and customers. */
+/** The ZIPs of the company's zones and served customers. */
 export async function servedPostcodes(ctx) {
   const rows = await ctx.sql(
     `SELECT unnest(postcodes) AS postcode FROM zones
      WHERE company_id = $companyId AND NOT archived
      UNION
      SELECT postcode FROM customers
-     WHERE company_id = $companyId AND erased_at IS NULL
+     WHERE company_id = $companyId AND status IN ('active', 'paused')
      ORDER BY postcode`,
   );
 

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { msg } from '@curbloop/domain/language';
 import { ADDRESS_FILE_LIMITS as LIMITS } from '@curbloop/domain/schemas/places';
 
@@ -59,7 +61,9 @@ export function importAddresses(ctx, file) {
       }
     }
 
-    const imported = await storeAddressFile(ctx, file.name, batches());
+    // The stream reads ahead while the database is busy with the last batch.
+    const ahead = Readable.from(batches(), { highWaterMark: 2 });
+    const imported = await storeAddressFile(ctx, file.name, ahead);
 
     if (imported === 0) {
       const commonest = Object.keys(reasons).reduce((one, other) =>

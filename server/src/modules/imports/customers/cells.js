@@ -66,6 +66,7 @@ export function readCents(value) {
       .replace(/USD|US(?=\$)/i, '')
       .replace('−', '-')
       .replace(/^\$? ?\((.*)\)$|^(.*)-$/, '-$1$2')
+      .replace(/\.(?=\d{3},\d\d$)/, '')
       .replace(/^([^.,]*),(\d\d?\D*)$/, '$1.$2')
       .replace(/(\.\d\d)0+$/, '$1'),
   );

@@ -1,13 +1,18 @@
-import { fromLocalDay, toLocalNoon } from '@curbloop/domain/dates';
+import { addDays, fromLocalDay, toLocalNoon } from '@curbloop/domain/dates';
 import { msg } from '@curbloop/domain/language';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
 import { Problem } from '../files/problem.js';
+import { remembering } from '../files/remembering.js';
 
 const TIME = /[ T,]+\d\d?:\d\d.*$/;
 const WEEKDAY = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*\W+/i;
 const ALL_DIGITS = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
+
+// A spreadsheet's date, once its format is lost, is a count of days.
+const DAY_NUMBER = /^\d{5}$/;
+const DAY_ZERO = '1899-12-30';
 
 const PATTERNS = [
   [/^\d{4} \d/, 'yyyy M d'],
@@ -37,9 +42,11 @@ const putsDayFirst = (value) => {
  * the column shows otherwise (25/01/2027, or dots), 02/01/2027 is not guessed.
  */
 export function dateReader(column, today) {
-  const hasDayFirst = column.some(putsDayFirst);
+  const hasDayFirst = [...new Set(column)].some(putsDayFirst);
 
-  return (value) => {
+  return remembering((value) => {
+    if (DAY_NUMBER.test(value)) return addDays(DAY_ZERO, Number(value));
+
     const text = bare(value);
     const [, month, day] = ALL_DIGITS.exec(text) ?? [];
     const mayBeDayFirst = day <= 12 && Number(day) !== Number(month);
@@ -64,5 +71,5 @@ export function dateReader(column, today) {
     }
 
     return fromLocalDay(date);
-  };
+  });
 }

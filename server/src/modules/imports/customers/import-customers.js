@@ -80,7 +80,6 @@ export async function importCustomers(ctx, file, options) {
     const record = await CustomerImport.of(ctx).create({
       ...summary,
       fileName: file.name,
-      importedBy: ctx.actor.name,
       goLiveDate: defaults.goLiveDate,
     });
 

@@ -6,7 +6,6 @@ const { BOOLEAN, DATE, DATEONLY, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export const CustomerImport = defineTable('customer_imports', {
   fileName: TEXT,
-  importedBy: TEXT,
   goLiveDate: DATEONLY,
   created: INTEGER,
   updated: INTEGER,

@@ -43,8 +43,8 @@ const cleanCell = (cell) =>
     .replace(/^'(?=[\d=+@-])/, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/[\u200b\u202a-\u202e\ufeff]/g, '')
-    .replace(/^(n\/a|#n\/a|null|[-–—]+)$/i, '')
+    .replace(/[\u200b\u202a-\u202e\ufeff]|(?!\n)\p{Cc}/gu, '')
+    .replace(/^(n\/a|null|[-–—]+)$/i, '')
     .normalize();
 
 function toRow(cells, index) {

@@ -20,7 +20,6 @@ const presentImport = (record) => ({
   id: record.id,
   companyId: record.companyId,
   fileName: record.fileName,
-  importedBy: record.importedBy,
   goLiveDate: record.goLiveDate,
   created: record.created,
   updated: record.updated,

@@ -21,8 +21,7 @@ async function firstTouched(ctx, record) {
     `SELECT name FROM imported_customers AS imported
      JOIN customers ON customers.id = imported.customer_id
      WHERE imported.company_id = $companyId AND import_id = $importId AND (
-       (opened_account AND NOT is_new)
-       OR ${since('customer_activity')} OR ${since('imported_customers')}
+       ${since('customer_activity')} OR ${since('imported_customers')}
        OR is_new AND (
          ${since('cards')} OR ${since('ledger_entries')}
          OR ${since('notices', 'user_id = customers.user_id')}
@@ -64,9 +63,18 @@ export async function undoImport(ctx, id) {
   const where = { importId: id };
   const imported = await ImportedCustomer.of(ctx).findAll({
     where,
-    attributes: ['customerId', 'isNew', 'replaced'],
+    attributes: ['customerId', 'isNew', 'openedAccount', 'replaced'],
     raw: true,
   });
+
+  if (imported.some(({ isNew, openedAccount }) => openedAccount && !isNew)) {
+    throw conflict(
+      'in_use',
+      t(
+        "This import can't be undone, because it gave existing customers a plan, a balance, a card or consent to texts.",
+      ),
+    );
+  }
 
   // This lock also holds back any new record that would refer to them.
   const customers = await Customer.of(ctx).byIds(
