@@ -3,7 +3,7 @@ import { latestStop } from './order.js';
 import { isFinished, legsTo } from './stops.js';
 
 /** Between close stops, roads run about this much longer than the line. */
-export const ROAD_FACTOR = 2.1;
+const ROAD_FACTOR = 2.1;
 
 /** When a truck is taken to leave the depot, on the company's clock. */
 export const DEFAULT_START_TIME = '08:00';

@@ -18,7 +18,7 @@ function DepotNotice() {
     <Banner
       icon="warehouse"
       message={t(
-        'No depot is set, so routes start from the centre of the stops.',
+        'No depot is set, so routes start from the middle of the stops.',
       )}
       action={
         role === 'owner' && {

@@ -1,12 +1,15 @@
 import { countStops, dotted } from '@curbloop/domain/routing/words';
-import { dayQuery } from '@curbloop/domain/schemas/routing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DateSheet, DateStepper, PlanSteps } from '../../components/routes';
+import {
+  DateSheet,
+  DateStepper,
+  PlanSteps,
+  ViewToggle,
+} from '../../components/routes';
 import {
   BulkBar,
-  Button,
   EmptyState,
   QueryState,
   Row,
@@ -14,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useToday } from '../../hooks/data';
 import { useBoard, usePlanner, useRouteDay } from '../../hooks/routes';
+import { useDateParam } from '../../hooks/schedule';
 import { useDisclosure, useLayout } from '../../hooks/ui';
 import { DayList } from './DayList';
 import { DayMap } from './DayMap';
@@ -22,7 +26,6 @@ import { BoardSheet } from './sheets/BoardSheet';
 
 /** From this width, the date and the buttons fit beside the title. */
 const ONE_LINE_HEADER = 1240;
-const SMALL_PHONE = 360;
 
 function summarize({ routes, unrouted }, t) {
   const total = routes.flatMap(({ stops }) => stops).length + unrouted.length;
@@ -68,14 +71,14 @@ function PickingBar({ board }) {
   );
 }
 
-export function Routes({ route: { params }, navigation }) {
+export function Routes({ route, navigation }) {
   const { t } = useTranslation();
   const { isWide, width } = useLayout();
   const today = useToday();
   const dateSheet = useDisclosure();
 
-  const date = dayQuery.safeParse(params).data?.date ?? today;
-  const showsMap = isWide || params?.view === 'map';
+  const date = useDateParam(route);
+  const showsMap = isWide || route.params?.view === 'map';
   const showsList = isWide || !showsMap;
   const isOneLine = width >= ONE_LINE_HEADER;
 
@@ -101,17 +104,9 @@ export function Routes({ route: { params }, navigation }) {
       {isWide ? (
         <PlanSteps {...planner} />
       ) : (
-        <Button
-          variant="onHeader"
-          icon={
-            width > SMALL_PHONE &&
-            (showsMap ? 'format-list-numbered' : 'map-outline')
-          }
-          label={showsMap ? t('List') : t('Map')}
-          onPress={() =>
-            navigation.setParams({ view: showsMap ? undefined : 'map' })
-          }
-          style={styles.toggle}
+        <ViewToggle
+          showsMap={showsMap}
+          onChange={(view) => navigation.setParams({ view })}
         />
       )}
     </Row>
@@ -178,5 +173,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { width: 390, maxWidth: '54%' },
   stepper: { width: 250 },
-  toggle: { paddingHorizontal: 14 },
 });

@@ -6,3 +6,4 @@ export { PositionSheet } from './PositionSheet';
 export { RouteStatus } from './RouteStatus';
 export { DragHandle, SortableStops } from './SortableStops';
 export { StopRow } from './StopRow';
+export { ViewToggle } from './ViewToggle';

@@ -2,6 +2,7 @@ import { Piscina } from 'piscina';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { hire, signUp } from '../support/people.js';
+import { connectSocket, nextEvent } from '../support/sockets.js';
 import { useServer } from '../support/use-server.js';
 import { openTuesday, routeAlerts, sizesOf, TUESDAY } from './tuesday.js';
 
@@ -218,8 +219,15 @@ describe('publish', () => {
     expect((await driver.get('C/routes', { date: TUESDAY })).items).toEqual([]);
     expect((await driver.try.get(`C/routes/${own.id}`)).status).toBe(404);
 
-    await Promise.all([publish(own), publish(own), publish(other)]);
+    const heard = nextEvent(
+      await connectSocket(server, driver),
+      'route.published',
+    );
 
+    await publish(other);
+    await Promise.all([publish(own), publish(own)]);
+
+    expect(await heard).toMatchObject({ id: own.id, date: TUESDAY });
     expect((await driver.get('C/routes')).items).toMatchObject([
       { id: own.id, status: 'published' },
     ]);

@@ -6,6 +6,9 @@ const SHORTEST_HOP_M = 10;
 /** A truck enters one more zone only to save this many hops. */
 const HOPS_PER_ZONE = 5;
 
+/** A truck that is 10% busier takes a stop only to save half a hop. */
+const HOPS_PER_MEAN_LOAD = 5;
+
 /** The usual drive between close stops, which sets the day's scale. */
 function typicalHop(plane, neighbours) {
   const total = neighbours.reduce(
@@ -38,6 +41,7 @@ export function describeDay({ depot, trucks, stops, shares }) {
     freeCount: stops.length,
     zoneCount: zoneIds.length,
     zoneEntryM: HOPS_PER_ZONE * hopM,
+    crowdingM: (HOPS_PER_MEAN_LOAD * hopM) / Math.max(...shares.even),
     zone: Int32Array.from(all, (stop) => zoneIds.indexOf(stop.zoneId)),
     isRouted: Uint8Array.from(all, (stop) => Boolean(stop.routeId)),
     isPublished: Uint8Array.from(trucks, (truck) => Boolean(truck.published)),

@@ -1,4 +1,4 @@
-// Preferences are priced in metres of detour. Balance is not: it always wins.
+// Preferences are priced in metres of detour. Fair shares are not: they bind.
 const AWAY_FROM_USUAL_DRIVER_M = 50_000;
 const ONTO_PUBLISHED_ROUTE_M = 200_000;
 
@@ -55,7 +55,8 @@ export class Fleet {
     let price =
       plane.distance(after, stop) +
       plane.distance(stop, before) -
-      plane.distance(after, before);
+      plane.distance(after, before) +
+      this.day.crowdingM * this.counts[truck];
 
     if (this.inZone[this.zoneSlot(stop, truck)] === 0) price += zoneEntryM;
     if (isRouted[stop] && isPublished[truck]) price += ONTO_PUBLISHED_ROUTE_M;

@@ -50,7 +50,7 @@ export function PinsSheet({ board, subject: route, onClose }) {
         <>
           <Banner
             message={t(
-              "Exact pins make shorter routes. Place these by hand, or all at once with your county's address file.",
+              "Your county's address file can place these all at once.",
             )}
             action={{ label: t('Upload a file'), onPress: openAddresses }}
           />
