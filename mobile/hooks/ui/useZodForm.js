@@ -64,16 +64,20 @@ export function useServerForm(defaults, options) {
   function showRefusal(error) {
     const problems = Object.entries(error.fields ?? {});
 
-    problems.forEach(([path, message], index) => {
-      const name = fieldShowing(control, path);
+    const messages = new Map(
+      problems.map(([path, message]) => [fieldShowing(control, path), message]),
+    );
 
-      if (name)
+    // In the screen's order, so that the focus goes to the first wrong field.
+    [...fieldsOf(control)]
+      .filter((name) => messages.has(name))
+      .forEach((name, index) =>
         form.setError(
           name,
-          { type: 'server', message },
+          { type: 'server', message: messages.get(name) },
           { shouldFocus: index === 0 },
-        );
-    });
+        ),
+      );
 
     if (problems.length > 0) showUnplaced(problems);
     else setFormError(error.message);
