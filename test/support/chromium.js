@@ -1,6 +1,12 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell starts in a fraction of the time, where it is installed.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** How to launch the system's Chromium: `CHROMIUM_PATH`, or the one on PATH. */
 export const launchOptions = {
