@@ -15,7 +15,7 @@ import {
 import { usePlans } from '../../hooks/catalog';
 import { useAddCustomer, useCustomerCheck } from '../../hooks/customers';
 import { useFormat, useMe } from '../../hooks/data';
-import { useZodForm } from '../../hooks/ui';
+import { useConfirm, useZodForm } from '../../hooks/ui';
 
 const BLANK = {
   name: '',
@@ -60,6 +60,7 @@ export function AddCustomerSheet({ onOpen, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { services } = useMe();
+  const confirm = useConfirm();
   const addCustomer = useAddCustomer();
 
   const form = useZodForm(customerInput, BLANK);
@@ -75,6 +76,16 @@ export function AddCustomerSheet({ onOpen, onClose }) {
   function leaveFor(id) {
     onClose();
     onOpen(id);
+  }
+
+  async function openDuplicate(id) {
+    const agreed = await confirm({
+      title: t('Open that customer instead?'),
+      message: t("What you typed here won't be saved."),
+      confirmLabel: t('Open'),
+    });
+
+    if (agreed) leaveFor(id);
   }
 
   async function save(values) {
@@ -100,7 +111,7 @@ export function AddCustomerSheet({ onOpen, onClose }) {
         form={form}
         check={check}
         offersTexts={services.sms}
-        onOpenDuplicate={leaveFor}
+        onOpenDuplicate={openDuplicate}
       />
 
       <Divider />
