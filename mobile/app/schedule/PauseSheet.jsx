@@ -45,7 +45,6 @@ export function PauseSheet({ customer, ...sheet }) {
         value={until.value ?? ''}
         onChange={(date) => until.onChange(date || null)}
         options={[
-          { value: addDays(today, 14), label: t('2 weeks') },
           { value: addMonths(today, 1), label: t('1 month') },
           { value: addMonths(today, 3), label: t('3 months') },
           { value: '', label: t('No end date') },

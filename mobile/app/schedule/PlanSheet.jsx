@@ -1,3 +1,4 @@
+import { toDollars } from '@curbloop/domain/money';
 import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
 import { subscriptionInput } from '@curbloop/domain/schemas/schedule';
 import { useWatch } from 'react-hook-form';
@@ -32,6 +33,14 @@ function choicesOf({ subscription, plans }) {
     { ...subscription, id: planId, name: planName, isCurrent: true },
     ...plans.filter(({ id }) => id !== planId),
   ];
+}
+
+function describePlan({ name, frequency, billingMode, isCurrent }, t) {
+  if (isCurrent) return t('Current plan');
+
+  const howOften = t(FREQUENCIES[frequency].label);
+
+  return howOften === name ? t(BILLING_MODES[billingMode].label) : howOften;
 }
 
 function Outcome({ plan, cents }) {
@@ -114,11 +123,7 @@ function PlanForm({ customer, options, onRefused, ...sheet }) {
             <ChoiceCard
               key={plan.id}
               title={plan.name}
-              hint={
-                plan.isCurrent
-                  ? t('Current plan')
-                  : `${t(FREQUENCIES[plan.frequency].label)} · ${t(BILLING_MODES[plan.billingMode].label)}`
-              }
+              hint={describePlan(plan, t)}
               value={format.price(plan.totalCents)}
               valueHint={t(BILLING_MODES[plan.billingMode].unit)}
               selected={plan === chosen}
@@ -144,6 +149,7 @@ function PlanForm({ customer, options, onRefused, ...sheet }) {
         <MoneyField
           control={form.control}
           name="priceCents"
+          placeholder={listCents ? toDollars(listCents) : ''}
           label={t('Their own price (optional)')}
           hint={t(
             "For all of this home's bins. Leave blank for the plan's price.",

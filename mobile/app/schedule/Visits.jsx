@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { useFormat, useMe, useNow } from '../../hooks/data';
 import { useCancelJob, useJobs, useReopenJob } from '../../hooks/schedule';
-import { useConfirm } from '../../hooks/ui';
+import { useConfirm, useLayout } from '../../hooks/ui';
 import { PlanCard } from './PlanCard';
 import { UpcomingVisits } from './UpcomingVisits';
 import { VisitHistory } from './VisitHistory';
@@ -75,6 +75,7 @@ function VisitChoices({ job }) {
 /** The customer's own visits. */
 export function Visits() {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { customerId, company } = useMe();
   const cutoffDate = firstChangeableDate(useNow(), company.timeZone);
   const upcoming = useJobs({ view: 'upcoming', limit: 4 });
@@ -88,7 +89,7 @@ export function Visits() {
       onRefresh={() => Promise.all([upcoming.refetch(), history.refetch()])}
     >
       <Columns>
-        <Stack>
+        <Stack gap="lg">
           <UpcomingVisits
             query={upcoming}
             rowProps={(job) => ({
@@ -96,7 +97,7 @@ export function Visits() {
             })}
           />
 
-          {upcoming.isSuccess && upcoming.items.length === 0 && (
+          {upcoming.isSuccess && (isWide || upcoming.items.length === 0) && (
             <PlanCard customer={{ id: customerId }} />
           )}
         </Stack>

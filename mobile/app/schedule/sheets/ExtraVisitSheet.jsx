@@ -70,6 +70,7 @@ export function ExtraVisitSheet({
         <MoneyField
           control={form.control}
           name="amountCents"
+          placeholder=""
           label={t('A different price (optional)')}
         />
       )}

@@ -29,8 +29,9 @@ export { changeTerms } from './subscriptions/terms.js';
 export { loadJob, lockJob } from './visits/access.js';
 export { moveJobs } from './visits/move.js';
 export { placeJobs } from './visits/place.js';
+export { skipJob } from './visits/skip.js';
 export { skipReasons } from './visits/skip-reasons.js';
-export { completeJob, skipJob, startJob } from './visits/work.js';
+export { completeJob, startJob } from './visits/work.js';
 
 export const scheduleModule = {
   name: 'schedule',

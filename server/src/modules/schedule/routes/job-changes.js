@@ -25,7 +25,8 @@ import {
 import { addExtraVisit, reopenJob } from '../visits/add.js';
 import { cancelJobs } from '../visits/cancel.js';
 import { rebookJobs, rescheduleJob } from '../visits/reschedule.js';
-import { completeJob, skipJob, skipJobs, startJob } from '../visits/work.js';
+import { skipJob, skipJobs } from '../visits/skip.js';
+import { completeJob, startJob } from '../visits/work.js';
 
 /** Reads the job again, since listeners may have put it on a route. */
 async function publishAndPresent(ctx, job) {

@@ -1,42 +1,22 @@
-/** What happens at the curb: starting, completing and skipping a visit. */
 import { dateIn } from '@curbloop/domain/dates';
 import { msg } from '@curbloop/domain/language';
 import { changesFrom } from '@curbloop/domain/schedule/job-merge';
-import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
-
-import { fieldError, t } from '#platform';
 
 import { requirePhotos } from '../../media/index.js';
-import { announce, publishJob } from '../announce.js';
-import { Job, Subscription } from '../models.js';
-import { doneNotice, skippedNotice } from '../notices.js';
-import { tellCustomers } from '../tell-customers.js';
+import { announce } from '../announce.js';
+import { Subscription } from '../models.js';
+import { doneNotice } from '../notices.js';
 import { settleAfter } from '../subscriptions/settle.js';
+import { tellCustomers } from '../tell-customers.js';
+import {
+  addAPhoto,
+  hasLostStop,
+  notInFuture,
+  saveEdit,
+} from './field-edits.js';
 import { recordForJobs } from './history.js';
 import { unrouteJobs } from './place.js';
 import { withdrawReminders } from './reminders.js';
-import { findSkipReason } from './skip-reasons.js';
-
-const addAPhoto = () =>
-  fieldError('photoPaths', 'photo_required', t('Add a photo'));
-
-const notInFuture = (ctx, at) => (at && at < ctx.now() ? at : ctx.now());
-
-const hasLostStop = ({ actor }, job) =>
-  job.pastDriverIds.includes(actor?.memberId) &&
-  job.driverId !== actor.memberId;
-
-/** Going back to a skipped stop first undoes the skip, and with it any fee. */
-async function saveEdit(ctx, job, changes) {
-  if (job.status === 'skipped') {
-    await job.update({ status: 'scheduled', skipFeeCents: 0 });
-    await ctx.emit('job.reopened', { job });
-  }
-
-  await withdrawReminders(ctx, [job]);
-  await job.update(changes);
-  await publishJob(ctx, job);
-}
 
 export async function startJob(ctx, job, { at } = {}) {
   const changes = changesFrom(job, {
@@ -78,6 +58,13 @@ async function claimFirstVisit(ctx, job) {
   return waiting.length > 0;
 }
 
+/** The office records an overdue visit after the fact, and a driver on the spot. */
+function dayOfWork({ actor, company }, job) {
+  const day = dateIn(job.completedAt, company.timeZone);
+
+  return actor?.memberId !== job.driverId && job.date < day ? job.date : day;
+}
+
 /** Takes a locked job. A repeat changes nothing. */
 export async function completeJob(ctx, job, input) {
   const { photoPaths = [], beforePhotoPaths = [], position } = input;
@@ -111,89 +98,11 @@ export async function completeJob(ctx, job, input) {
         customerId: job.customerId,
         photoPaths: job.photoPaths,
         values: ({ format }) => ({
-          date: format.date(dateIn(at, ctx.company.timeZone)),
+          date: format.date(dayOfWork(ctx, job)),
         }),
       },
     ]);
   }
 
   return job;
-}
-
-const skipLetter = (job) => ({
-  customerId: job.customerId,
-  photoPaths: job.photoPaths,
-  values: ({ format, t: say }) => ({
-    date: format.date(job.date),
-    reason: describeSkipReason(job.skipReason, say),
-    charge: job.skipFeeCents
-      ? say(msg('A fee of {{fee}} applies.'), {
-          fee: format.money(job.skipFeeCents),
-        })
-      : say(msg('There is no charge for this visit.')),
-  }),
-});
-
-async function reportSkips(ctx, jobs) {
-  await recordForJobs(
-    ctx,
-    jobs,
-    msg('Skipped the visit on {{date}}: {{reason}}'),
-    (job) => ({ reason: job.skipReason }),
-  );
-  await settleAfter(ctx, jobs);
-
-  for (const job of jobs) {
-    await ctx.emit('job.skipped', { job, feeCents: job.skipFeeCents });
-  }
-
-  await tellCustomers(ctx, skippedNotice, jobs.map(skipLetter));
-}
-
-/** Takes a locked job. A skip that a later change has overtaken does nothing. */
-export async function skipJob(ctx, job, { photoPaths = [], note, ...input }) {
-  const reason = await findSkipReason(ctx, input.reason);
-
-  const changes = changesFrom(job, {
-    action: 'skip',
-    at: notInFuture(ctx, input.at),
-    reason: reason.label,
-    note,
-    photoPaths,
-  });
-
-  if (!changes) return job;
-
-  // The office is not at the curb, so it has no photo to give.
-  if (reason.photoRequired && ctx.actor?.role === 'driver') {
-    if (photoPaths.length === 0) throw addAPhoto();
-  }
-
-  await requirePhotos(ctx, photoPaths);
-  await saveEdit(ctx, job, {
-    ...changes,
-    skipFeeCents: reason.feeCents,
-    completedBy: ctx.actor?.memberId,
-  });
-  await reportSkips(ctx, [job]);
-
-  return job;
-}
-
-/** Skips locked, open jobs for the office, all for one reason. */
-export async function skipJobs(ctx, jobs, label) {
-  const reason = await findSkipReason(ctx, label);
-
-  const skipped = await Job.of(ctx).update(
-    {
-      status: 'skipped',
-      skipReason: reason.label,
-      skipFeeCents: reason.feeCents,
-      completedBy: ctx.actor.memberId,
-      editedAt: ctx.now(),
-    },
-    { where: { id: jobs.map(({ id }) => id) } },
-  );
-
-  await reportSkips(ctx, skipped);
 }
