@@ -29,6 +29,7 @@ function MessageRow({ message, onPress }) {
       title={message.title}
       hint={message.when}
       onPress={onPress}
+      chevron
       action={
         <Row padding="sm">
           <SwitchField {...onOff} label={message.title} hideLabel />

@@ -10,6 +10,7 @@ import {
   Button,
   Chips,
   EmptyState,
+  IconButton,
   Screen,
   SplitView,
 } from '../../components/ui';
@@ -69,6 +70,21 @@ function ImportedBanner({ onOpen }) {
       })}
       action={{ label: t('See who'), onPress: onOpen }}
     />
+  );
+}
+
+function RemindSeveral({ onPress }) {
+  const { t } = useTranslation();
+  const action = {
+    icon: 'email-multiple-outline',
+    label: t('Remind several'),
+    onPress,
+  };
+
+  return useLayout().isWide ? (
+    <Button {...action} variant="onHeader" size="small" />
+  ) : (
+    <IconButton {...action} />
   );
 }
 
@@ -138,13 +154,7 @@ export function Onboarding({ route, navigation }) {
       actions={
         !picked &&
         remindable.length > 1 && (
-          <Button
-            variant="onHeader"
-            size="small"
-            icon="bell-ring-outline"
-            label={t('Remind several')}
-            onPress={() => setPicked(remindable)}
-          />
+          <RemindSeveral onPress={() => setPicked(remindable)} />
         )
       }
       footer={

@@ -51,6 +51,7 @@ function Wizard({ checklist, card }) {
     names: steps.map((name) => t(STEPS[name].name)),
     current: steps.indexOf(step),
     next: () => setPassed([...passed, step]),
+    back: passed.length > 0 ? () => setPassed(passed.slice(0, -1)) : undefined,
   };
 
   return <Step wizard={wizard} customer={customer} card={card} />;

@@ -5,13 +5,14 @@ import { Button, Row, Screen, WizardSteps } from '../../../components/ui';
 /** The frame of a step. `action` has the props of its main button. */
 export function StepScreen({ wizard, title, action, children }) {
   const { t } = useTranslation();
-  const { subtitle, names, current, next } = wizard;
+  const { subtitle, names, current, next, back } = wizard;
 
   return (
     <Screen
       centered
       title={title}
       subtitle={subtitle}
+      onBack={back}
       header={
         names.length > 1 && <WizardSteps steps={names} current={current} />
       }
