@@ -30,7 +30,7 @@ export const EXACT_SOURCES = PIN_SOURCES.slice(0, -2);
 export const isApproximate = (source) => !EXACT_SOURCES.includes(source);
 
 /** About the width of two lots. */
-export const MAX_GPS_ERROR_M = 35;
+const MAX_GPS_ERROR_M = 35;
 
 const NEAR_ITS_NEIGHBOURS_M = 500;
 const WITHIN_ITS_POSTCODE_M = 20_000;

@@ -3,7 +3,6 @@ import { api, company } from './client';
 export const addressPointsApi = {
   summary: () => api.get(company('/address-points')),
   dots: (near) => api.get(company('/address-points/dots'), near),
-  suggest: (typed) => api.get(company('/address-points/suggestions'), typed),
   upload: (file, options) =>
     api.upload(company('/address-points'), file, options),
   removeFile: (id) => api.delete(company(`/address-files/${id}`)),
