@@ -70,7 +70,7 @@ export class BillingStandIn {
     const reason =
       (!card && 'No card is on file') ||
       (cents < MIN_CHARGE_CENTS && 'The amount is below the minimum') ||
-      (card.declines && 'The card was declined');
+      (card.declines && 'Insufficient funds');
 
     return this.#record(key, { kind: 'charge', invoiceId, cents }, reason);
   }

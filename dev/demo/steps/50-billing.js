@@ -108,7 +108,7 @@ export async function seed(demo) {
 /** Declines an invoice on the day, and at each retry since. */
 async function replayDeclines(ctx, invoice) {
   const declinedAt = invoice.issuedAt;
-  const reason = 'The card was declined';
+  const reason = 'Insufficient funds';
 
   let retryAt = declinedAt;
   let attempts = 0;

@@ -135,7 +135,12 @@ export function InvoicePage({ id }) {
           ? t('Invoice {{number}}', { number: invoice.number })
           : t('Invoice')
       }
-      subtitle={invoice && format.date(invoice.issueDate, 'full')}
+      subtitle={
+        invoice &&
+        (role === 'customer'
+          ? format.date(invoice.issueDate, 'full')
+          : invoice.customerName)
+      }
       actions={invoice && role === 'owner' && <OwnerMenu {...shared} />}
       onRefresh={query.refetch}
     >

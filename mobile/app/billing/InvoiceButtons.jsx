@@ -85,7 +85,7 @@ export function InvoiceButtons({ invoice, onSheet }) {
   if (buttons.length === 0) return null;
 
   return (
-    <Grid minWidth={140} maxColumns={buttons.length} gap="sm">
+    <Grid minWidth={128} maxColumns={buttons.length} gap="sm">
       {buttons.map((button) => (
         <Button
           key={button.label}

@@ -54,7 +54,7 @@ function RatesForm({ tax, zones }) {
           title={t('Rates by zone')}
           subtitle={t('For a zone in a city or county with its own rate.')}
         >
-          <Grid minWidth={200}>
+          <Grid minWidth={150} maxColumns={3}>
             {zones.map(({ id, name }) => (
               <NumberField
                 key={id}

@@ -9,7 +9,14 @@ import { useAction, usePagedQuery } from '../data';
 /** Money that moves can also change a plan's status, and bring visits back. */
 export const useMoneyAction = (send, options) =>
   useAction(send, {
-    refetch: ['invoices', 'wallet', 'customers', 'subscriptions', 'portal'],
+    refetch: [
+      'invoices',
+      'wallet',
+      'customers',
+      'subscriptions',
+      'onboarding',
+      'portal',
+    ],
     ...options,
   });
 

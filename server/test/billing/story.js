@@ -4,13 +4,13 @@ import { addGiftMoney } from '@curbloop/server/modules/billing';
 
 import { giveCard } from '../support/cards.js';
 import { addCustomer, openCompany, uploadPhoto } from '../support/company.js';
+import { signInAs } from '../support/people.js';
 
 export const APPROVED = { declines: false };
 export const DECLINING = { declines: true };
 
 /** One customer's dealings with a company, through the API and the processor. */
 export async function joinStory(server, company, { card, details } = {}) {
-  const { owner } = company;
   const customer = await addCustomer(company, details);
   const customerId = customer.id;
 
@@ -20,23 +20,30 @@ export async function joinStory(server, company, { card, details } = {}) {
 
     /** Posts to one of the customer's own routes, such as `pause`. */
     post: (action, body) =>
-      owner.post(`C/customers/${customerId}/${action}`, body),
+      story.owner.post(`C/customers/${customerId}/${action}`, body),
 
-    wallet: () => owner.get(`C/customers/${customerId}/wallet`),
+    /** Lets so long pass that the owner has to sign in again. */
+    async returnOn(wallTime) {
+      await server.travelTo(wallTime);
+
+      story.owner = await signInAs(server, story.owner);
+    },
+
+    wallet: () => story.owner.get(`C/customers/${customerId}/wallet`),
 
     subscription: async () =>
-      (await owner.get('C/subscriptions', { customerId })).items[0],
+      (await story.owner.get('C/subscriptions', { customerId })).items[0],
 
     jobs: async (status = 'scheduled') =>
-      (await owner.get('C/jobs', { customerId, status })).items,
+      (await story.owner.get('C/jobs', { customerId, status })).items,
 
     async giveCard(newCard) {
-      await giveCard(owner, customer, newCard);
+      await giveCard(story.owner, customer, newCard);
       await server.finishJobs();
     },
 
     async giveGift(cents) {
-      const ctx = await server.contextOf(owner);
+      const ctx = await server.contextOf(story.owner);
       const giftCardId = randomUUID();
 
       await ctx.transaction(() =>
@@ -50,22 +57,24 @@ export async function joinStory(server, company, { card, details } = {}) {
     async invoices() {
       await server.finishJobs();
 
-      return (await owner.get('C/invoices', { customerId })).items.reverse();
+      return (
+        await story.owner.get('C/invoices', { customerId })
+      ).items.reverse();
     },
 
     async read({ id }) {
       await server.finishJobs();
 
-      return owner.get(`C/invoices/${id}`);
+      return story.owner.get(`C/invoices/${id}`);
     },
 
     /** Completes a visit, by default the next, and gives the newest invoice. */
     async visit(jobId) {
       const id = jobId ?? (await story.jobs())[0].id;
 
-      story.photoPath ??= await uploadPhoto(owner);
+      story.photoPath ??= await uploadPhoto(story.owner);
 
-      await owner.post(`C/jobs/${id}/complete`, {
+      await story.owner.post(`C/jobs/${id}/complete`, {
         photoPaths: [story.photoPath],
       });
 
@@ -74,7 +83,7 @@ export async function joinStory(server, company, { card, details } = {}) {
 
     /** Acts on an invoice, and gives `{status, body}`. */
     act: ({ id }, action, body, headers) =>
-      owner.try.post(`C/invoices/${id}/${action}`, body, headers),
+      story.owner.try.post(`C/invoices/${id}/${action}`, body, headers),
   };
 
   if (card) await story.giveCard(card);

@@ -1,7 +1,5 @@
 import { OFFICE } from '@curbloop/domain/roles';
 
-import { conflict, t } from '#platform';
-
 import { Customer, loadCustomer } from '../customers/index.js';
 import { Subscription } from '../schedule/index.js';
 import { Invoice } from './models.js';
@@ -44,11 +42,7 @@ export const actorName = ({ actor }) =>
   actor?.memberId ? actor.name : undefined;
 
 export const announce = (ctx, customerIds) =>
-  ctx.changed(['invoices', 'wallet', 'dashboard', 'portal'], {
+  ctx.changed(['invoices', 'wallet', 'customers', 'dashboard', 'portal'], {
     roles: OFFICE,
     customerIds,
   });
-
-export function refuseIfErased({ erasedAt }) {
-  if (erasedAt) throw conflict('erased', t('This account was deleted'));
-}

@@ -13,12 +13,13 @@ import {
 } from './invoicing/visits.js';
 import {
   checkCardSetup,
+  forgetAbandonedSetups,
   forgetCards,
   queueCardChecks,
 } from './payments/card-setups.js';
 import { warnOfExpiringCards } from './payments/cards.js';
 import { queueDueCharges } from './payments/charge-queue.js';
-import { chargeWhenDue } from './payments/charges.js';
+import { chargeQueued } from './payments/charges.js';
 import { chaseAttempts, PROCESSOR_JOB } from './payments/processor.js';
 import { finishRefunds } from './payments/refunds.js';
 import { bookRoutes } from './routes/books.js';
@@ -45,6 +46,10 @@ export { totalInvoices } from './reports/invoice-list.js';
 export { revenueByMonth, revenueByZone } from './reports/revenue.js';
 export { quoteFor } from './tax.js';
 
+/** What follows from a visit is the system's doing, whoever was at the curb. */
+const asSystem = (listener) => (ctx, event) =>
+  listener(ctx.for(ctx.company), event);
+
 export const billingModule = {
   name: 'billing',
   routes: [...invoiceRoutes, ...paymentRoutes, ...walletRoutes, ...bookRoutes],
@@ -55,17 +60,17 @@ export const billingModule = {
     'gift_money.changed',
   ],
   listeners: {
-    'job.completed': billVisit,
-    'job.skipped': billSkip,
-    'job.reopened': reconsiderVisit,
-    'jobs.cancelled': refundCancelledVisits,
+    'job.completed': asSystem(billVisit),
+    'job.skipped': asSystem(billSkip),
+    'job.reopened': asSystem(reconsiderVisit),
+    'jobs.cancelled': asSystem(refundCancelledVisits),
     'subscriptions.started': startCycles,
     'subscriptions.repricing': billBeforeNewPrices,
     'subscription.changed': followSubscription,
     'customer.erased': forgetCards,
   },
   jobs: {
-    charge: { ...PROCESSOR_JOB, handle: chargeWhenDue },
+    charge: { ...PROCESSOR_JOB, handle: chargeQueued },
     refund: { ...PROCESSOR_JOB, handle: finishRefunds },
     'card-check': { handle: checkCardSetup },
   },
@@ -76,5 +81,6 @@ export const billingModule = {
     chaseAttempts,
     queueDueCharges,
     warnOfExpiringCards,
+    forgetAbandonedSetups,
   ],
 };

@@ -6,7 +6,8 @@ import { t } from '#platform';
 import { lockCustomers } from '../customers.js';
 import { grantOf } from '../ledger/deposits.js';
 import { toEntry } from '../ledger/entries.js';
-import { Card, Invoice, LedgerEntry } from '../models.js';
+import { Invoice, LedgerEntry } from '../models.js';
+import { adoptCards } from '../payments/card-setups.js';
 import { draftInvoices, openDrafts } from './issue.js';
 
 const BATCH = 200;
@@ -58,7 +59,8 @@ export async function bringAccountsForward(ctx, accounts, { goLiveDate }) {
       ),
   );
 
-  await Card.of(ctx).createManyOnce(
+  await adoptCards(
+    ctx,
     accounts
       .filter(({ customerRef }) => customerRef)
       .map(({ customer, customerRef }) => ({

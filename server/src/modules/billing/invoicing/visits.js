@@ -81,7 +81,7 @@ export async function billVisit(ctx, { job, wasCancelled }) {
   };
 
   if (wasCancelled) await holdForOffice(ctx, bill);
-  else await issueInvoices(ctx.for(ctx.company), [bill]);
+  else await issueInvoices(ctx, [bill]);
 }
 
 export async function billSkip(ctx, { job, feeCents }) {
@@ -89,7 +89,7 @@ export async function billSkip(ctx, { job, feeCents }) {
 
   if (!feeCents) return;
 
-  await issueInvoices(ctx.for(ctx.company), [
+  await issueInvoices(ctx, [
     {
       ...billFor(job),
       kind: 'skip_fee',

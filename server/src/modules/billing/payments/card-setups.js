@@ -1,13 +1,16 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
+import { Op } from 'sequelize';
 
 import { conflict, fieldError, t, unavailable } from '#platform';
 
 import { lockCustomer } from '../customers.js';
 import { Card, CardSetup } from '../models.js';
-import { cardOf, putCardOnFile } from './cards.js';
+import { cardOf, putCardOnFile, removeCard } from './cards.js';
 import { callProcessor } from './processor.js';
 
 const FIRST_CHECK_MINUTES = 3;
+const ABANDONED_DAYS = 30;
 
 async function askOrRefuse(ctx, ...call) {
   if (!ctx.billing) {
@@ -79,8 +82,31 @@ export async function attachCard(ctx, { id: customerId }, { id }) {
 }
 
 /** Keeps a page that was opened earlier from undoing a later choice. */
-export const stopChecking = (ctx, customerId) =>
+const stopChecking = (ctx, customerId) =>
   CardSetup.of(ctx).update({ checkAt: null }, { where: { customerId } });
+
+/** Removes the card. A used setup with no card records that this was a choice. */
+export async function detachCard(ctx, customerId) {
+  await stopChecking(ctx, customerId);
+  await CardSetup.of(ctx).create({ customerId, usedAt: ctx.now() });
+  await removeCard(ctx, customerId);
+}
+
+/** Takes over `[{customerId, customerRef}]`, except from those who have chosen. */
+export async function adoptCards(ctx, cards) {
+  const choices = await CardSetup.of(ctx).findAll({
+    attributes: ['customerId'],
+    where: {
+      customerId: cards.map(({ customerId }) => customerId),
+      usedAt: { [Op.ne]: null },
+    },
+  });
+  const hasChosen = new Set(choices.map(({ customerId }) => customerId));
+
+  await Card.of(ctx).createManyOnce(
+    cards.filter(({ customerId }) => !hasChosen.has(customerId)),
+  );
+}
 
 /**
  * Sweep: someone may save a card and close the page before it leads back. Such
@@ -111,6 +137,15 @@ export async function checkCardSetup(ctx, { setupId }) {
 
   await ctx.transaction(() => attachCard(ctx, { id: setup.customerId }, setup));
 }
+
+/** Sweep: drops the card pages of enrollments that were never finished. */
+export const forgetAbandonedSetups = (ctx) =>
+  CardSetup.of(ctx).destroy({
+    where: {
+      customerId: null,
+      createdAt: { [Op.lt]: subDays(ctx.now(), ABANDONED_DAYS) },
+    },
+  });
 
 /** The books need no card. */
 export async function forgetCards(ctx, { customer }) {

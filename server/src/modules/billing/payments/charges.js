@@ -146,14 +146,11 @@ async function collect(ctx, invoiceId, begin) {
   if (attempt) await carryOut(ctx, attempt, { isUnsent, onSettled });
 }
 
-/** Job: it acts only where the invoice says a try is due, so repeats are idle. */
-export const chargeWhenDue = (ctx, { invoiceId, askedBy }) =>
-  collect(ctx, invoiceId, (locked, card) => {
-    const { chargeAt } = locked.invoice;
-    const isDue = chargeAt !== null && chargeAt <= ctx.now();
-
-    return isDue ? beginCharge(ctx, locked, card, askedBy) : null;
-  });
+/** Job: it acts only on an invoice that is still queued, so repeats are idle. */
+export const chargeQueued = (ctx, { invoiceId, askedBy }) =>
+  collect(ctx, invoiceId, (locked, card) =>
+    locked.invoice.queuedAt ? beginCharge(ctx, locked, card, askedBy) : null,
+  );
 
 /** Tries the card while a person waits. An invoice that is paid stays so. */
 export const chargeNow = (ctx, invoiceId) =>

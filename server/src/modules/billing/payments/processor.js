@@ -14,7 +14,7 @@ import { PaymentAttempt } from '../models.js';
 const ANSWER_SECONDS = 15;
 
 /** A job that outlives this is run again, which the protocol makes harmless. */
-export const PROCESSOR_JOB = { concurrency: 6, expireInSeconds: 20 };
+export const PROCESSOR_JOB = { concurrency: 6, expireInSeconds: 10 };
 
 const isDecided = ({ status }) => ['succeeded', 'declined'].includes(status);
 

@@ -14,17 +14,20 @@ import { listQuery } from '@curbloop/domain/schemas/fields';
 
 import { PUBLIC, refused, route, t } from '#platform';
 
-import { loadCustomer, recordActivity } from '../../customers/index.js';
-import { lockCustomer, refuseIfErased } from '../customers.js';
+import {
+  loadCustomer,
+  recordActivity,
+  refuseIfErased,
+} from '../../customers/index.js';
+import { lockCustomer } from '../customers.js';
 import { grantCredit } from '../ledger/deposits.js';
 import { Invoice } from '../models.js';
 import {
   attachCard,
   confirmCardSetup,
+  detachCard,
   startCardSetup,
-  stopChecking,
 } from '../payments/card-setups.js';
-import { removeCard } from '../payments/cards.js';
 import { chargeNow } from '../payments/charges.js';
 import { payDebtsFromBalances } from '../payments/settle.js';
 import { describeWallet, listBalanceChanges } from '../reports/wallet.js';
@@ -145,8 +148,7 @@ export const walletRoutes = [
     async handle(ctx, { params }) {
       const { id } = await lockCustomer(ctx, params.id);
 
-      await stopChecking(ctx, id);
-      await removeCard(ctx, id);
+      await detachCard(ctx, id);
 
       return describeWallet(ctx, id);
     },

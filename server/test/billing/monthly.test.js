@@ -1,0 +1,166 @@
+import { bringAccountsForward } from '@curbloop/server/modules/billing';
+import { Plan } from '@curbloop/server/modules/catalog';
+import { Customer } from '@curbloop/server/modules/customers';
+import { startSubscriptions } from '@curbloop/server/modules/schedule';
+import { describe, expect, it } from 'vitest';
+
+import { billDueMonths } from '../../src/modules/billing/invoicing/monthly.js';
+import { useServer } from '../support/use-server.js';
+import { APPROVED, processorLog, startStory } from './story.js';
+
+const server = useServer();
+
+const FORTY_A_MONTH = {
+  billingMode: 'monthly',
+  frequency: 'every_4_weeks',
+  priceCents: 4000,
+  binsIncluded: 2,
+};
+
+const startMonthly = (firstDate) =>
+  startStory(server, {
+    plan: FORTY_A_MONTH,
+    card: APPROVED,
+    details: { firstDate },
+  });
+
+const billedDays = async (story) =>
+  (await story.invoices()).map(({ dueDate }) => dueDate.slice(5));
+
+describe('a monthly plan', () => {
+  it('catches up after downtime, and keeps an anchor on the 31st', async () => {
+    const story = await startMonthly('2027-01-31');
+
+    await server.travelTo('2027-01-30 23:50');
+    expect(await billedDays(story)).toEqual([]);
+
+    await story.returnOn('2027-02-27 12:00');
+    await story.returnOn('2027-03-02 12:00');
+    expect(await billedDays(story)).toEqual(['01-31', '02-28']);
+
+    await story.returnOn('2027-04-30 00:05');
+    expect(await billedDays(story)).toEqual([
+      '01-31',
+      '02-28',
+      '03-31',
+      '04-30',
+    ]);
+    expect(await processorLog(server)).toEqual(
+      Array(4).fill('charge 4000 succeeded'),
+    );
+  });
+
+  it('is billed once by 24 runs on its day, two at a time', async () => {
+    const story = await startMonthly('2027-01-12');
+    const ctx = await server.contextOf(story.owner);
+
+    server.clock.set('2027-01-12T06:00:00Z');
+
+    for (let pair = 0; pair < 12; pair += 1) {
+      await Promise.all([billDueMonths(ctx), billDueMonths(ctx)]);
+    }
+
+    await story.visit();
+
+    expect(await billedDays(story)).toEqual(['01-12']);
+    expect(await processorLog(server)).toEqual(['charge 4000 succeeded']);
+  });
+
+  it('is not billed for months that begin in a pause or after cancelling', async () => {
+    server.clock.set('2026-12-30T15:00:00Z');
+
+    const story = await startMonthly('2027-01-01');
+
+    await server.travelTo('2027-01-20 10:00');
+    await story.post('pause');
+    await story.returnOn('2027-04-10 10:00');
+    await story.post('resume');
+    await story.returnOn('2027-05-01 10:00');
+    await story.post('cancel', { reason: 'Moving away' });
+    await story.returnOn('2027-07-01 10:00');
+
+    expect(await billedDays(story)).toEqual(['01-01', '05-01']);
+  });
+
+  it('is not billed for a month wholly inside a dropped closure', async () => {
+    const story = await startMonthly('2027-01-12');
+
+    await story.owner.post('C/closures', {
+      name: 'Winter',
+      kind: 'dropped',
+      fromDate: '2027-02-01',
+      toDate: '2027-04-10',
+    });
+    await story.returnOn('2027-04-12 10:00');
+
+    expect(await billedDays(story)).toEqual(['01-12', '03-12', '04-12']);
+  });
+
+  it('bills a late month at the price of the day that it began', async () => {
+    const story = await startMonthly('2027-01-12');
+
+    await story.owner.post('C/price-changes', {
+      planId: story.plan.id,
+      priceCents: 4500,
+      extraBinCents: 500,
+      date: '2027-01-20',
+    });
+    await story.returnOn('2027-02-12 10:00');
+
+    expect(await story.invoices()).toMatchObject([
+      { amountCents: 4000 },
+      { amountCents: 4500 },
+    ]);
+  });
+
+  it('stops when the customer moves to paying by the visit', async () => {
+    const story = await startMonthly('2027-01-12');
+    const plan = await story.owner.post('C/plans', {
+      name: 'By the visit',
+      frequency: 'every_4_weeks',
+      priceCents: 3000,
+    });
+
+    await server.travelTo('2027-01-12 10:00');
+    await story.post('subscription', { planId: plan.id });
+    await story.visit();
+    await story.returnOn('2027-02-12 10:00');
+
+    expect(await billedDays(story)).toEqual(['01-12']);
+  });
+});
+
+describe('an account brought from another system', () => {
+  it('is neither numbered nor charged before its go-live date', async () => {
+    const story = await startStory(server, {
+      plan: FORTY_A_MONTH,
+      details: { planId: undefined },
+    });
+    const ctx = await server.contextOf(story.owner);
+    const { customerRef } = await server.billing.addCard({});
+    const goLiveDate = '2027-02-01';
+
+    await ctx.transaction(async () => {
+      const customer = await Customer.of(ctx).find(story.customer.id);
+      const plan = await Plan.of(ctx).find(story.plan.id);
+      const accounts = [{ customer, customerRef, openingBalanceCents: 1250 }];
+
+      await startSubscriptions(ctx, [{ customer, plan, goLiveDate }], {
+        origin: 'import',
+      });
+      await bringAccountsForward(ctx, accounts, { goLiveDate });
+      await bringAccountsForward(ctx, accounts, { goLiveDate });
+    });
+
+    await server.travelTo('2027-01-31 23:00');
+    expect(await story.invoices()).toMatchObject([{ number: null }]);
+    expect(await processorLog(server)).toEqual([]);
+
+    await story.returnOn('2027-02-01 10:00');
+    await story.returnOn('2027-02-12 10:00');
+    expect(await processorLog(server)).toEqual([
+      'charge 1250 succeeded',
+      'charge 4000 succeeded',
+    ]);
+  });
+});
