@@ -24,6 +24,7 @@ export function CancelPlanSheet({ customer, ...sheet }) {
       title={t('Cancel the plan?')}
       form={form}
       submitLabel={t('End the plan')}
+      cancelLabel={t('Keep it')}
       onSubmit={(input) =>
         cancel.mutateAsync({ customerId: customer.id, ...input })
       }

@@ -15,6 +15,7 @@ export function FormSheet({
   form,
   onSubmit,
   submitLabel,
+  cancelLabel,
   danger,
   dirty,
   children,
@@ -45,7 +46,11 @@ export function FormSheet({
 
       <Row justify="end">
         {isWide && (
-          <Button variant="outline" label={t('Cancel')} onPress={cancel} />
+          <Button
+            variant="outline"
+            label={cancelLabel ?? t('Cancel')}
+            onPress={cancel}
+          />
         )}
 
         <Button
