@@ -41,7 +41,7 @@ export const useSendWelcome = () =>
   });
 
 async function rebook({ id, date }) {
-  await jobsApi.reopen(id);
+  await jobsApi.reopen({ id });
 
   return jobsApi.reschedule({ id, date });
 }
