@@ -31,7 +31,7 @@ export { moveJobs } from './visits/move.js';
 export { placeJobs } from './visits/place.js';
 export { skipJob } from './visits/skip.js';
 export { skipReasons } from './visits/skip-reasons.js';
-export { completeJob, startJob } from './visits/work.js';
+export { completeJob, startJob, unstartJob } from './visits/work.js';
 
 export const scheduleModule = {
   name: 'schedule',

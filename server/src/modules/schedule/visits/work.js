@@ -33,6 +33,16 @@ export async function startJob(ctx, job, { at } = {}) {
   return job;
 }
 
+/** Leaves `editedAt` alone, so that edits queued behind this still count. */
+export async function unstartJob(ctx, job) {
+  if (job.status === 'in_progress') {
+    await saveEdit(ctx, job, { status: 'scheduled', startedAt: null });
+    await announce(ctx, [job]);
+  }
+
+  return job;
+}
+
 /** Work done before a move reached the driver stays on the day it was done. */
 async function undoLateMove(ctx, job, at) {
   const day = dateIn(at, ctx.company.timeZone);
