@@ -1,5 +1,5 @@
-import { addDays } from 'date-fns/addDays';
 import { addSeconds } from 'date-fns/addSeconds';
+import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
 
 import { digest, randomToken, unauthorized } from '#platform';
@@ -11,6 +11,8 @@ export const DEVICE_IDLE_DAYS = 90;
 
 // Two tabs of one browser may refresh at the same moment.
 const OVERLAP_SECONDS = 20;
+
+const idleLimit = (ctx) => subDays(ctx.now(), DEVICE_IDLE_DAYS);
 
 async function presentSignIn(ctx, login, device, refreshToken) {
   const member = await Member.of(ctx).findOne({ where: { userId: login.id } });
@@ -34,6 +36,10 @@ async function presentSignIn(ctx, login, device, refreshToken) {
 export async function openSignIn(anyCtx, login, req) {
   const ctx = await access.enter(anyCtx, login.companyId);
   const refreshToken = randomToken();
+
+  await Device.of(ctx).destroy({
+    where: { userId: login.id, lastSeenAt: { [Op.lt]: idleLimit(ctx) } },
+  });
 
   const device = await Device.of(ctx).create({
     userId: login.id,
@@ -66,7 +72,7 @@ const mayRepeat = (ctx, device) =>
 export async function refreshSignIn(rootCtx, refreshToken) {
   const device = await findDevice(rootCtx, refreshToken);
 
-  if (!device || addDays(device.lastSeenAt, DEVICE_IDLE_DAYS) < rootCtx.now()) {
+  if (!device || device.lastSeenAt < idleLimit(rootCtx)) {
     throw unauthorized();
   }
 
