@@ -13,6 +13,8 @@ import { AcknowledgementsSheet } from './sheets/AcknowledgementsSheet';
 import { THREAD_PURPOSES } from './sheets/DetailsSheet';
 import { MessageSheet } from './sheets/MessageSheet';
 
+const SHORT_TEXT = 160;
+
 // They live here, since the list reuses its rows as it scrolls.
 const SHEETS = {
   actions: MessageSheet,
@@ -48,7 +50,12 @@ function startOf(rows, { seq, jumps }) {
     seq ? row.message.seq === seq : jumps === 0 && row.isFirstNew,
   );
 
-  return index < 0 ? undefined : index;
+  if (index < 0) return undefined;
+
+  // A short message before it gives it context, and can't push it out of view.
+  const { kind, text } = rows[index - 1]?.message ?? {};
+
+  return kind === 'text' && text.length < SHORT_TEXT ? index - 1 : index;
 }
 
 export function Transcript({ thread, people, transcript, onReply, onEdit }) {

@@ -68,7 +68,7 @@ export function ReactionPicker({ reactions, onToggle }) {
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   // The chips overlap the bubble's edge, and their targets reach past them.
-  row: { marginTop: -18, marginBottom: -space.sm, marginHorizontal: space.sm },
+  row: { marginTop: -16, marginBottom: -space.sm, marginHorizontal: space.sm },
   target: { minHeight: size.touch, justifyContent: 'center' },
   chip: {
     paddingHorizontal: space.sm,

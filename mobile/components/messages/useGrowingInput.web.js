@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 
-const hasKeyboard = () => window.matchMedia('(pointer: fine)').matches;
+const hasKeyboard = () => !window.matchMedia('(pointer: coarse)').matches;
 
 function fitToText(textarea) {
   textarea.style.height = 'auto';

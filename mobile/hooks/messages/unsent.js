@@ -37,6 +37,9 @@ export function withUnsent(messages, items, me) {
       kind === 'send' && !messages.some(({ id }) => id === body.id),
   );
 
+  // One that is sent again without its photo is briefly in the outbox twice.
+  const sendsById = new Map(sends.map((item) => [item.body.id, item]));
+
   const applyTo = (message, item) =>
     item.messageId === message.id
       ? { ...message, ...CHANGES[item.kind](item, message, me.userId) }
@@ -44,6 +47,6 @@ export function withUnsent(messages, items, me) {
 
   return [
     ...messages.map((message) => changes.reduce(applyTo, message)),
-    ...sends.map((item) => asMessage(item, me)),
+    ...[...sendsById.values()].map((item) => asMessage(item, me)),
   ];
 }

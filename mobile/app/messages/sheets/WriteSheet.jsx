@@ -60,10 +60,11 @@ export function WriteSheet({ name, suggestion = '', textBarrier, ...sheet }) {
           icon="cellphone-message"
           label={t('Also send by text')}
           hint={
-            textBarrier ??
-            t(
-              'Only to those who agreed to texts. Anyone else who leaves it unread gets an email.',
-            )
+            name
+              ? textBarrier
+              : t(
+                  'Only to those who agreed to texts. Anyone else who leaves it unread gets an email.',
+                )
           }
           disabled={Boolean(textBarrier)}
           value={channel.value === 'sms'}
