@@ -11,12 +11,11 @@ import { addressedTo, queueDeliveries, settleDeliveries } from './queueing.js';
 import { readersOf, wordFor } from './readers.js';
 import { isOn, ownerChoices, wordingOf } from './templates.js';
 
-function compose(ctx, { definition, choices, reader }, recipient) {
+function compose(ctx, { definition, wordings, reader }, recipient) {
   const { customer, key, path, signIn, postscript } = recipient;
-  const { subject, body } = wordingOf(choices, definition, reader);
+  const { subject, body, action } = wordings.get(reader);
 
   const photoPaths = recipient.photoPaths ?? [];
-  const action = definition.action && reader.t(definition.action);
   const values = {
     ...commonValues(customer, ctx.company, reader.format),
     ...wordFor(reader, recipient.values),
@@ -74,11 +73,18 @@ export async function notifyCustomers(ctx, definition, recipients) {
     userIds: recipients.map(({ customer }) => customer.userId),
   });
 
+  const wordings = new Map(
+    [...new Set(readers.values())].map((reader) => [
+      reader,
+      wordingOf(choices, definition, reader),
+    ]),
+  );
+
   const drafts = recipients.flatMap((recipient) => {
     const reader = readers.get(recipient.customer.userId);
 
     return reader
-      ? compose(ctx, { definition, choices, reader }, recipient)
+      ? compose(ctx, { definition, wordings, reader }, recipient)
       : [];
   });
 

@@ -60,6 +60,7 @@ export function wordingOf(choices, definition, reader) {
   return {
     subject: own?.subject ?? translate(definition.subject),
     body: own?.body ?? translate(definition.body),
+    action: definition.action ? translate(definition.action) : null,
     isEdited: Boolean(own),
   };
 }

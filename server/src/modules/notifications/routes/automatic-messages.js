@@ -21,11 +21,10 @@ import {
 } from '../templates.js';
 
 function presentMessage(ctx, choices, definition) {
-  const { kind, title, when, fields, action, sample } = definition;
+  const { kind, title, when, fields, sample } = definition;
 
   const presentWording = (reader) => ({
     ...wordingOf(choices, definition, reader),
-    action: action ? reader.t(action) : null,
     sample: wordFor(reader, sample),
   });
 
