@@ -142,6 +142,22 @@ describe('editing a customer', () => {
     expect((await staff.try.patch(path, { taxExempt: true })).status).toBe(403);
   });
 
+  it('shuts out whoever had the old email, but nobody for a new name', async () => {
+    const { owner, path, customer } = await withCustomer();
+    const self = await signInAs(server, customer);
+
+    await owner.patch(path, { name: 'Ann Lee', language: 'es' });
+
+    expect(await self.get('/me')).toMatchObject({
+      name: 'Ann Lee',
+      language: 'es',
+    });
+
+    await owner.patch(path, { email: 'right@example.com' });
+
+    expect((await self.try.get('/me')).status).toBe(401);
+  });
+
   it("doesn't carry consent to texts over to a new number", async () => {
     const { owner, path, customer } = await withCustomer({
       phone: '4045550123',
