@@ -29,7 +29,7 @@ function markersOf(groups, openId, picked) {
         lng: stop.lng,
         label: stop.streetLine,
         color,
-        number: isRoute && id === openId && !isPicked ? index + 1 : undefined,
+        number: isRoute && id === openId && !picked ? index + 1 : undefined,
         icon: isPicked ? 'check-bold' : undefined,
         isDone: isFinished(stop),
         isApproximate: isApproximate(stop.pinSource),

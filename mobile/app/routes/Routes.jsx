@@ -142,7 +142,7 @@ export function Routes({ route, navigation }) {
           />
         ) : (
           <>
-            {!isWide && <PlanSteps {...planner} compact />}
+            {!isWide && !board.picked && <PlanSteps {...planner} compact />}
 
             <Row flex gap="xl" align="stretch">
               {showsList && (

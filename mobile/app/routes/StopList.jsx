@@ -6,7 +6,8 @@ import { DragHandle, SortableStops, StopRow } from '../../components/routes';
 import { Button, Checkbox } from '../../components/ui';
 import { useReorder } from '../../hooks/routes';
 
-const PAGE = 150;
+/** Rows that can be dragged are slow to mount, so a long route comes in pages. */
+const PAGE = 50;
 
 /** Few enough to leave the other trucks in sight, unless that hides very few. */
 function previewLength(stops, groups) {

@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/data';
-import { makeStyles } from '../../hooks/ui';
+import { makeStyles, useLayout } from '../../hooks/ui';
 import { Icon, IconButton, IconDisc, Pill, Row, Text, Touchable } from '../ui';
+import { SMALL_PHONE } from './ViewToggle';
 
 function tagOf({ status, isFirst, kind }, t) {
   if (status === 'done') return { label: t('Done'), tone: 'success' };
@@ -34,6 +35,7 @@ export function StopRow({
   const format = useFormat();
   const styles = useStyles();
 
+  const isCramped = useLayout().width < SMALL_PHONE;
   const tag = tagOf(stop, t);
   const time = stop.finishedAt ?? stop.arrivesAt;
 
@@ -78,11 +80,15 @@ export function StopRow({
           </Row>
 
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {dotted(time && format.time(time), describeBins(stop.bins, t))}
+            {dotted(
+              isCramped && tag.label,
+              time && format.time(time),
+              describeBins(stop.bins, t),
+            )}
           </Text>
         </View>
 
-        {tag && <Pill {...tag} />}
+        {tag && !isCramped && <Pill {...tag} />}
       </Touchable>
 
       <IconButton

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/ui';
 import { Button, IconButton } from '../ui';
 
-const SMALL_PHONE = 380;
+export const SMALL_PHONE = 380;
 
 /** Swaps a phone between the list and the map. */
 export function ViewToggle({ showsMap, onChange }) {
