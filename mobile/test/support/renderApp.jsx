@@ -54,7 +54,8 @@ export async function renderApp({
 
   render(<App transport={server.transport} realtime={realtime.open} />);
 
-  await waitFor(() => expect(screen.queryByTestId('splash')).toBeNull());
+  // A count, because Jest takes seconds to print an element at each failed try.
+  await waitFor(() => expect(screen.queryAllByTestId('splash').length).toBe(0));
   await settle();
 
   return { server, realtime };
