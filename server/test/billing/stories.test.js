@@ -113,8 +113,14 @@ async function expectSoundBooks(story, { isSettled }) {
 
   expect(balance('credit')).toBeGreaterThanOrEqual(0);
 
-  for (const { gift_card_id } of entries) {
-    expect(balance('gift', { gift_card_id })).toBeGreaterThanOrEqual(0);
+  for (const card of (await story.owner.get('C/gift-cards')).items) {
+    const left = balance('gift', { gift_card_id: card.id });
+
+    expect(left).toBeGreaterThanOrEqual(0);
+    expect(card).toMatchObject({
+      balanceCents: left,
+      status: left > 0 ? 'active' : 'redeemed',
+    });
   }
 
   for (const {

@@ -1,7 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import { addGiftMoney } from '@curbloop/server/modules/billing';
-
 import { giveCard } from '../support/cards.js';
 import { addCustomer, openCompany, uploadPhoto } from '../support/company.js';
 import { signInAs } from '../support/people.js';
@@ -42,13 +38,13 @@ export async function joinStory(server, company, { card, details } = {}) {
       await server.finishJobs();
     },
 
-    async giveGift(cents) {
-      const ctx = await server.contextOf(story.owner);
-      const giftCardId = randomUUID();
+    async giveGift(initialCents) {
+      const { code } = await story.owner.post('C/gift-cards', {
+        kind: 'physical',
+        initialCents,
+      });
 
-      await ctx.transaction(() =>
-        addGiftMoney(ctx, customerId, cents, { giftCardId }),
-      );
+      return story.owner.post('C/gift-cards/redeem', { code, customerId });
     },
 
     giveCredit: (cents) => story.post('credits', { cents, reason: 'Goodwill' }),

@@ -42,6 +42,7 @@ export {
 } from './payments/card-setups.js';
 export { cardsOf } from './payments/cards.js';
 export { presentCard, presentInvoice } from './presenters.js';
+export { exportBalances } from './reports/exports.js';
 export { totalInvoices } from './reports/invoice-list.js';
 export { revenueByMonth, revenueByZone } from './reports/revenue.js';
 export { quoteFor } from './tax.js';

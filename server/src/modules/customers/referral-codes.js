@@ -1,21 +1,15 @@
 import { randomInt } from 'node:crypto';
 
-// Without 0, O, 1, I and L, which are misread for each other.
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const LENGTH = 8;
+import { drawCode } from '@curbloop/domain/codes';
 
-const drawCode = () =>
-  Array.from(
-    { length: LENGTH },
-    () => ALPHABET[randomInt(ALPHABET.length)],
-  ).join('');
+const LENGTH = 8;
 
 /** That many codes which no customer of the company has. */
 export async function newReferralCodes(ctx, count) {
   const codes = new Set();
 
   while (codes.size < count) {
-    while (codes.size < count) codes.add(drawCode());
+    while (codes.size < count) codes.add(drawCode(LENGTH, randomInt));
 
     const taken = await ctx.sql(
       `SELECT referral_code AS code FROM customers

@@ -4,7 +4,7 @@ import { issuedBetween } from './invoice-list.js';
 
 const BATCH = 2000;
 
-function boundsOf(ctx, { from, to }) {
+export function boundsOf(ctx, { from, to }) {
   const dates = { from: from ?? '2000-01-01', to: to ?? '2099-12-31' };
 
   return { ...dates, ...issuedBetween(ctx, dates) };
@@ -113,8 +113,7 @@ export const agingRows = (ctx) =>
     { today: ctx.today() },
   );
 
-/** What each customer had left to spend at the end of the last day. */
-export const balanceRows = (ctx, range) =>
+export const balanceRows = (ctx, before) =>
   ctx.sql(
     `SELECT name, email,
        sum(cents * (balance = 'gift')::int) AS "giftCents",
@@ -122,5 +121,5 @@ export const balanceRows = (ctx, range) =>
      FROM balance_changes AS changes JOIN customers ON customers.id = customer_id
      WHERE changes.company_id = $companyId AND changes.created_at < $before
      GROUP BY customers.id HAVING sum(cents) <> 0 ORDER BY sort_name`,
-    boundsOf(ctx, range),
+    { before },
   );

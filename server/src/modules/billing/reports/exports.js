@@ -16,6 +16,7 @@ import { currentLanguage, download, translatorFor } from '#platform';
 import {
   agingRows,
   balanceRows,
+  boundsOf,
   entryRows,
   invoiceRows,
   taxRows,
@@ -93,25 +94,12 @@ const REPORTS = {
       [t('Amount due'), (row) => row.cents],
     ],
   }),
-
-  balances: async (ctx, range, t) => ({
-    rows: await balanceRows(ctx, range),
-    columns: [
-      [t('Customer'), (row) => row.name],
-      [t('Email'), (row) => row.email],
-      [t('Gift money'), (row) => row.giftCents],
-      [t('Credit'), (row) => row.creditCents],
-    ],
-  }),
 };
 
 export const REPORT_NAMES = Object.keys(REPORTS);
 
 /** Every cell that is a number is cents, and is written as dollars. */
-export async function exportReport(ctx, name, range) {
-  const t = translatorFor(currentLanguage());
-  const { rows, columns } = await REPORTS[name](ctx, range, t);
-
+function toSpreadsheet(name, { rows, columns }) {
   async function* records() {
     yield columns.map(([heading]) => heading);
 
@@ -125,4 +113,32 @@ export async function exportReport(ctx, name, range) {
   });
 
   return download(`${name}.csv`, Readable.from(records()).compose(csv));
+}
+
+export async function exportReport(ctx, name, range) {
+  const t = translatorFor(currentLanguage());
+
+  return toSpreadsheet(name, await REPORTS[name](ctx, range, t));
+}
+
+/**
+ * What customers had left to spend at the end of the last day, followed by the
+ * rows that `heldElsewhere(ctx, before)` gives for money outside the ledger.
+ */
+export async function exportBalances(ctx, range, heldElsewhere) {
+  const t = translatorFor(currentLanguage());
+  const { before } = boundsOf(ctx, range);
+
+  return toSpreadsheet('balances', {
+    rows: [
+      ...(await balanceRows(ctx, before)),
+      ...(await heldElsewhere(ctx, before)),
+    ],
+    columns: [
+      [t('Customer'), (row) => row.name],
+      [t('Email'), (row) => row.email],
+      [t('Gift money'), (row) => row.giftCents],
+      [t('Credit'), (row) => row.creditCents],
+    ],
+  });
 }

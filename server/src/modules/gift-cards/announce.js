@@ -1,0 +1,2 @@
+export const announce = (ctx) =>
+  ctx.changed(['gift-cards', 'gift-card-batches']);
