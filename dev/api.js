@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import { bringDemoUpToDate } from './demo/index.js';
 import { DEMO } from './demo/logins.js';
+import { keepTrucksReporting } from './demo/trucks.js';
 import { createDevServer } from './dev-server.js';
 import { databaseUrl, prepareDatabase, SetupError } from './postgres.js';
 
@@ -48,6 +49,7 @@ async function start() {
     console.log('Bringing the demo company up to today…');
 
     await bringDemoUpToDate(server);
+    await keepTrucksReporting(server);
   }
 
   printWelcome(await server.listen({ port }));

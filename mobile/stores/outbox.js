@@ -17,6 +17,10 @@ export function startOutbox(userId) {
   const stops = [
     onlineManager.subscribe(wakeIf),
     focusManager.subscribe(wakeIf),
+    // Timers stop behind another app, and no one there can press Undo.
+    focusManager.subscribe(
+      async (isFocused) => isFocused || (await started).endHolds(),
+    ),
   ];
 
   opening = started;
@@ -31,6 +35,7 @@ export function startOutbox(userId) {
 
 export const outbox = {
   add: async (request) => (await opening).add(request),
+  takeBack: async (id) => (await opening).takeBack(id),
   retry: async (id) => (await opening).retry(id),
   discard: async (id) => (await opening).discard(id),
   sendNow: async () => (await opening).wake(),

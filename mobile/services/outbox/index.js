@@ -21,6 +21,7 @@ export async function openOutbox(userId, onChange) {
   const backoff = createBackoff(run);
   const settling = new Set();
   const unsaved = new Set();
+  const holds = new Map();
 
   let items = await storage.load();
   let isOpen = true;
@@ -56,7 +57,8 @@ export async function openOutbox(userId, onChange) {
 
     return items.find(({ id, lane, status }) => {
       if (status !== 'waiting') return false;
-      if (backoff.isResting(id) || unsaved.has(id)) heldLanes.add(lane);
+      if (backoff.isResting(id) || unsaved.has(id) || holds.has(id))
+        heldLanes.add(lane);
 
       return !heldLanes.has(lane);
     });
@@ -120,8 +122,20 @@ export async function openOutbox(userId, onChange) {
     settleAll();
   }
 
-  /** Shows the item at once, and resolves when it is saved on the device. */
-  async function add(request) {
+  /** Ends an item's hold, and says whether it had one. */
+  function release(id) {
+    clearTimeout(holds.get(id));
+
+    return holds.delete(id);
+  }
+
+  const releaseAll = () => [...holds.keys()].forEach(release);
+
+  /**
+   * Shows the item at once, and resolves when it is saved on the device. It is
+   * not sent for `holdMs`, during which it can be taken back.
+   */
+  async function add({ holdMs, ...request }) {
     const item = {
       id: newId(),
       ...DEFAULTS,
@@ -139,6 +153,12 @@ export async function openOutbox(userId, onChange) {
 
     try {
       await storage.save(item);
+
+      if (holdMs) {
+        const send = () => release(item.id) && run();
+
+        holds.set(item.id, setTimeout(send, holdMs));
+      }
     } catch (error) {
       show(items.filter(({ id }) => id !== item.id));
 
@@ -158,6 +178,21 @@ export async function openOutbox(userId, onChange) {
     add,
     discard: (id) => remove(find(id)),
 
+    /** Says whether the item was still held. Its photos stay, for the caller. */
+    async takeBack(id) {
+      if (!release(id)) return false;
+
+      await remove({ id, photos: [] });
+      run();
+
+      return true;
+    },
+
+    endHolds() {
+      releaseAll();
+      run();
+    },
+
     async retry(id) {
       await update(find(id), {
         status: 'waiting',
@@ -175,6 +210,7 @@ export async function openOutbox(userId, onChange) {
 
     close() {
       isOpen = false;
+      releaseAll();
       backoff.clear();
     },
   };

@@ -13,6 +13,7 @@ import { applyDuePrices } from './subscriptions/price-changes.js';
 import { endPauses, planAhead } from './subscriptions/sweeps.js';
 import { sendReminders } from './visits/reminders.js';
 
+export { overdueVisits } from './calendar/overview.js';
 export { droppedRanges, firstVisitDates } from './calendar/service-days.js';
 export { Job, Subscription } from './models.js';
 export { presentJob, presentSubscription } from './presenters.js';
@@ -27,6 +28,7 @@ export {
 } from './subscriptions/status.js';
 export { changeTerms } from './subscriptions/terms.js';
 export { loadJob, lockJob } from './visits/access.js';
+export { notInFuture } from './visits/field-edits.js';
 export { moveJobs } from './visits/move.js';
 export { placeJobs } from './visits/place.js';
 export { skipJob } from './visits/skip.js';

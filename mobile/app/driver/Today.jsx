@@ -1,0 +1,122 @@
+import { dotted } from '@curbloop/domain/routing/words';
+import { useTranslation } from 'react-i18next';
+
+import { DayChips, LocationBanner } from '../../components/driver';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  ScrollArea,
+} from '../../components/ui';
+import { useFormat, useMe } from '../../hooks/data';
+import { useOwnRoute, useShift } from '../../hooks/driver';
+import { useDisclosure } from '../../hooks/ui';
+import { AnnouncementCards } from '../messages/AnnouncementCards';
+import { ReportCards } from '../messages/ReportCards';
+import { ReportSheet } from '../messages/ReportSheet';
+import { RouteAhead } from './RouteAhead';
+import { RouteSummary } from './RouteSummary';
+import { TodayHeader } from './TodayHeader';
+
+export function Today({ route: { params = {} }, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reportSheet = useDisclosure();
+  const isDriver = useMe().role === 'driver';
+  const { shift, trouble, shareFromHere } = useShift();
+
+  const day = useOwnRoute(params.date);
+  const { route, query, isLater } = day;
+  const hasStopsLeft = day.progress.left > 0;
+
+  const notices = (
+    <>
+      <LocationBanner trouble={trouble} onShare={shareFromHere} />
+      <AnnouncementCards />
+      <DayChips
+        dates={day.dates}
+        value={route?.date}
+        onChange={(date) => navigation.setParams({ date, stopId: undefined })}
+      />
+      {isLater && day.dates[0] === route.date && (
+        <Banner
+          icon="calendar-arrow-right"
+          message={t('You have no route today. This is your next one.')}
+        />
+      )}
+    </>
+  );
+
+  // A driver has Finished as a tab, and the office has no one to report to.
+  const action = isDriver
+    ? {
+        icon: 'message-alert-outline',
+        label: t('Tell the office'),
+        onPress: reportSheet.open,
+      }
+    : {
+        icon: 'check-circle-outline',
+        label: t('Finished stops'),
+        onPress: () => navigation.navigate('Finished', { date: route.date }),
+      };
+
+  return (
+    <Screen
+      variant={isDriver ? 'home' : 'page'}
+      width={hasStopsLeft ? 'wide' : 'readable'}
+      scroll={false}
+      eyebrow={dotted(
+        route?.truckName,
+        shift
+          ? t('On shift since {{time}}', { time: format.time(shift.startedAt) })
+          : t('Off shift'),
+      )}
+      title={isLater ? format.date(route.date, 'medium') : t('Today')}
+      actions={route && <IconButton {...action} />}
+      header={query.data && <TodayHeader day={day} />}
+    >
+      <QueryState query={query}>
+        {hasStopsLeft ? (
+          <RouteAhead day={day} stopId={params.stopId}>
+            {notices}
+          </RouteAhead>
+        ) : (
+          <ScrollArea onRefresh={query.refetch}>
+            {notices}
+
+            {route ? (
+              <>
+                <RouteSummary day={day} />
+                <ReportCards route={route} />
+              </>
+            ) : (
+              <EmptyState
+                icon="map-marker-path"
+                title={t('No route yet')}
+                message={t(
+                  'Your stops show here once a route is published for you.',
+                )}
+                action={
+                  !isDriver && {
+                    label: t('Plan routes'),
+                    onPress: () => navigation.navigate('Routes'),
+                  }
+                }
+              />
+            )}
+          </ScrollArea>
+        )}
+      </QueryState>
+
+      {route && (
+        <ReportSheet
+          visible={reportSheet.visible}
+          route={route}
+          onClose={reportSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

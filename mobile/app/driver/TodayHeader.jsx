@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar, Row, Stack, Text } from '../../components/ui';
+import { useShift } from '../../hooks/driver';
+import { ShiftButton } from './ShiftButton';
+
+function Progress({ total, left }) {
+  const { t } = useTranslation();
+  const finished = total - left;
+
+  return (
+    <Stack flex gap="sm">
+      <Row justify="between" align="baseline" gap="sm" wrap>
+        <Text variant="title">{`${finished} / ${total}`}</Text>
+        {left > 0 && (
+          <Text tone="muted">{t('{{number}} left', { number: left })}</Text>
+        )}
+      </Row>
+
+      <ProgressBar
+        value={finished}
+        max={total}
+        label={t('{{finished}} of {{total}} finished', { finished, total })}
+      />
+    </Stack>
+  );
+}
+
+/** The route's progress, beside the button that starts or ends the shift. */
+export function TodayHeader({ day }) {
+  const { t } = useTranslation();
+  const { shift } = useShift();
+
+  return (
+    <Row gap="xl">
+      {day.route ? (
+        <Progress {...day.progress} />
+      ) : (
+        <Text flex tone="muted">
+          {t('The office sees your truck only while you are on shift.')}
+        </Text>
+      )}
+
+      <ShiftButton day={day} variant={shift ? 'tinted' : 'filled'} />
+    </Row>
+  );
+}

@@ -1,0 +1,7 @@
+export { DayChips } from './DayChips';
+export { DaySummary } from './DaySummary';
+export { LocationBanner } from './LocationBanner';
+export { NextStopCard } from './NextStopCard';
+export { SkipStopSheet } from './SkipStopSheet';
+export { StopDetails } from './StopDetails';
+export { StopsList } from './StopsList';

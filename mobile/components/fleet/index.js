@@ -1,0 +1,2 @@
+export { FleetMap } from './FleetMap';
+export { TruckCard } from './TruckCard';
