@@ -4,7 +4,8 @@ const path = require('node:path');
 
 const subsetFont = require('subset-font');
 
-const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const ICON_RULE = /\.mdi-([\w-]+)::before \{\s*content: "\\(\w+)"/g;
+
 const SOURCE_FOLDERS = [
   'app',
   'components',
@@ -16,7 +17,7 @@ const SOURCE_FOLDERS = [
 
 const inApp = (...parts) => path.join(__dirname, '..', ...parts);
 const readFromSet = (file) =>
-  fs.readFileSync(require.resolve(`${ICON_SET}/${file}`));
+  fs.readFileSync(require.resolve(`@mdi/font/${file}`));
 
 const quotedWordsIn = (folder) =>
   fs
@@ -28,14 +29,18 @@ const quotedWordsIn = (folder) =>
 /** Cuts the 7,000 icons down to those that the source names, for browsers. */
 async function subsetIcons() {
   const words = new Set(SOURCE_FOLDERS.flatMap(quotedWordsIn));
-  const all = JSON.parse(readFromSet('glyphmaps/MaterialCommunityIcons.json'));
+  const styles = readFromSet('css/materialdesignicons.css').toString();
+  const all = [...styles.matchAll(ICON_RULE)].map(([, name, hex]) => [
+    name,
+    parseInt(hex, 16),
+  ]);
 
-  const used = Object.entries(all).filter(
+  const used = all.filter(
     ([name]) => words.has(name) || words.has(name.replace(/-outline$/, '')),
   );
 
   const font = await subsetFont(
-    readFromSet('Fonts/MaterialCommunityIcons.ttf'),
+    readFromSet('fonts/materialdesignicons-webfont.ttf'),
     String.fromCodePoint(...used.map(([, codePoint]) => codePoint)),
   );
 
