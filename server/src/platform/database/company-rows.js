@@ -146,26 +146,34 @@ export class CompanyRows {
     const { sequelize, tableName } = this.#model;
     const rows = values.map((row) => this.#stamped(row));
 
-    const given = Object.values(this.#model.getAttributes()).filter(
-      ({ fieldName }) => rows.some((row) => row[fieldName] !== undefined),
+    const attributes = Object.values(this.#model.getAttributes());
+    const given = attributes.filter(({ fieldName }) =>
+      rows.some((row) => row[fieldName] !== undefined),
     );
+
     const columns = given.map(({ field }) => `"${field}"`);
-    const records = rows.map((row) =>
-      Object.fromEntries(
-        given.map(({ field, fieldName }) => [field, row[fieldName]]),
-      ),
+    const returned = attributes.map(
+      ({ field, fieldName }) => `"${field}" AS "${fieldName}"`,
     );
+    const records = rows.map((row) => toRecord(row, given));
 
     return sequelize.query(
       `INSERT INTO ${tableName} (${columns})
        SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)
-       ${onConflict} RETURNING *`,
+       ${onConflict} RETURNING ${returned}`,
       {
         bind: [JSON.stringify(records)],
         type: QueryTypes.SELECT,
         model: this.#model,
-        mapToModel: true,
       },
     );
   }
+}
+
+function toRecord(row, attributes) {
+  const record = {};
+
+  for (const { field, fieldName } of attributes) record[field] = row[fieldName];
+
+  return record;
 }
