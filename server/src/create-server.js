@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 
 import { access } from './modules/accounts/index.js';
 import { modules } from './modules/index.js';
@@ -7,6 +6,10 @@ import { Context } from './platform/context.js';
 import { migrate } from './platform/database/migrate.js';
 import { createEvents } from './platform/events.js';
 import { createApp } from './platform/http/app.js';
+import {
+  createHttpServer,
+  releaseConnections,
+} from './platform/http/http-server.js';
 import { createQueue } from './platform/queue/queue.js';
 import { createRateLimits } from './platform/rate-limits.js';
 import { createRealtime } from './platform/realtime.js';
@@ -49,13 +52,14 @@ export async function createServer(services) {
 
   const moduleStops = modules.map((module) => module.start?.(ctx));
 
+  let httpServer;
+
   return {
     ctx,
 
     /** Starts answering, with `pages` after the API, and starts due work. */
     async listen({ port, host, pages = [] }) {
-      const app = createApp({ ctx, routes, access, pages });
-      const httpServer = createHttpServer(app);
+      httpServer = createHttpServer(createApp({ ctx, routes, access, pages }));
 
       realtime.attach(httpServer, (token) => access.authenticate(ctx, token));
 
@@ -87,9 +91,11 @@ export async function createServer(services) {
       await queue.drain();
     },
 
+    /** Takes no new work, and resolves once what had begun is finished. */
     async close() {
-      await Promise.all([realtime.close(), sweeper.stop()]);
-      await queue.stop();
+      if (httpServer) releaseConnections(httpServer);
+
+      await Promise.all([realtime.close(), sweeper.stop(), queue.stop()]);
       await Promise.all([
         signals.stop(),
         ...moduleStops.map((stop) => stop?.()),

@@ -1,15 +1,20 @@
+import { access, constants } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { createServer } from './create-server.js';
 import { connectDatabase } from './platform/database/connect.js';
-import { serveWebApp } from './platform/http/web-app.js';
+import { serveAppLinks } from './platform/http/app-links.js';
+import { isWebAppBuilt, serveWebApp } from './platform/http/web-app.js';
 import { createLog } from './platform/log.js';
 import { checkBilling } from './ports/billing.js';
 import { createFolderStorage } from './ports/files.js';
 import { createNotifier } from './ports/notifier.js';
 import { createSmtpMail } from './ports/smtp-mail.js';
 import { readEnvironment } from './settings.js';
+
+// Inside the 30 seconds after which supervisors commonly kill a process.
+const STOP_DEADLINE_MS = 25_000;
 
 /** An adapter is a module whose default export builds it. */
 async function loadAdapter(path, context) {
@@ -18,10 +23,50 @@ async function loadAdapter(path, context) {
   return build(context);
 }
 
+async function openFiles(folder) {
+  const files = createFolderStorage(folder);
+
+  await access(folder, constants.R_OK | constants.W_OK);
+
+  return files;
+}
+
+function stopOnSignal(log, close) {
+  let isStopping = false;
+
+  async function stop() {
+    // Under `npm start`, Ctrl-C arrives from the terminal and again from npm.
+    if (isStopping) return;
+
+    isStopping = true;
+    log.info('Stopping');
+
+    setTimeout(() => {
+      log.error('Stopped with work unfinished, which will be picked up again');
+      process.exit(1);
+    }, STOP_DEADLINE_MS);
+
+    await close();
+
+    log.info('Stopped');
+    process.exit(0);
+  }
+
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+}
+
 async function start() {
   const env = readEnvironment(process.env);
   const log = createLog(env.LOG_LEVEL);
   const appUrl = new URL(env.APP_URL).origin;
+
+  // Node's own report prints every property, a query's values among them.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ error }, 'Crashed');
+    process.exit(1);
+  });
+
+  if (!isWebAppBuilt()) log.warn('The web app is missing. Run: npm run build');
 
   const [billing, notifier] = await Promise.all(
     [env.BILLING_ADAPTER, env.NOTIFIER_ADAPTER].map(
@@ -43,7 +88,7 @@ async function start() {
     clock: { now: () => new Date() },
     billing: billing ? checkBilling(billing) : null,
     notifier: createNotifier(mail, notifier),
-    files: createFolderStorage(resolve(env.FILES_DIR)),
+    files: await openFiles(resolve(env.FILES_DIR)),
     log,
   });
 
@@ -51,27 +96,28 @@ async function start() {
     'INSERT INTO production_use DEFAULT VALUES ON CONFLICT DO NOTHING',
   );
 
+  const appLinks = serveAppLinks({
+    appId: env.CURBLOOP_APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidFingerprints: env.ANDROID_CERT_FINGERPRINTS,
+  });
+
   const httpServer = await server.listen({
     port: env.PORT,
     host: env.HOST,
-    pages: [serveWebApp()],
+    pages: [appLinks, serveWebApp()],
   });
 
-  async function stop() {
-    await server.close();
-    await database.close();
-
-    log.info('Stopped');
-    process.exit(0);
-  }
-
-  process.once('SIGTERM', stop).once('SIGINT', stop);
+  stopOnSignal(log, () => server.close().then(database.close));
   log.info({ port: httpServer.address().port }, 'Listening');
 }
 
 try {
   await start();
 } catch (error) {
-  process.stderr.write(`Curbloop can't start. ${error.message}\n`);
+  // A refused connection to a name with several addresses has no message.
+  const reason = error.message || error.errors?.[0].message;
+
+  process.stderr.write(`Curbloop can't start. ${reason}\n`);
   process.exit(1);
 }

@@ -6,8 +6,24 @@ const SECRET_HINT = 'Make one with: openssl rand -base64 48';
 
 const isStrong = (secret) => secret.length >= 32 && new Set(secret).size >= 12;
 
-const environment = z.object({
-  DATABASE_URL: required("Give PostgreSQL's address."),
+const fingerprints = z
+  .string()
+  .transform((list) =>
+    list
+      .trim()
+      .toUpperCase()
+      .split(/[\s,]+/),
+  )
+  .refine(
+    (list) => list.every((each) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(each)),
+    'must be SHA-256 fingerprints such as 14:6D:E9:…, with commas between',
+  );
+
+export const environment = z.object({
+  DATABASE_URL: required("Give PostgreSQL's address.").regex(
+    /^postgres(ql)?:\/\//,
+    'must be an address such as postgres://user:password@host/curbloop',
+  ),
   SECRET: required(SECRET_HINT).refine(isStrong, `is weak. ${SECRET_HINT}`),
   APP_URL: z.url({
     protocol: /^https?$/,
@@ -21,11 +37,21 @@ const environment = z.object({
   FILES_DIR: required('Name the folder that holds photos.'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
-  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXIES: z.coerce
+    .number('must be how many proxies stand in front, such as 1')
+    .int()
+    .min(0)
+    .default(0),
   BILLING_ADAPTER: z.string().optional(),
   NOTIFIER_ADAPTER: z.string().optional(),
   SUPPORT_EMAIL: z.email().optional(),
   SUPPORT_NOTE: z.string().optional(),
+  CURBLOOP_APP_ID: z.string().default('com.curbloop.app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'must be ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprints.optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'silent']).default('info'),
 });
 

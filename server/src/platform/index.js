@@ -1,4 +1,5 @@
 export { defineSettings } from './database/company-settings.js';
+export { throughOutage } from './database/outages.js';
 export { decodeCursor, likePattern, toPage } from './database/paging.js';
 export { defineSharedTable, defineTable } from './database/table.js';
 export { layOutEmail } from './email-layout.js';

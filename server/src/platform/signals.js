@@ -6,6 +6,8 @@ import { digest } from './secrets.js';
 
 const CHANNEL = 'curbloop';
 const RECONNECT_MS = 500;
+const PING_MS = 5000;
+const MAX_UNANSWERED_PINGS = 3;
 
 // A notification holds under 8,000 bytes, and a character takes up to four.
 const PARTS = /.{1,1900}/gsu;
@@ -34,6 +36,25 @@ export function createSignals(database, log) {
   const report = (error) =>
     log.warn({ error }, 'Not listening to the database');
 
+  // A database that goes silent, as in a failover, closes no connection, so
+  // every request would wait on it for many minutes.
+  function watch(connection) {
+    let unanswered = 0;
+
+    const timer = setInterval(() => {
+      if (unanswered === MAX_UNANSWERED_PINGS)
+        return database.dropConnections();
+
+      unanswered += 1;
+
+      if (unanswered === 1) {
+        connection.query('SELECT').then(() => (unanswered = 0), report);
+      }
+    }, PING_MS);
+
+    connection.once('end', () => clearInterval(timer));
+  }
+
   async function listen() {
     const attempt = new pg.Client(database.options);
 
@@ -45,6 +66,9 @@ export function createSignals(database, log) {
     });
 
     await attempt.connect();
+
+    watch(attempt);
+
     await attempt.query(`LISTEN ${CHANNEL}`);
   }
 

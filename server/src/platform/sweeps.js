@@ -1,31 +1,56 @@
+import pTimeout from 'p-timeout';
+
 import { forgetOldAnswers } from './http/idempotency.js';
 
 const INTERVAL_MS = 30_000;
+const TURN_MS = 10_000;
 
 /**
- * Runs each module's `sweeps` for each company, in one process at a time. A
- * sweep acts on whatever the clock has made due, so it also catches up.
+ * Runs each module's `sweeps` for each company. Processes take turns, but one
+ * company's slow sweep is left to finish while the rest go on, so a sweep must
+ * be safe to run twice at once. It acts on whatever the clock has made due, so
+ * it also catches up.
  */
 export function createSweeper({ ctx, modules, allCompanies }) {
   const sweeps = modules.flatMap(({ sweeps = [] }) => sweeps);
+  const unfinished = new Map();
 
   let lastPass = Promise.resolve();
-  let timer = null;
+  let timer;
+  let stopped = false;
 
   const report = (sweep) => (error) =>
     ctx.log.error({ error, sweep }, 'A sweep failed');
+
+  async function sweepCompany(company) {
+    for (const sweep of sweeps) {
+      if (!stopped) await sweep(ctx.for(company)).catch(report(sweep.name));
+    }
+  }
+
+  function takeTurn(company) {
+    const companyId = company.id;
+    const work = sweepCompany(company).finally(() =>
+      unfinished.delete(companyId),
+    );
+
+    unfinished.set(companyId, work);
+
+    return pTimeout(work, {
+      milliseconds: TURN_MS,
+      fallback: () => ctx.log.warn({ companyId }, 'A sweep is slow'),
+    });
+  }
 
   async function sweepCompanies() {
     await forgetOldAnswers(ctx);
 
     for (const company of await allCompanies(ctx)) {
-      for (const sweep of sweeps) {
-        await sweep(ctx.for(company)).catch(report(sweep.name));
-      }
+      if (!unfinished.has(company.id)) await takeTurn(company);
     }
   }
 
-  function run() {
+  function pass() {
     lastPass = lastPass
       .then(() => ctx.database.exclusively('sweeps', sweepCompanies))
       .catch(report('all'));
@@ -33,24 +58,30 @@ export function createSweeper({ ctx, modules, allCompanies }) {
     return lastPass;
   }
 
+  async function finish() {
+    await lastPass;
+    await Promise.allSettled(unfinished.values());
+  }
+
   function schedule(delay) {
     timer = setTimeout(async () => {
-      await run();
+      await pass();
 
-      if (timer) schedule(INTERVAL_MS);
+      if (!stopped) schedule(INTERVAL_MS);
     }, delay);
   }
 
   return {
-    run,
+    /** Sweeps every company from the start, and waits for the slow ones too. */
+    run: () => finish().then(pass).then(finish),
 
     start: () => schedule(0),
 
-    async stop() {
+    stop() {
+      stopped = true;
       clearTimeout(timer);
-      timer = null;
 
-      await lastPass;
+      return finish();
     },
   };
 }

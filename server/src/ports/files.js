@@ -1,23 +1,40 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { access, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /**
  * File storage in a folder, which several processes may share. Names come
  * from the server, never from a caller. `contents` is a Buffer or a stream.
+ * Reading fails with the code ENOENT only where that one file is missing.
  */
 export function createFolderStorage(folder) {
   const pathOf = (name) => join(folder, name);
 
-  return {
-    pathOf,
+  // A folder that vanishes is a lost mount. Making it again would put photos
+  // on a disk where nobody looks for them.
+  const requireFolder = () =>
+    access(folder).catch((cause) => {
+      throw new Error(`The files folder is out of reach (${cause.code})`);
+    });
 
+  mkdirSync(folder, { recursive: true });
+
+  return {
     async write(name, contents) {
+      await requireFolder();
       await mkdir(dirname(pathOf(name)), { recursive: true });
       await writeFile(pathOf(name), contents, { flush: true });
     },
 
-    read: (name) => readFile(pathOf(name)),
+    async read(name) {
+      await requireFolder();
 
-    remove: (name) => rm(pathOf(name), { force: true }),
+      return readFile(pathOf(name));
+    },
+
+    async remove(name) {
+      await requireFolder();
+      await rm(pathOf(name), { force: true });
+    },
   };
 }

@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { SIGNED_IN } from '@curbloop/domain/roles';
 import { z } from 'zod';
 
-import { download, notFound, PUBLIC, route } from '#platform';
+import { download, notFound, PUBLIC, route, unavailable } from '#platform';
 
 import { isLinkValid, presentPhoto } from './links.js';
 import { storePhoto } from './photos.js';
@@ -36,7 +36,11 @@ export const routes = [
       if (!isLinkValid(ctx, path, query)) throw notFound();
 
       const bytes = await ctx.files.read(path).catch((error) => {
-        throw error.code === 'ENOENT' ? notFound() : error;
+        if (error.code === 'ENOENT') throw notFound();
+
+        ctx.log.error({ error }, 'File storage failed');
+
+        throw unavailable();
       });
 
       return download(params.name, bytes);

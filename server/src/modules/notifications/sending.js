@@ -3,7 +3,7 @@ import { nextMarketingTime } from '@curbloop/domain/notices/texts';
 import { OWNER } from '@curbloop/domain/roles';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { translatorFor } from '#platform';
+import { throughOutage, translatorFor } from '#platform';
 
 import { alertUsers } from './alerts.js';
 import { CHANNELS } from './channels.js';
@@ -126,7 +126,9 @@ async function attempt(ctx, delivery) {
     return recordFailure(ctx, delivery, to, error);
   }
 
-  return settle({ status: 'sent', recipient: to, sealed: null });
+  return throughOutage(() =>
+    settle({ status: 'sent', recipient: to, sealed: null }),
+  );
 }
 
 /** Sends what is due, a turn at a time so that companies share the lane. */

@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 
 import pg from 'pg';
@@ -8,6 +9,15 @@ import { QueryTypes, Sequelize } from 'sequelize';
 const DEADLOCK = '40P01';
 const TRANSACTION_TRIES = 3;
 
+const SESSION_OPTIONS = [
+  // Compiling a query just in time costs more than any of ours takes to run.
+  '-c jit=off',
+  // A machine that dies frees its locks in a minute, and not in two hours.
+  '-c tcp_keepalives_idle=30',
+  '-c tcp_keepalives_interval=10',
+  '-c tcp_keepalives_count=3',
+].join(' ');
+
 // Sequelize finds the open transaction here, so no query has to be handed it.
 const scope = new AsyncLocalStorage();
 
@@ -15,7 +25,14 @@ Sequelize.useCLS({
   run: (work) => scope.run(new Map(), work),
   bind: AsyncLocalStorage.bind,
   get: (key) => scope.getStore()?.get(key),
-  set: (key, value) => scope.getStore()?.set(key, value),
+
+  set(key, value) {
+    const store = scope.getStore();
+
+    // Work that outlives a rollback, such as the rest of a `Promise.all`, must
+    // fail on the finished transaction. With none, it would write by itself.
+    if (store?.get(key)?.finished !== 'rollback') store?.set(key, value);
+  },
 });
 
 // Counts and sums of cents are far below 2^53, so they can be numbers.
@@ -34,7 +51,21 @@ export function connectionOptions(url) {
 }
 
 export function connectDatabase(url, log) {
-  const options = connectionOptions(url);
+  const sockets = new Set();
+
+  function openSocket() {
+    const socket = new Socket();
+
+    sockets.add(socket);
+
+    return socket.once('close', () => sockets.delete(socket));
+  }
+
+  const options = {
+    ...connectionOptions(url),
+    options: SESSION_OPTIONS,
+    stream: openSocket,
+  };
 
   const sequelize = new Sequelize({
     dialect: 'postgres',
@@ -44,12 +75,7 @@ export function connectDatabase(url, log) {
     database: options.database,
     username: options.user,
     password: options.password,
-    // Compiling a query just in time costs more than any of ours takes to run.
-    dialectOptions: {
-      ssl: options.ssl,
-      keepAlive: true,
-      options: '-c jit=off',
-    },
+    dialectOptions: options,
     pool: { max: 12, acquire: 30_000 },
     logging: false,
     define: { underscored: true, timestamps: false },
@@ -99,6 +125,10 @@ export function connectDatabase(url, log) {
     exclusively,
     sql: (text, bind) =>
       sequelize.query(text, { bind, type: QueryTypes.SELECT }),
+
+    /** Fails every query in flight. Later ones open new connections. */
+    dropConnections: () => sockets.forEach((socket) => socket.destroy()),
+
     close: () => Promise.all([sequelize.close(), sidePool.end()]),
   };
 }

@@ -1,20 +1,9 @@
-import { ConnectionError } from 'sequelize';
-
+import { codeOf, isOutage } from '../database/outages.js';
 import { conflict, Refusal, refused, unavailable } from '../errors.js';
 import { t } from '../language.js';
 
-// PostgreSQL's error classes: lost connections, lack of resources, shutdowns.
-const OUTAGE = /^(08|53|57P|ECONN|ENOENT|EPIPE|ETIMEDOUT)/;
 const BAD_VALUE = /^22/;
 const DUPLICATE = '23505';
-
-function isOutage(error, code) {
-  return (
-    error instanceof ConnectionError ||
-    OUTAGE.test(code) ||
-    /^Connection terminated|not queryable$/.test(error.message)
-  );
-}
 
 /** What a caller is told about an error. Unexpected ones are logged. */
 export function toRefusal(error, log) {
@@ -28,7 +17,7 @@ export function toRefusal(error, log) {
     return new Refusal(400, 'malformed', t("This request couldn't be read"));
   }
 
-  const code = String(error.parent?.code ?? error.code);
+  const code = codeOf(error);
 
   if (BAD_VALUE.test(code)) {
     log.warn({ error }, 'The database refused a value');
@@ -41,7 +30,7 @@ export function toRefusal(error, log) {
 
   log.error({ error }, 'A request failed');
 
-  return isOutage(error, code)
+  return isOutage(error)
     ? unavailable()
     : new Refusal(500, 'server_error', t('Something went wrong on our side'));
 }

@@ -9,6 +9,7 @@ import { Download } from './route.js';
 
 const WAIT_MS = 100;
 const MAX_WAITS = 300;
+const RENEW_MS = 4000;
 
 async function fingerprintOf(ctx, { req, file }) {
   const hash = createHash('sha256');
@@ -29,7 +30,7 @@ async function claim(ctx, entry) {
     `INSERT INTO answers AS old (key, fingerprint) VALUES ($key, $fingerprint)
      ON CONFLICT (key) DO UPDATE SET claimed_at = now()
      WHERE old.answer IS NULL AND old.fingerprint = $fingerprint
-       AND old.claimed_at < now() - interval '5 minutes'
+       AND old.claimed_at < now() - interval '20 seconds'
      RETURNING key`,
     entry,
   );
@@ -40,7 +41,15 @@ async function claim(ctx, entry) {
 const free = (ctx, key) =>
   ctx.database.sql('DELETE FROM answers WHERE key = $key', { key });
 
+/** Shows that the work is still going on, however long it takes. */
+const renew = (ctx, key) =>
+  ctx.database.sidePool
+    .query('UPDATE answers SET claimed_at = now() WHERE key = $1', [key])
+    .catch((error) => ctx.log.warn({ error }, 'A claim was not renewed'));
+
 async function actAndRemember(ctx, { key }, act, inTransaction) {
+  const renewal = inTransaction ? null : setInterval(renew, RENEW_MS, ctx, key);
+
   try {
     const result = await act();
 
@@ -64,6 +73,8 @@ async function actAndRemember(ctx, { key }, act, inTransaction) {
     if (!inTransaction) await free(ctx, key);
 
     throw error;
+  } finally {
+    clearInterval(renewal);
   }
 }
 

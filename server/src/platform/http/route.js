@@ -13,6 +13,7 @@ export const PUBLIC = ['public'];
  * - `limit`: a rate limit rule, counted by login or else by address.
  * - `status`: of a successful answer, where that is not 200.
  * - `transaction`: false for a write that calls out or opens its own.
+ * - `remembered`: false for a write whose answer must never be given again.
  * - `handle(ctx, {params, query, body, file, req})`: gives the answer.
  * - `deliver(ctx, answer, {req, res})`: a last look, after the commit.
  */
@@ -29,6 +30,7 @@ export function route(address, declaration) {
     path,
     status: 200,
     transaction: method !== 'GET',
+    remembered: true,
     isPublic: declaration.roles === PUBLIC,
     ...declaration,
   };

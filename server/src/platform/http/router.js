@@ -48,7 +48,9 @@ function act(ctx, route, req, file) {
 
   const handle = async () => (await route.handle(ctx, input)) ?? {};
   const handleOnce = () =>
-    actOnce(ctx, input, handle, { inTransaction: route.transaction });
+    route.remembered
+      ? actOnce(ctx, input, handle, { inTransaction: route.transaction })
+      : handle();
 
   return route.transaction ? ctx.transaction(handleOnce) : handleOnce();
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { Router } from 'express';
@@ -20,6 +21,8 @@ function setHeaders(res, path) {
 
 /** Whether a request is left for the web app, not a mistyped API call. */
 export const isForWebApp = (req) => !API_PATH.test(req.path);
+
+export const isWebAppBuilt = () => existsSync(EXPORTED_APP);
 
 /** Serves the exported web app, from its precompressed files. */
 export function serveWebApp(root = EXPORTED_APP) {

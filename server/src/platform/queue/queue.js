@@ -6,7 +6,8 @@ import { startWorker } from './worker.js';
 
 const DEFAULTS = {
   concurrency: 4,
-  retryLimit: 12,
+  // The waits double, so these tries are spread over more than a week.
+  retryLimit: 24,
   retryDelay: 2,
   retryBackoff: true,
   expireInSeconds: 120,

@@ -1,3 +1,5 @@
+import { throughOutage } from '../database/outages.js';
+
 const POLL_MS = 2000;
 
 /**
@@ -17,12 +19,16 @@ export function startWorker({ boss, name, concurrency, run, log }) {
   async function finish(job) {
     try {
       await run(job);
-      await boss.deleteJob(name, job.id);
+      await throughOutage(() => boss.deleteJob(name, job.id));
     } catch (error) {
       report(error);
 
+      if (job.retryCount >= job.retryLimit) {
+        log.error({ queue: name, jobId: job.id }, 'A job was given up');
+      }
+
       // Where even this fails, the job expires and is run again.
-      await boss.fail(name, job.id).catch(report);
+      await throughOutage(() => boss.fail(name, job.id)).catch(report);
     }
   }
 

@@ -32,6 +32,10 @@ const open = {
 
 const signsIn = { ...open, deliver: deliverSignIn };
 
+// A stored answer would hand out tokens with no look at the cookie, and would
+// confirm a password with no count of the guesses.
+const provedEachTime = { remembered: false };
+
 export const signInRoutes = [
   route('POST /auth/signup', {
     ...signsIn,
@@ -48,6 +52,7 @@ export const signInRoutes = [
 
   route('POST /auth/login', {
     ...signsIn,
+    ...provedEachTime,
     summary: 'Sign in with a password',
     body: signInInput,
     transaction: false,
@@ -133,6 +138,7 @@ export const signInRoutes = [
   }),
 
   route('POST /auth/refresh', {
+    ...provedEachTime,
     summary: 'Swap a refresh token for a new sign-in',
     roles: PUBLIC,
     body: refreshInput,
@@ -142,6 +148,7 @@ export const signInRoutes = [
   }),
 
   route('POST /auth/logout', {
+    ...provedEachTime,
     summary: 'Sign this device out',
     roles: PUBLIC,
     body: refreshInput,
