@@ -29,6 +29,7 @@ export const ORIGINS = {
 
 /** Ready-made lists, which the dashboard's figures open. */
 export const SEGMENTS = {
+  current: { label: msg('Active, with visits to come') },
   new: { label: msg('New in the last 30 days') },
   cancelled: { label: msg('Cancelled in the last 30 days') },
   churned: { label: msg('Counted in 30-day churn') },

@@ -51,6 +51,16 @@ export function createFormat(language, timeZone) {
     /** "$20", or "$20.50" where there are cents */
     price: (cents) => dollars(cents, cents % 100 === 0 ? 0 : 2),
 
+    /** To the nearest dollar: "$14,280" */
+    wholeDollars: (cents) => dollars(cents, 0),
+
+    /** For a chart's axis: "$600", "$1.5k". */
+    shortMoney(cents) {
+      if (cents >= 1e8) return `$${number(cents / 1e8)}M`;
+
+      return cents >= 1e5 ? `$${number(cents / 1e5)}k` : dollars(cents, 0);
+    },
+
     number: (value, maximumFractionDigits = 0) =>
       number(value, { maximumFractionDigits }),
 

@@ -70,6 +70,8 @@ CREATE TABLE subscriptions (
   paused_at timestamptz,
   paused_until date,
   pause_cause text CHECK (pause_cause IN ('customer', 'office', 'payment')),
+  -- When it stood paused before, since churn asks who was active 30 days ago.
+  past_pauses tstzmultirange NOT NULL DEFAULT '{}',
   cancelled_at timestamptz,
   cancel_reason text,
   created_at timestamptz NOT NULL,
@@ -85,6 +87,8 @@ CREATE UNIQUE INDEX subscriptions_one_live ON subscriptions (customer_id)
 CREATE INDEX ON subscriptions (company_id, customer_id);
 CREATE INDEX ON subscriptions (company_id, plan_id);
 CREATE INDEX ON subscriptions (company_id, review_on);
+CREATE INDEX ON subscriptions (company_id, cancelled_at)
+  WHERE cancelled_at IS NOT NULL;
 CREATE INDEX ON subscriptions (company_id, paused_until)
   WHERE paused_until IS NOT NULL;
 CREATE INDEX ON subscriptions (company_id, (coming_price ->> 'date'))
@@ -141,6 +145,7 @@ CREATE TABLE jobs (
 
 CREATE INDEX ON jobs (company_id, date, id);
 CREATE INDEX ON jobs (company_id, customer_id, date, id);
-CREATE INDEX ON jobs (company_id, status, date, id) INCLUDE (zone_id);
+CREATE INDEX ON jobs (company_id, status, date, id)
+  INCLUDE (zone_id, bin_count, driver_id, completed_by, completed_at, skip_reason);
 CREATE INDEX ON jobs (route_id, sequence) WHERE route_id IS NOT NULL;
 CREATE INDEX ON jobs (driver_id, date, id) WHERE driver_id IS NOT NULL;

@@ -213,3 +213,30 @@ CREATE FUNCTION refuse_ledger_edit() RETURNS trigger LANGUAGE plpgsql AS
 
 CREATE TRIGGER append_only BEFORE UPDATE ON ledger_entries
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_ledger_edit();
+
+-- The ledger's revenue by day and zone, so that a year is thousands of rows
+-- and not a million. A payment adds a row rather than updating one, so that
+-- payments never wait for each other, and a sweep folds the rows together.
+CREATE TABLE daily_revenue (
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  date date NOT NULL,
+  zone_id uuid,
+  cents bigint NOT NULL,
+  folded boolean NOT NULL DEFAULT false
+);
+
+CREATE INDEX ON daily_revenue (company_id, date);
+CREATE INDEX ON daily_revenue (company_id, date) WHERE NOT folded;
+
+CREATE FUNCTION add_daily_revenue() RETURNS trigger LANGUAGE plpgsql AS
+  'BEGIN
+    INSERT INTO daily_revenue (company_id, date, zone_id, cents)
+    SELECT company_id, date, zone_id, sum(revenue_cents) FROM added
+    WHERE revenue_cents <> 0 GROUP BY company_id, date, zone_id;
+
+    RETURN NULL;
+  END';
+
+CREATE TRIGGER keeps_daily_revenue AFTER INSERT ON ledger_entries
+  REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION add_daily_revenue();

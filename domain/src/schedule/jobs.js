@@ -24,8 +24,10 @@ export const CANCEL_CAUSES = {
   replanned: { label: msg('The plan was changed'), returns: true },
 };
 
+export const BINS_NOT_OUT = msg('Bins not out');
+
 export const DEFAULT_SKIP_REASONS = [
-  msg('Bins not out'),
+  BINS_NOT_OUT,
   msg('Bins not emptied'),
   msg('No access'),
   msg('Unsafe contents'),

@@ -7,6 +7,7 @@ import {
   uniqueTags,
 } from '../customers.js';
 import { LANGUAGES, msg } from '../language.js';
+import { CANCEL_REASONS } from '../schedule/cancel-reasons.js';
 import { binsInput } from './catalog.js';
 import {
   date,
@@ -91,6 +92,9 @@ export const customerFilter = z.object({
   tag: optional(tag),
   postcode: optional(postcode),
   referredBy: optional(id),
+  cancelReason: optional(
+    z.enum(Object.keys(CANCEL_REASONS), msg('Choose one')),
+  ),
   segment: optional(z.enum(Object.keys(SEGMENTS), msg('Choose one'))),
 });
 

@@ -1,3 +1,7 @@
+import {
+  toStoredCancelReason,
+  USUAL_CANCEL_LABELS,
+} from '@curbloop/domain/schedule/cancel-reasons';
 import { cancelInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +15,7 @@ export function CancelPlanSheet({ customer, ...sheet }) {
   const form = useZodForm(cancelInput, { reason: '' });
   const reason = useFormField(form.control, 'reason');
 
-  const usualReasons = [
-    t('Moving away'),
-    t('Too expensive'),
-    t("Don't need it any more"),
-    t('Unhappy with the cleaning'),
-  ];
+  const usualReasons = USUAL_CANCEL_LABELS.map((label) => t(label));
 
   return (
     <FormSheet
@@ -26,7 +25,10 @@ export function CancelPlanSheet({ customer, ...sheet }) {
       submitLabel={t('End the plan')}
       cancelLabel={t('Keep it')}
       onSubmit={(input) =>
-        cancel.mutateAsync({ customerId: customer.id, ...input })
+        cancel.mutateAsync({
+          customerId: customer.id,
+          reason: toStoredCancelReason(input.reason, t),
+        })
       }
       {...sheet}
     >

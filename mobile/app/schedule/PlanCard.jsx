@@ -1,5 +1,6 @@
 import { msg } from '@curbloop/domain/language';
 import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
+import { describeCancelReason } from '@curbloop/domain/schedule/cancel-reasons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -169,7 +170,9 @@ function NoPlan({ last, onStart }) {
     >
       {Boolean(last?.cancelReason) && (
         <Text tone="muted">
-          {t('Reason: {{reason}}', { reason: last.cancelReason })}
+          {t('Reason: {{reason}}', {
+            reason: describeCancelReason(last.cancelReason, t),
+          })}
         </Text>
       )}
 

@@ -1,4 +1,5 @@
 import { SEGMENTS } from '@curbloop/domain/customers';
+import { CANCEL_REASONS } from '@curbloop/domain/schedule/cancel-reasons';
 import { useTranslation } from 'react-i18next';
 
 import { optionsOf } from '../../utils/optionsOf';
@@ -42,6 +43,12 @@ export function useFilterFields(filter) {
       label: t('Tag'),
       icon: 'label-outline',
       options: asOptions([...tags, filter.tag]),
+    },
+    {
+      name: 'cancelReason',
+      label: t('Reason for cancelling'),
+      icon: 'account-minus-outline',
+      options: optionsOf(CANCEL_REASONS, t),
     },
 
     // Only a link sets this one, since a search finds a ZIP too.

@@ -13,6 +13,7 @@ const FILTER_NAMES = [
   'planId',
   'tag',
   'postcode',
+  'cancelReason',
 ];
 
 const filterIn = (params) =>

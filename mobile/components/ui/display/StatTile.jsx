@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { makeStyles, useLayout } from '../../../hooks/ui';
 import { Touchable } from '../controls/Touchable';
-import { Row } from '../layout/Stack';
+import { Row, Stack } from '../layout/Stack';
 import { Surface } from '../layout/Surface';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -18,18 +18,24 @@ export function StatTile({
   hint,
   onPress,
   action,
+  stacked,
   testID,
 }) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
   const isTight = isNarrow || String(value).length > LONGEST_LARGE_VALUE;
+  const Line = stacked ? Stack : Row;
 
   const content = (
     <>
-      <Row gap="sm" wrap style={[styles.figure, action && styles.besideAction]}>
+      <Line
+        gap="sm"
+        wrap
+        style={[styles.figure, action && !stacked && styles.besideAction]}
+      >
         {icon && <IconDisc icon={icon} tone={tone} size={36} />}
         <Text variant={isTight ? 'heading' : 'title'}>{value}</Text>
-      </Row>
+      </Line>
 
       <Text tone="muted">{label}</Text>
       {!!hint && (

@@ -4,9 +4,12 @@ import { subDays } from 'date-fns/subDays';
 
 import { notFound } from '#platform';
 
+import { cancelReasonOf, wasRunningAt } from './leavers.js';
 import { searchCondition } from './search.js';
 
 const RECENT_DAYS = 30;
+
+export const recentSince = (ctx) => subDays(ctx.now(), RECENT_DAYS);
 
 const hasSubscription = (condition) =>
   `EXISTS (
@@ -16,6 +19,13 @@ const hasSubscription = (condition) =>
    )`;
 
 const SEGMENTS = {
+  // A one-time customer keeps the active status after their only clean.
+  current: () =>
+    `customers.status = 'active' AND NOT ${hasSubscription(
+      `held.frequency = 'one_time' AND held.status <> 'cancelled'
+       AND held.next_visit IS NULL`,
+    )}`,
+
   new: (bind, since) =>
     `customers.created_at > ${bind(since)} AND customers.origin <> 'import'
      AND customers.status NOT IN ('lead', 'waitlist')`,
@@ -24,11 +34,10 @@ const SEGMENTS = {
     `customers.status = 'cancelled'
      AND customers.status_changed_at > ${bind(since)}`,
 
-  // Only those who were on a recurring plan when the 30 days began.
+  // Only those who were active on a recurring plan when the 30 days began.
   churned: (bind, since) =>
     `customers.status = 'cancelled' AND ${hasSubscription(
-      `held.frequency <> 'one_time' AND held.created_at <= ${bind(since)}
-       AND held.cancelled_at > ${bind(since)}`,
+      `${wasRunningAt(bind(since))} AND held.cancelled_at > ${bind(since)}`,
     )}`,
 
   referred: () => 'customers.referred_by IS NOT NULL',
@@ -61,13 +70,16 @@ const FILTERS = {
       `held.plan_id = ${bind(id)} AND held.status <> 'cancelled'`,
     ),
 
-  segment: (name, bind, ctx) =>
-    SEGMENTS[name](bind, subDays(ctx.now(), RECENT_DAYS)),
+  cancelReason: (key, bind) =>
+    `customers.status = 'cancelled' AND ${cancelReasonOf(bind)} = ${bind(key)}`,
+
+  segment: (name, bind, ctx) => SEGMENTS[name](bind, recentSince(ctx)),
 };
 
 /**
  * A `customerFilter` as `{where, values}`, for `ctx.sql` over `customers`. It
  * may also have `customerIds` and `exceptIds`. Deleted accounts never match.
+ * `bind(value)` adds to the values, for the rest of the query.
  */
 export function customerFilterSql(ctx, filter) {
   const values = {};
@@ -90,7 +102,7 @@ export function customerFilterSql(ctx, filter) {
     ...conditions,
   ].join(' AND ');
 
-  return { where, values };
+  return { where, values, bind };
 }
 
 /** How many match in each status. A status with none is left out. */

@@ -1,3 +1,4 @@
+export { countChurn, countCustomers, countCustomersBy } from './counts.js';
 export {
   countByStatus,
   customerFilterSql,

@@ -11,6 +11,7 @@ import {
   reconsiderVisit,
   refundCancelledVisits,
 } from './invoicing/visits.js';
+import { foldDailyRevenue } from './ledger/daily-revenue.js';
 import {
   checkCardSetup,
   forgetAbandonedSetups,
@@ -83,5 +84,6 @@ export const billingModule = {
     queueDueCharges,
     warnOfExpiringCards,
     forgetAbandonedSetups,
+    foldDailyRevenue,
   ],
 };

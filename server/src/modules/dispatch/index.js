@@ -2,8 +2,6 @@ import { reportListeners } from './follow-reports.js';
 import { routePosts } from './route-posts.js';
 import { routes } from './routes.js';
 
-export { countOpenReports } from './models.js';
-
 export const dispatchModule = {
   name: 'dispatch',
   routes,

@@ -17,6 +17,3 @@ export const StopReport = defineTable('stop_reports', {
 });
 
 export const UNRESOLVED = { status: { [Op.ne]: 'resolved' } };
-
-export const countOpenReports = (ctx) =>
-  StopReport.of(ctx).count({ where: UNRESOLVED });

@@ -1,1 +1,3 @@
-export const reportsModule = { name: 'reports' };
+import { routes } from './routes.js';
+
+export const reportsModule = { name: 'reports', routes };

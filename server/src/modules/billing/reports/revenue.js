@@ -10,11 +10,10 @@ const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;
 export async function revenueByMonth(ctx, months = MONTHS) {
   const from = addMonths(firstOfMonth(ctx.today()), 1 - months);
 
-  // The index is in date order, so summing by day needs no sort.
   const days = await ctx.sql(
-    `SELECT date::text, sum(revenue_cents) AS cents FROM ledger_entries
+    `SELECT date::text, sum(cents)::bigint AS cents FROM daily_revenue
      WHERE company_id = $companyId AND date >= $from
-     GROUP BY ledger_entries.date`,
+     GROUP BY daily_revenue.date`,
     { from },
   );
 
@@ -36,7 +35,7 @@ export const revenueByZone = (
   ctx.sql(
     `SELECT zone_id AS "zoneId", zones.name, cents
      FROM (
-       SELECT zone_id, sum(revenue_cents) AS cents FROM ledger_entries
+       SELECT zone_id, sum(cents)::bigint AS cents FROM daily_revenue
        WHERE company_id = $companyId AND date >= $from
        GROUP BY zone_id
      ) AS sums

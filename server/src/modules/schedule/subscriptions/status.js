@@ -79,6 +79,15 @@ export async function pauseSubscription(ctx, subscription, { cause, until }) {
 
 const NOT_PAUSED = { pauseCause: null, pausedAt: null, pausedUntil: null };
 
+/** Adds the pause that is ending, if any, to the subscription's past ones. */
+const rememberPause = (ctx, { id }) =>
+  ctx.sql(
+    `UPDATE subscriptions
+     SET past_pauses = past_pauses + tstzmultirange(tstzrange(paused_at, $now))
+     WHERE company_id = $companyId AND id = $id AND paused_at < $now`,
+    { id, now: ctx.now() },
+  );
+
 export async function resumeSubscription(ctx, subscription) {
   const { status, pausedAt, isPastDue } = await hold(ctx, subscription);
 
@@ -87,6 +96,7 @@ export async function resumeSubscription(ctx, subscription) {
   const today = ctx.today();
   const beganToday = dateIn(pausedAt, ctx.company.timeZone) === today;
 
+  await rememberPause(ctx, subscription);
   await subscription.update({
     status: isPastDue ? 'past_due' : 'active',
     ...NOT_PAUSED,
@@ -103,6 +113,7 @@ export async function cancelSubscription(ctx, subscription, { reason } = {}) {
 
   if (status === 'cancelled') return subscription;
 
+  await rememberPause(ctx, subscription);
   await subscription.update({
     status: 'cancelled',
     cancelledAt: ctx.now(),

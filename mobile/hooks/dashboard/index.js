@@ -1,0 +1,2 @@
+export { useCompanyExport } from './useCompanyExport';
+export { useDashboard } from './useDashboard';
