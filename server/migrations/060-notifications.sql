@@ -11,6 +11,8 @@ CREATE TABLE notices (
   photo_paths text[] NOT NULL DEFAULT '{}',
   key text,
   topic text,
+  -- The customers whom an alert names, so that it is erased with them.
+  about uuid[],
   read_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (company_id, id),

@@ -87,8 +87,21 @@ export async function updateCustomerLogins(ctx, edits) {
   );
 }
 
+/** A code is kept by email, and stays while another login could use it. */
+const forgetEmailedCodes = (ctx, userIds) =>
+  ctx.sql(
+    `DELETE FROM emailed_codes AS codes USING logins
+     WHERE logins.company_id = $companyId AND logins.id = ANY($userIds)
+       AND codes.email = logins.email
+       AND NOT EXISTS (
+         SELECT FROM logins AS other
+         WHERE other.email = codes.email AND other.id <> ALL($userIds))`,
+    { userIds },
+  );
+
 /** Ends a login for good. What they wrote keeps `name` as its author. */
 export async function closeLogin(ctx, userId, { name }) {
+  await forgetEmailedCodes(ctx, [userId].flat());
   await Login.of(ctx).update(
     { active: false, name, email: null, label: null, passwordHash: null },
     { where: { id: userId } },

@@ -4,6 +4,7 @@ import { fieldError, t } from '#platform';
 
 import { updateCustomerLogins } from '../accounts/index.js';
 import { requirePhotos } from '../media/index.js';
+import { readdressTexts } from '../notifications/index.js';
 import { geocode } from '../places/index.js';
 import { refuseIfErased } from './access.js';
 import { recordActivity } from './activity.js';
@@ -63,6 +64,9 @@ async function save(ctx, customer, { zone, smsConsent }) {
 
   await customer.set(searchColumns(customer)).save();
   await recordActivity(ctx, describeChanges(customer, before, zone));
+
+  if (changed.includes('phone')) await readdressTexts(ctx, customer);
+
   await ctx.emit('customer.updated', { customer, changed, previous });
 
   if (changed.includes('lat') || changed.includes('lng')) {

@@ -4,7 +4,8 @@ import { msg } from '@curbloop/domain/language';
 import { conflict, t } from '#platform';
 
 import { closeLogin } from '../accounts/index.js';
-import { removePhotos } from '../media/index.js';
+import { removePhotos, removeUploadsOf } from '../media/index.js';
+import { forgetRecipient } from '../notifications/index.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { Activity, Customer } from './models.js';
@@ -49,7 +50,7 @@ export async function eraseCustomer(ctx, customer) {
     );
   }
 
-  const { id: customerId, placementPhotoPath } = customer;
+  const { id: customerId, userId, placementPhotoPath } = customer;
   const [referralCode] = await newReferralCodes(ctx, 1);
   const isOwnRequest = ctx.actor?.customerId === customerId;
 
@@ -57,25 +58,25 @@ export async function eraseCustomer(ctx, customer) {
   await customer.update({ erasedAt: ctx.now() });
   await setCustomerStatus(ctx, [customer], 'cancelled');
   await ctx.emit('customer.erased', { customer });
+  await forgetRecipient(ctx, customer);
 
   await customer.update({ ...BLANK, referralCode });
-  await closeLogin(ctx, customer.userId, { name: ERASED_NAME });
+  await closeLogin(ctx, userId, { name: ERASED_NAME });
   await Activity.of(ctx).destroy({ where: { customerId } });
   await recordActivity(isOwnRequest ? ctx.for(ctx.company) : ctx, [
     { customerId, text: msg('Deleted the account') },
   ]);
 
-  if (placementPhotoPath) {
-    await ctx.enqueue('remove-placement-photo', { path: placementPhotoPath });
-  }
-
+  await ctx.enqueue('remove-customer-photos', { userId, placementPhotoPath });
   await announceCustomers(ctx, []);
 
   return customer;
 }
 
-export const removePlacementPhoto = (ctx, { path }) =>
-  removePhotos(ctx, [path]);
+export async function removeCustomerPhotos(ctx, erased) {
+  await removeUploadsOf(ctx, erased.userId);
+  await removePhotos(ctx, [erased.placementPhotoPath].filter(Boolean));
+}
 
 /** Removes customers and all that hangs off them, as when undoing an import. */
 export async function deleteCustomers(ctx, customers) {

@@ -1,4 +1,4 @@
-import { removePlacementPhoto } from './erase.js';
+import { removeCustomerPhotos } from './erase.js';
 import { customerRoutes } from './routes.js';
 import { rezoneCustomers } from './zoning.js';
 
@@ -35,5 +35,5 @@ export const customersModule = {
     'customer.erased',
   ],
   listeners: { 'zone.saved': rezoneCustomers },
-  jobs: { 'remove-placement-photo': { handle: removePlacementPhoto } },
+  jobs: { 'remove-customer-photos': { handle: removeCustomerPhotos } },
 };

@@ -95,3 +95,13 @@ export async function removePhotos(ctx, paths) {
     await photo.destroy();
   }
 }
+
+/** The same for all that someone uploaded, in use or not. */
+export async function removeUploadsOf(ctx, uploaderId) {
+  const photos = await Photo.of(ctx).findAll({ where: { uploaderId } });
+
+  await removePhotos(
+    ctx,
+    photos.map(({ path }) => path),
+  );
+}

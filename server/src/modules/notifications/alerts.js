@@ -41,10 +41,11 @@ export async function pushNotices(ctx, { ids }) {
 /**
  * Puts `{kind, title, body, path}` under the bell of `{roles, userIds}`. A
  * `key` makes it once for each person. An alert with a `topic`, such as a
- * thread, takes the place of their unread one on that topic.
+ * thread, takes the place of their unread one on that topic. One that names
+ * customers lists their ids in `about`, and is erased with them.
  */
 export async function alertUsers(ctx, audience, alert) {
-  const { kind, path, key, topic } = alert;
+  const { kind, path, key, topic, about } = alert;
   const readers = await readersOf(ctx, audience);
 
   if (topic && readers.size > 0) {
@@ -62,6 +63,7 @@ export async function alertUsers(ctx, audience, alert) {
       path,
       key,
       topic,
+      about,
     })),
   );
 

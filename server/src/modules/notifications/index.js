@@ -1,6 +1,5 @@
 import { forgetOldAlerts, pushNotices } from './alerts.js';
 import { listenForTexts } from './inbound-texts.js';
-import { listeners } from './listeners.js';
 import { jobOf, SENDERS_BY_LANE } from './queueing.js';
 import { automaticMessageRoutes } from './routes/automatic-messages.js';
 import { bellRoutes } from './routes/bell.js';
@@ -15,7 +14,15 @@ export { consentsOf, recordConsents } from './consents.js';
 export { countFailedDeliveries, dismissFailures } from './failures.js';
 export { Delivery, Notice } from './models.js';
 export { notifyCustomers, withdrawNotices } from './notices.js';
-export { emailAnyone, retryDeliveries, sendToCustomers } from './queueing.js';
+export {
+  emailAnyone,
+  forgetDeliveries,
+  retryDeliveries,
+  sendToCustomers,
+  textMember,
+  withdrawDeliveries,
+} from './queueing.js';
+export { forgetRecipient, readdressTexts } from './recipients.js';
 export { checkTemplate, defineNotice, isNoticeOn } from './templates.js';
 
 const laneJobs = Object.entries(SENDERS_BY_LANE).map(([lane, concurrency]) => [
@@ -32,7 +39,6 @@ export const notificationsModule = {
     ...unsubscribeRoutes,
   ],
   emits: ['notices.created', 'deliveries.settled', 'text.received'],
-  listeners,
   jobs: { ...Object.fromEntries(laneJobs), push: { handle: pushNotices } },
   sweeps: [wakeDueLanes, forgetOldAlerts],
   start: listenForTexts,

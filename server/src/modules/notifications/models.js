@@ -14,6 +14,7 @@ export const Notice = defineTable('notices', {
   photoPaths: ARRAY(TEXT),
   key: TEXT,
   topic: TEXT,
+  about: ARRAY(UUID),
   readAt: DATE,
 });
 

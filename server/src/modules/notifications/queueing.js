@@ -90,6 +90,16 @@ export async function emailAnyone(ctx, { to, subject, ref, ...contents }) {
   return delivery;
 }
 
+/** A text to a member's own phone, which needs no customer's consent. */
+export const textMember = (ctx, member, text) =>
+  queueDeliveries(ctx, [
+    { channel: 'sms', recipient: member.phone, body: text },
+  ]);
+
+/** Erases the mail with these refs, whether or not it has gone. */
+export const forgetDeliveries = (ctx, refs) =>
+  Delivery.of(ctx).destroy({ where: { ref: refs } });
+
 /** Queues again those that failed or were skipped, and gives them. */
 export async function retryDeliveries(ctx, ids) {
   const deliveries = await Delivery.of(ctx).update(
@@ -126,3 +136,7 @@ export const settleDeliveries = (ctx, where, outcome) =>
       await ctx.changed(['deliveries', 'dashboard']);
     }
   });
+
+/** Skips those that match and have yet to go. */
+export const withdrawDeliveries = (ctx, where) =>
+  settleDeliveries(ctx, where, { status: 'skipped', reason: 'outdated' });

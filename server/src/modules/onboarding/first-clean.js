@@ -49,6 +49,7 @@ export async function followSkip(ctx, { job }) {
     { roles: OFFICE },
     {
       kind: 'first_visit_missed',
+      about: [id],
       key: `${job.id} ${job.date}`,
       title: (reader) =>
         reader.t("{{name}}'s first visit was missed", { name }),
@@ -65,6 +66,7 @@ const reportPoorRating = (ctx, { id, name }, { rating, ratingComment }) =>
     { roles: OFFICE },
     {
       kind: 'poor_rating',
+      about: [id],
       topic: `rating ${id}`,
       title: (reader) =>
         reader.t('{{name}} rated their first clean {{rating}} of 5', {

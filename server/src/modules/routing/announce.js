@@ -37,6 +37,9 @@ const publishedAlert = ({ route, stopCount }) => ({
 
 const changedAlert = (news) => ({
   kind: 'route',
+  about: [news.added, news.removed]
+    .filter((stops) => stops.length === 1)
+    .map(([stop]) => stop.customerId),
   // Ten stops dragged into a new order leave the driver one alert, not ten.
   topic:
     news.added.length + news.removed.length === 0

@@ -55,6 +55,7 @@ async function holdForOffice(ctx, bill) {
     { roles: OFFICE },
     {
       kind: 'invoice',
+      about: [bill.customerId],
       title: ({ t }) => t('A cancelled visit to {{name}} was done', { name }),
       body: ({ t }) => t('Its invoice is a draft. Send it or discard it.'),
       path: `/invoices/${draft.id}`,

@@ -25,6 +25,7 @@ async function giveUp(ctx, { customer, invoice }) {
     { roles: OFFICE },
     {
       kind: 'payment_failed',
+      about: [customer.id],
       title: ({ t }) =>
         t('{{name}} is paused for payment', { name: customer.name }),
       body: ({ t, format }) =>

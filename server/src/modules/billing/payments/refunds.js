@@ -88,6 +88,7 @@ const alertOfRefusal = (ctx, { customer, attempt }) =>
     { roles: OWNER },
     {
       kind: 'payment_failed',
+      about: [customer.id],
       title: (reader) =>
         reader.t('A refund of {{amount}} to {{name}} was refused', {
           amount: reader.format.money(attempt.cents),
