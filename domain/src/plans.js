@@ -21,6 +21,8 @@ export const BIN_TYPES = {
   yard: { label: msg('Yard waste'), counted: msg('{{number}} yard') },
 };
 
+export const MAX_BINS_OF_A_TYPE = 200;
+
 export const countBins = (bins) =>
   bins.reduce((total, bin) => total + bin.count, 0);
 

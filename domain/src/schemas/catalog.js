@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { msg } from '../language.js';
-import { BILLING_MODES, BIN_TYPES, FREQUENCIES } from '../plans.js';
+import {
+  BILLING_MODES,
+  BIN_TYPES,
+  FREQUENCIES,
+  MAX_BINS_OF_A_TYPE,
+} from '../plans.js';
 import { readPostcodeList } from '../postcode-list.js';
 import {
   cents,
@@ -15,8 +20,6 @@ import {
   weekday,
   wholeNumber,
 } from './fields.js';
-
-export const MAX_BINS_OF_A_TYPE = 200;
 
 const bin = z.object({
   type: z.enum(Object.keys(BIN_TYPES), msg('Choose a kind of bin')),

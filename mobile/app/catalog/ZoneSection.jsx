@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CatalogSection, ZoneRow, ZoneSheet } from '../../components/catalog';
 import { useCatalogEditor, useSaveZone, useZones } from '../../hooks/catalog';
 import { useMembers } from '../../hooks/settings';
+import { WaitlistOffer } from '../enrollment/WaitlistCard';
 
 export function ZoneSection({ customerCounts = {} }) {
   const { t } = useTranslation();
@@ -19,6 +20,8 @@ export function ZoneSection({ customerCounts = {} }) {
 
   return (
     <>
+      <WaitlistOffer />
+
       <CatalogSection
         title={t('Zones')}
         query={zones}

@@ -18,6 +18,7 @@ import {
 } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 import { useDisclosure, useLayout } from '../../hooks/ui';
+import { openPath } from '../../stores/destination';
 import { AddCustomerSheet } from './AddCustomerSheet';
 import { BulkActions } from './BulkActions';
 import { CustomerPage } from './Customer';
@@ -58,6 +59,12 @@ function HeaderActions({ filter, selection, onAdd, onImport }) {
           !isWide && {
             ...select,
             hint: t('Tag, message or export several at once'),
+          },
+          {
+            label: t('Take a phone order'),
+            hint: t('Quote a price and a date, then book it'),
+            icon: 'phone-plus-outline',
+            onPress: () => openPath('/phone-order'),
           },
           {
             label: t('Export this list'),

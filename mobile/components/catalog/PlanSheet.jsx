@@ -1,8 +1,10 @@
-import { BILLING_MODES, FREQUENCIES, priceFor } from '@curbloop/domain/plans';
 import {
+  BILLING_MODES,
+  FREQUENCIES,
   MAX_BINS_OF_A_TYPE,
-  planInput,
-} from '@curbloop/domain/schemas/catalog';
+  priceFor,
+} from '@curbloop/domain/plans';
+import { planInput } from '@curbloop/domain/schemas/catalog';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,4 @@
-import { BIN_TYPES } from '@curbloop/domain/plans';
-import { MAX_BINS_OF_A_TYPE } from '@curbloop/domain/schemas/catalog';
+import { BIN_TYPES, MAX_BINS_OF_A_TYPE } from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
 import { Field, Stack, Stepper } from '../ui';

@@ -1,7 +1,7 @@
 /** Each reads one filled cell, or throws a Problem that says what is wrong. */
 import { msg } from '@curbloop/domain/language';
 import { MAX_CENTS, parseDollars } from '@curbloop/domain/money';
-import { MAX_BINS_OF_A_TYPE } from '@curbloop/domain/schemas/catalog';
+import { MAX_BINS_OF_A_TYPE } from '@curbloop/domain/plans';
 
 import { headingKey } from '../files/header.js';
 import { Problem } from '../files/problem.js';

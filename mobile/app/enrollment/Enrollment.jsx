@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Columns,
+  IconButton,
+  QueryState,
+  Screen,
+  Stack,
+} from '../../components/ui';
+import { usePlans, useZones } from '../../hooks/catalog';
+import { useMe } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
+import { refetchResources } from '../../services/queryClient';
+import { FunnelCard } from './FunnelCard';
+import { ReadinessCard } from './ReadinessCard';
+import { ShareCard } from './ShareCard';
+import { WaitlistCard } from './WaitlistCard';
+
+function HeaderAction({ variant, ...action }) {
+  return useLayout().isWide ? (
+    <Button size="small" variant={variant} {...action} />
+  ) : (
+    <IconButton {...action} />
+  );
+}
+
+export function Enrollment({ navigation }) {
+  const { t } = useTranslation();
+  const isOwner = useMe().role === 'owner';
+  const plans = usePlans({ archived: false });
+  const zones = useZones({ archived: false });
+
+  const onOffer = plans.data?.items.filter(({ soldOnline }) => soldOnline);
+
+  const actions = (
+    <>
+      {isOwner && (
+        <HeaderAction
+          variant="onHeader"
+          icon="tune-variant"
+          label={t('Sign-up settings')}
+          onPress={() => navigation.navigate('EnrollmentSettings')}
+        />
+      )}
+      <HeaderAction
+        icon="phone-plus-outline"
+        label={t('Take a phone order')}
+        onPress={() => navigation.navigate('PhoneOrder')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('Enrollment')}
+      subtitle={t('Customers book themselves')}
+      width="wide"
+      actions={actions}
+      onRefresh={() =>
+        refetchResources(['enrollment', 'customers', 'plans', 'zones'])
+      }
+    >
+      <QueryState query={plans.data ? zones : plans}>
+        {() => (
+          <Columns>
+            <Stack>
+              <ReadinessCard plans={onOffer} zones={zones.data.items} />
+              <ShareCard plans={onOffer} />
+            </Stack>
+            <Stack>
+              <FunnelCard />
+              <WaitlistCard />
+            </Stack>
+          </Columns>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

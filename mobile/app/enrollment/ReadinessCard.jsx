@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, Menu, Pill } from '../../components/ui';
+import { useMe } from '../../hooks/data';
+import { openPath } from '../../stores/destination';
+
+const listGaps = ({ plans, zones, company, services }, t) =>
+  [
+    plans.length === 0 && {
+      isNeeded: true,
+      icon: 'tag-outline',
+      title: t('Offer a plan online'),
+      hint: t('What you sell, and its price'),
+      path: '/plans',
+    },
+    zones.length === 0 && {
+      isNeeded: true,
+      icon: 'map-marker-radius-outline',
+      title: t('Add a zone'),
+      hint: t('The ZIP codes that you serve, and their day'),
+      path: '/plans',
+    },
+    !services.billing && {
+      icon: 'credit-card-outline',
+      title: t("Card payments aren't connected"),
+      hint: t('People book with no card, and get invoices by email'),
+      path: '/settings',
+    },
+    !services.email && {
+      icon: 'email-outline',
+      title: t("Email isn't connected"),
+      hint: t("Welcomes and sign-in codes can't be sent"),
+      path: '/settings',
+    },
+    !company.logoUrl && {
+      icon: 'image-outline',
+      title: t('Add your logo'),
+      hint: t('It goes on your sign-up page and flyer'),
+      path: '/enrollment/settings',
+    },
+  ].filter(Boolean);
+
+/** What is missing before sign-ups can start, and what would improve them. */
+export function ReadinessCard({ plans, zones }) {
+  const { t } = useTranslation();
+  const me = useMe();
+
+  const gaps = listGaps({ ...me, plans, zones }, t);
+  const isOpen = !gaps.some(({ isNeeded }) => isNeeded);
+
+  return (
+    <Card
+      icon={isOpen ? 'check-decagram-outline' : 'progress-wrench'}
+      tone={isOpen ? 'success' : 'warning'}
+      title={isOpen ? t('Sign-ups are open') : t("Sign-ups can't start yet")}
+      subtitle={
+        isOpen
+          ? t('Homes in {{count}} ZIP codes can book themselves.', {
+              count: new Set(zones.flatMap(({ postcodes }) => postcodes)).size,
+              defaultValue_one:
+                'Homes in {{count}} ZIP code can book themselves.',
+            })
+          : t('Until they can, visitors join your waitlist.')
+      }
+    >
+      {gaps.length > 0 && (
+        <Menu plain>
+          {gaps.map(({ isNeeded, path, ...gap }) => (
+            <ListRow
+              key={gap.icon}
+              {...gap}
+              tone={isNeeded ? 'warning' : 'muted'}
+              trailing={isNeeded && <Pill tone="warning" label={t('Needed')} />}
+              onPress={me.role === 'owner' ? () => openPath(path) : undefined}
+            />
+          ))}
+        </Menu>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { SMS_CONSENT } from '@curbloop/domain/notices/consent';
+import spellChecker from '@zootools/email-spell-checker';
+import { useTranslation } from 'react-i18next';
+
+import { useDebounced } from '../../hooks/ui';
+import { Banner, Card, CheckboxField, TextField } from '../ui';
+
+const PAUSE_MS = 700;
+
+function EmailHint({ email, onAccept }) {
+  const { t } = useTranslation();
+  const settled = useDebounced(email.trim(), PAUSE_MS);
+
+  const looksWhole = /^[\w.+-]+@[\w-]+\.[\w.-]{2,}$/.test(settled);
+  const likely = looksWhole && spellChecker.run({ email: settled })?.full;
+
+  if (!likely || likely === email) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      message={t('Did you mean {{email}}?', { email: likely })}
+      action={{ label: t('Yes, fix it'), onPress: () => onAccept(likely) }}
+    />
+  );
+}
+
+export function ContactCard({ wizard, form }) {
+  const { t } = useTranslation();
+  const { draft, company, sendsTexts, isPhoneOrder } = wizard;
+
+  // The office's own details must not be filled in for a caller.
+  const field = {
+    control: form.control,
+    ...(isPhoneOrder && { autoComplete: 'off' }),
+  };
+
+  return (
+    <Card gap="lg">
+      <TextField
+        {...field}
+        name="name"
+        kind="name"
+        icon="account-outline"
+        label={t('Name')}
+      />
+      <TextField
+        {...field}
+        name="email"
+        kind="email"
+        icon="email-outline"
+        label={t('Email')}
+      />
+      <EmailHint
+        email={draft.email}
+        onAccept={(email) => form.setValue('email', email)}
+      />
+      <TextField
+        {...field}
+        name="phone"
+        kind="phone"
+        icon="cellphone"
+        label={t('Mobile number (optional)')}
+      />
+
+      {sendsTexts && (
+        <CheckboxField
+          control={form.control}
+          name="smsConsent"
+          label={
+            isPhoneOrder
+              ? t('They agreed to texts, in these words')
+              : t('Text me reminders')
+          }
+          hint={t(SMS_CONSENT, { companyName: company.name })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLayout } from '../../hooks/ui';
+import { Banner, Button, Row, Screen, Stack, Text, WizardSteps } from '../ui';
+import { SubmitContext } from '../ui/contexts';
+
+/** The frame of a step: progress above, and a price and the button below. */
+export function StepPage({
+  wizard,
+  form,
+  onSubmit,
+  submitLabel,
+  isBusy,
+  price,
+  children,
+  ...heading
+}) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { company, index, backTo, waitReason } = wizard;
+
+  const submit = form.submit(onSubmit);
+  const steps = waitReason
+    ? [t('Address'), t('Waitlist')]
+    : [t('Address'), t('Bins and plan'), t('Details'), t('Review')];
+  const current = Math.min(index, steps.length - 1);
+
+  // A refusal stands by the button, where it is seen however long the page is.
+  const footer = (
+    <>
+      {form.formError && <Banner tone="error" message={form.formError} />}
+
+      <Row justify="end">
+        {price && (
+          <Stack gap="none" flex role="status">
+            <Text variant="heading">{price.amount}</Text>
+            <Text variant="caption" tone="muted">
+              {price.when}
+            </Text>
+          </Stack>
+        )}
+
+        <Button
+          label={submitLabel ?? t('Continue')}
+          flex={!price || !isWide}
+          loading={form.isSubmitting || isBusy}
+          onPress={submit}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      {...heading}
+      centered
+      eyebrow={wizard.isPhoneOrder ? t('Phone order') : company.name}
+      onBack={index > 0 ? () => backTo(current - 1) : undefined}
+      header={<WizardSteps steps={steps} current={current} onSelect={backTo} />}
+      footer={footer}
+    >
+      {wizard.isPreview && (
+        <Banner
+          icon="eye-outline"
+          message={t('This is a preview. Nothing is booked or counted.')}
+        />
+      )}
+
+      <SubmitContext value={submit}>{children}</SubmitContext>
+    </Screen>
+  );
+}

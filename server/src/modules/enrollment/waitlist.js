@@ -1,0 +1,75 @@
+import { subDays } from 'date-fns/subDays';
+
+import { conflict, t } from '#platform';
+
+import { Customer } from '../customers/index.js';
+import { isNoticeOn, notifyCustomers } from '../notifications/index.js';
+import { filledInLink, INVITATION } from './notices.js';
+
+/** As long as its link works. After that, they can be invited again. */
+const INVITATION_DAYS = 7;
+
+const WAITING = `
+  SELECT id, postcode, city, state, zone_id, (
+    SELECT max(created_at) FROM notices
+    WHERE user_id = customers.user_id AND kind = $kind AND key IS NOT NULL
+  ) AS invited_at
+  FROM customers
+  WHERE company_id = $companyId AND status = 'waitlist' AND erased_at IS NULL`;
+
+const CAN_INVITE = 'zone_id IS NOT NULL AND (invited_at > $lapsed) IS NOT TRUE';
+
+const invitationValues = (ctx) => ({
+  kind: INVITATION.kind,
+  lapsed: subDays(ctx.now(), INVITATION_DAYS),
+});
+
+/** ZIPs that a zone now serves come first, and then the most wanted. */
+export const waitlistByPostcode = (ctx) =>
+  ctx.sql(
+    `SELECT postcode, min(city) AS city, min(state) AS state,
+       bool_or(zone_id IS NOT NULL) AS "isServed",
+       count(*)::int AS waiting, count(invited_at)::int AS invited,
+       count(*) FILTER (WHERE ${CAN_INVITE})::int AS invitable
+     FROM (${WAITING}) AS people
+     GROUP BY postcode ORDER BY "isServed" DESC, waiting DESC, postcode
+     LIMIT 200`,
+    invitationValues(ctx),
+  );
+
+export async function inviteWaitlist(ctx, { postcodes }) {
+  if (!(await isNoticeOn(ctx, INVITATION))) {
+    throw conflict(
+      'message_off',
+      t(
+        'This message is switched off. The owner can turn it on in Automatic messages.',
+      ),
+    );
+  }
+
+  const rows = await ctx.sql(
+    `SELECT id FROM (${WAITING}) AS people
+     WHERE postcode = ANY($postcodes) AND ${CAN_INVITE}`,
+    { ...invitationValues(ctx), postcodes },
+  );
+  const customers = await Customer.of(ctx).byIds(rows.map(({ id }) => id));
+
+  const notices = await notifyCustomers(
+    ctx,
+    INVITATION,
+    [...customers.values()].map((customer) => ({
+      ...filledInLink(ctx),
+      customer,
+      key: ctx.today(),
+    })),
+  );
+
+  await ctx.changed(['customers']);
+
+  return {
+    invited: notices.length,
+    withoutEmail: notices.filter(
+      ({ customerId }) => !customers.get(customerId).email,
+    ).length,
+  };
+}
