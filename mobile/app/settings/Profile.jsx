@@ -15,13 +15,11 @@ import { useLeaveGuard } from '../../hooks/navigation';
 import { useChangePassword, useUpdateProfile } from '../../hooks/settings';
 import { useDisclosure, useZodForm } from '../../hooks/ui';
 
-export function Profile() {
+function MemberDetails() {
   const { t } = useTranslation();
   const me = useMe();
   const format = useFormat();
   const updateProfile = useUpdateProfile();
-  const changePassword = useChangePassword();
-  const passwordSheet = useDisclosure();
 
   const form = useZodForm(profileChanges, {
     name: me.name,
@@ -36,25 +34,47 @@ export function Profile() {
   }
 
   return (
+    <Card>
+      <Form form={form} onSubmit={save} submitLabel={t('Save')}>
+        <TextField
+          control={form.control}
+          name="name"
+          kind="name"
+          icon="account-outline"
+          label={t('Your name')}
+        />
+        <TextField
+          control={form.control}
+          name="phone"
+          kind="phone"
+          icon="phone-outline"
+          label={t('Mobile phone')}
+        />
+      </Form>
+    </Card>
+  );
+}
+
+export function Profile({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const changePassword = useChangePassword();
+  const passwordSheet = useDisclosure();
+
+  return (
     <Screen title={t('Profile and password')}>
-      <Card>
-        <Form form={form} onSubmit={save} submitLabel={t('Save')}>
-          <TextField
-            control={form.control}
-            name="name"
-            kind="name"
+      {me.memberId ? (
+        <MemberDetails />
+      ) : (
+        <Menu>
+          <ListRow
             icon="account-outline"
-            label={t('Your name')}
+            title={t('Contact details')}
+            hint={t('Your name, email and phone')}
+            onPress={() => navigation.navigate('Account', { edit: 'contact' })}
           />
-          <TextField
-            control={form.control}
-            name="phone"
-            kind="phone"
-            icon="phone-outline"
-            label={t('Mobile phone')}
-          />
-        </Form>
-      </Card>
+        </Menu>
+      )}
 
       <Menu title={t('Signing in')}>
         <ListRow

@@ -2,6 +2,7 @@
 const LOOKS = [
   [/fail|declin|held|poor/, 'alert-circle-outline', 'error'],
   [/skip|missed|report/, 'alert-outline', 'warning'],
+  [/ticket/, 'lifebuoy', 'info'],
   [/announce/, 'bullhorn-outline', 'warning'],
   [/mention/, 'at', 'violet'],
   [/message|reply|chat/, 'message-text-outline', 'info'],

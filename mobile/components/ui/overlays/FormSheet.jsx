@@ -18,6 +18,7 @@ export function FormSheet({
   cancelLabel,
   danger,
   dirty,
+  staysOpen,
   children,
   ...sheet
 }) {
@@ -37,7 +38,8 @@ export function FormSheet({
 
   const submit = form.submit(async (values) => {
     await onSubmit(values);
-    onClose();
+
+    if (!staysOpen) onClose();
   });
 
   const footer = (

@@ -1,1 +1,8 @@
-export const portalModule = { name: 'portal' };
+import { confirmCancellation } from './plan.js';
+import { portalRoutes } from './routes.js';
+
+export const portalModule = {
+  name: 'portal',
+  routes: portalRoutes,
+  listeners: { 'subscription.changed': confirmCancellation },
+};

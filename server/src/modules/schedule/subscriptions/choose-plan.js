@@ -8,7 +8,7 @@ import { Plan, presentPlan, Zone } from '../../catalog/index.js';
 import { firstVisitDates, requireOpenDay } from '../calendar/service-days.js';
 import { Subscription } from '../models.js';
 import { presentSubscription } from '../presenters.js';
-import { LIVE } from './find.js';
+import { LIVE, subscriptionsOf } from './find.js';
 import { startSubscriptions } from './start.js';
 import { changeTerms, loadPlanStarts } from './terms.js';
 
@@ -60,6 +60,18 @@ async function requireFirstDate(ctx, customer, date) {
   }
 }
 
+/** Cancelling and starting again is no way around a failed payment. */
+async function refuseIfPastDue(ctx, { id }) {
+  if (ctx.actor.role !== 'customer') return;
+
+  if ((await subscriptionsOf(ctx, [id])).get(id)?.isPastDue) {
+    throw conflict(
+      'unpaid',
+      t('Pay what is owed in your Wallet, then start again'),
+    );
+  }
+}
+
 export async function choosePlan(ctx, customer, input) {
   const { firstDate, priceCents, quotedCents } = input;
   const plan = await Plan.of(ctx).find(input.planId);
@@ -98,6 +110,8 @@ export async function choosePlan(ctx, customer, input) {
   }
 
   if (live) return changeTerms(ctx, live, { plan, priceCents });
+
+  await refuseIfPastDue(ctx, customer);
 
   if (firstDate) await requireFirstDate(ctx, customer, firstDate);
 

@@ -1,0 +1,135 @@
+import { isServed } from '@curbloop/domain/customers';
+import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BalanceTiles,
+  LastCleanCard,
+  MissedVisitBanner,
+  NextVisitCard,
+  PlanRow,
+  ReferCard,
+} from '../../components/portal';
+import {
+  Banner,
+  Columns,
+  ListRow,
+  Menu,
+  QueryState,
+  Screen,
+} from '../../components/ui';
+import { useMe, useNow } from '../../hooks/data';
+import { useHome } from '../../hooks/portal';
+import { SetupCard } from '../onboarding/SetupCard';
+import { NoVisitCard } from './NoVisitCard';
+
+function WhatIsNext({ home, navigation }) {
+  const { t } = useTranslation();
+  const cutoffDate = firstChangeableDate(useNow(), useMe().company.timeZone);
+  const { nextVisit, missedVisit } = home;
+
+  const message = () => navigation.navigate('Messages');
+  const reschedule = () =>
+    navigation.navigate('Reschedule', { jobId: nextVisit.id });
+
+  return (
+    <>
+      {home.isPastDue && (
+        <Banner
+          tone="error"
+          title={t("A payment didn't go through")}
+          action={{
+            label: t('Fix it'),
+            onPress: () => navigation.navigate('Wallet'),
+          }}
+        />
+      )}
+
+      {missedVisit && (
+        <MissedVisitBanner visit={missedVisit} onMessage={message} />
+      )}
+
+      {nextVisit ? (
+        <NextVisitCard
+          visit={nextVisit}
+          stopsAhead={home.stopsAhead}
+          onReschedule={nextVisit.date >= cutoffDate ? reschedule : undefined}
+          onMessage={message}
+        />
+      ) : (
+        <NoVisitCard home={home} />
+      )}
+    </>
+  );
+}
+
+function Overview({ home, navigation }) {
+  const { t } = useTranslation();
+  const { customer, subscription, nextVisit, lastClean } = home;
+  const goTo = (screen, params) => () => navigation.navigate(screen, params);
+
+  return (
+    <Columns weights={[3, 2]}>
+      <>
+        <WhatIsNext home={home} navigation={navigation} />
+
+        {isServed(customer) && <SetupCard />}
+
+        {(lastClean || nextVisit) && (
+          <LastCleanCard visit={lastClean} onSeeAll={goTo('Visits')} />
+        )}
+      </>
+
+      <>
+        <BalanceTiles balances={home} onPress={goTo('Wallet')} />
+
+        <ReferCard rewards={home.referralRewards} onPress={goTo('Refer')} />
+
+        <Menu>
+          {isServed(customer) && subscription && (
+            <PlanRow
+              subscription={subscription}
+              bins={customer.bins}
+              onPress={goTo('Account')}
+            />
+          )}
+          <ListRow
+            icon="gift-open-outline"
+            tone="violet"
+            title={t('Redeem a gift card')}
+            hint={t('It pays toward your cleans')}
+            onPress={goTo('Wallet', { redeem: '1' })}
+          />
+          <ListRow
+            icon="help-circle-outline"
+            tone="info"
+            title={t('Questions?')}
+            hint={t('Quick answers about visits and paying')}
+            onPress={goTo('Help')}
+          />
+        </Menu>
+      </>
+    </Columns>
+  );
+}
+
+export function Home({ navigation }) {
+  const { t } = useTranslation();
+  const { name, company } = useMe();
+  const home = useHome();
+
+  return (
+    <Screen
+      variant="home"
+      width="wide"
+      eyebrow={company.name}
+      title={t('Hi, {{name}}', { name: name.split(' ')[0] })}
+      subtitle={home.data?.customer.streetLine}
+      onRefresh={home.refetch}
+    >
+      <QueryState query={home}>
+        {(data) => <Overview home={data} navigation={navigation} />}
+      </QueryState>
+    </Screen>
+  );
+}

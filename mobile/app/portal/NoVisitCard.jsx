@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, EmptyState } from '../../components/ui';
+import { useFormat, useMe } from '../../hooks/data';
+import { useResumePlan } from '../../hooks/schedule';
+import { useDisclosure } from '../../hooks/ui';
+import { openPath } from '../../stores/destination';
+import { PlanSheet } from '../schedule/PlanSheet';
+
+/** Why nothing is booked, and the one thing that would change it. */
+function useReason({ customer, subscription }, choosePlan) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { company } = useMe();
+  const resume = useResumePlan();
+
+  if (subscription?.pauseCause === 'payment') {
+    return {
+      icon: 'pause-circle-outline',
+      tone: 'error',
+      title: t('Your visits are on hold'),
+      message: t('Pay what is owed, and your visits start again by themselves'),
+      button: {
+        label: t('Open your wallet'),
+        onPress: () => navigation.navigate('Wallet'),
+      },
+    };
+  }
+
+  if (subscription?.status === 'paused') {
+    const { pausedUntil } = subscription;
+
+    return {
+      icon: 'pause-circle-outline',
+      tone: 'warning',
+      title: t('Your plan is paused'),
+      message: pausedUntil
+        ? t('Paused until {{date}}', { date: format.date(pausedUntil) })
+        : t('Pick it up again whenever you like.'),
+      button: {
+        label: t('Resume'),
+        loading: resume.isPending,
+        onPress: () => resume.mutate({ customerId: customer.id }),
+      },
+    };
+  }
+
+  if (!customer.zoneId) {
+    const { status, postcode } = customer;
+
+    return {
+      icon: 'map-clock-outline',
+      tone: 'info',
+      title:
+        status === 'waitlist'
+          ? t("You're on the waitlist")
+          : t('Outside the service area'),
+      message: t('You can start a plan here once we serve ZIP {{postcode}}.', {
+        postcode,
+      }),
+      button: {
+        label: t('Change address'),
+        variant: 'outline',
+        onPress: () => navigation.navigate('Account', { edit: 'address' }),
+      },
+    };
+  }
+
+  // A first plan goes through sign-up, for its terms and its card.
+  const signUp = () => openPath(`/join/${company.slug}?resume=1`);
+
+  const hasEnded =
+    subscription?.status === 'cancelled' &&
+    subscription.frequency !== 'one_time';
+
+  return {
+    icon: 'calendar-plus',
+    title: hasEnded ? t('Your plan has ended') : t('No visits booked'),
+    message: t('Choose a plan and a first day, and you are booked.'),
+    button: {
+      label: hasEnded ? t('Start again') : t('Book a clean'),
+      onPress: subscription ? choosePlan : signUp,
+    },
+  };
+}
+
+export function NoVisitCard({ home }) {
+  const sheet = useDisclosure();
+  const { button, ...reason } = useReason(home, sheet.open);
+
+  return (
+    <Card>
+      <EmptyState compact {...reason}>
+        <Button {...button} />
+      </EmptyState>
+
+      <PlanSheet
+        customer={home.customer}
+        visible={sheet.visible}
+        onClose={sheet.close}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export { AnswerRow } from './AnswerRow';
+export { TicketCard } from './TicketCard';
+export { TicketStatus } from './TicketStatus';

@@ -1,0 +1,8 @@
+export {
+  useCloseTicket,
+  useOpenTicket,
+  useReplyToTicket,
+  useSupport,
+  useTicket,
+  useTickets,
+} from './useTickets';

@@ -1,0 +1,9 @@
+export {
+  useChangeBins,
+  useChangeConsent,
+  useChangeDetails,
+  useDeleteAccount,
+  useHome,
+  useMove,
+  useMoveCheck,
+} from './usePortal';
