@@ -7,7 +7,11 @@ import { v7 as newId } from 'uuid';
 
 import { ringBells } from './alerts.js';
 import { Notice } from './models.js';
-import { addressedTo, queueDeliveries, settleDeliveries } from './queueing.js';
+import {
+  addressedTo,
+  queueDeliveries,
+  withdrawDeliveries,
+} from './queueing.js';
 import { readersOf, wordFor } from './readers.js';
 import { isOn, ownerChoices, wordingOf } from './templates.js';
 
@@ -124,9 +128,5 @@ export async function withdrawNotices(ctx, { kind }, keys) {
 
   if (waiting.length === 0) return;
 
-  await settleDeliveries(
-    ctx,
-    { id: waiting.map(({ id }) => id) },
-    { status: 'skipped', reason: 'outdated' },
-  );
+  await withdrawDeliveries(ctx, { id: waiting.map(({ id }) => id) });
 }

@@ -82,9 +82,14 @@ export async function suggestAddresses(ctx, { q, postcode = null }) {
 
 /**
  * The homes within `metres` of any of these `{lat, lng}`, nearest first, each as
- * `geocode` would give it. A home at one of the centres is among them.
+ * `geocode` would give it. A home at one of the centres is among them. Given
+ * `postcodes`, it looks only in those.
  */
-export async function homesNear(ctx, centres, { metres, limit }) {
+export async function homesNear(
+  ctx,
+  centres,
+  { metres, limit, postcodes = null },
+) {
   if (centres.length === 0) return [];
 
   // Both sides are put in squares as wide as the reach, so that this is a join.
@@ -102,6 +107,7 @@ export async function homesNear(ctx, centres, { metres, limit }) {
        FROM address_points JOIN squares
          ON floor(lng * $lngScale) = east AND floor(lat * $latScale) = north
        WHERE company_id = $companyId
+         AND ($postcodes::text[] IS NULL OR postcode = ANY($postcodes))
      )
      SELECT number, street, postcode, lat, lng FROM reached WHERE reach <= 1
      GROUP BY number, street, postcode, lat, lng
@@ -111,6 +117,7 @@ export async function homesNear(ctx, centres, { metres, limit }) {
       ys: centres.map(({ lat }) => lat * latScale),
       latScale,
       lngScale,
+      postcodes,
       limit,
     },
   );

@@ -1,0 +1,166 @@
+import { msg } from '../../language.js';
+import { addressedTo } from './back.js';
+import { addressBlock } from './lettering.js';
+import { BLACK, BLEED, CARD, path, shape, toMarkup } from './shapes.js';
+
+const LETTER = { width: 612, height: 792 };
+
+/** Centered, so that fronts and backs meet when flipped on the long edge. */
+const LETTER_SLOTS = [72, 432].map((y) => ({ x: 90, y }));
+const CROP_MARK = { gap: 13, length: 14 };
+
+const AVERY_5160 = {
+  columns: 3,
+  perSheet: 30,
+  left: 13.5,
+  top: 36,
+  width: 189,
+  height: 72,
+  pitch: 198,
+  padding: 9,
+};
+
+export const inGroupsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+const withBleed = (scale) => ({
+  width: CARD.width * scale + 2 * BLEED,
+  height: CARD.height * scale + 2 * BLEED,
+});
+
+/** One side of one card, whose trimmed corner is at `x` and `y`. */
+function side(name, recipient, { x, y, scale = 1 }) {
+  const { width, height } = withBleed(scale);
+  const view = [-BLEED, -BLEED, width, height].map((each) => each / scale);
+  const artwork = shape('use', { href: `#${name}` });
+
+  return shape(
+    'svg',
+    { x: x - BLEED, y: y - BLEED, width, height, viewBox: view.join(' ') },
+    name === 'back' && recipient ? addressedTo(recipient, artwork) : artwork,
+  );
+}
+
+const bothSides = (drawPage) => ['front', 'back'].map(drawPage);
+
+const cardPages = (scale) => (recipients) =>
+  (recipients ?? [null]).flatMap((recipient) =>
+    bothSides((name) => side(name, recipient, { x: BLEED, y: BLEED, scale })),
+  );
+
+function cropMarks({ x, y }) {
+  const { gap, length } = CROP_MARK;
+  const [right, bottom] = [x + CARD.width, y + CARD.height];
+
+  const marks = [
+    ...[x, right].map(
+      (at) => `M${at} ${y - gap}v${-length}M${at} ${bottom + gap}v${length}`,
+    ),
+    ...[y, bottom].map(
+      (at) => `M${x - gap} ${at}h${-length}M${right + gap} ${at}h${length}`,
+    ),
+  ];
+
+  return path(marks.join(''), 'none', { stroke: BLACK, strokeWidth: 0.4 });
+}
+
+const letterPages = (recipients) =>
+  inGroupsOf(LETTER_SLOTS.length, recipients ?? [null, null]).flatMap((pair) =>
+    bothSides((name) =>
+      pair.map((recipient, index) => [
+        side(name, recipient, LETTER_SLOTS[index]),
+        cropMarks(LETTER_SLOTS[index]),
+      ]),
+    ),
+  );
+
+function label(recipient, index) {
+  const { columns, left, top, width, height, pitch, padding } = AVERY_5160;
+
+  return addressBlock(recipient, {
+    x: left + (index % columns) * pitch + padding,
+    y: top + Math.floor(index / columns) * height + padding,
+    width: width - 2 * padding,
+    height: height - 2 * padding,
+  });
+}
+
+const labelPages = (recipients) =>
+  inGroupsOf(AVERY_5160.perSheet, recipients).map((sheet) => sheet.map(label));
+
+/** `perFile` keeps a document small enough for a phone to make. */
+export const PRINT_FORMATS = {
+  card: {
+    label: msg('6 × 4 cards'),
+    hint: msg('For a print shop: front, then back, with a 1/8 inch bleed.'),
+    page: withBleed(1),
+    perFile: 500,
+    layOut: cardPages(1),
+  },
+  large: {
+    label: msg('9 × 6 cards'),
+    hint: msg(
+      'With a 1/8 inch bleed. This size gets the card rate only in bulk mail.',
+    ),
+    page: withBleed(1.5),
+    perFile: 500,
+    layOut: cardPages(1.5),
+  },
+  letter: {
+    label: msg('Letter sheets'),
+    hint: msg(
+      'Two cards a sheet, with crop marks. Print both sides at 100%, flipped on the long edge.',
+    ),
+    page: LETTER,
+    perFile: 500,
+    layOut: letterPages,
+  },
+  labels: {
+    label: msg('Mailing labels'),
+    hint: msg('Avery 5160, 30 to a sheet. Print at 100%.'),
+    page: LETTER,
+    perFile: 3000,
+    layOut: labelPages,
+  },
+};
+
+/**
+ * A page of HTML to print, from `drawPostcard`'s sides. Each side is in it once,
+ * however many cards there are. With no `recipients`, the address is left blank.
+ */
+export function printDocument({ page, layOut }, { title, sides, recipients }) {
+  const { width, height } = page;
+  const viewBox = `0 0 ${width} ${height}`;
+
+  const artwork = Object.entries(sides).map(([id, drawing]) =>
+    shape('g', { id }, drawing),
+  );
+  const pages = layOut(recipients).map((contents) =>
+    shape('section', {}, shape('svg', { viewBox }, contents)),
+  );
+
+  return `<!doctype html>
+<html>
+<head>
+<meta charset="utf-8">
+<title>${toMarkup(title)}</title>
+<style>
+  @page { size: ${width}pt ${height}pt; margin: 0 }
+  body { margin: 0 }
+  body > svg { position: absolute; width: 0; height: 0 }
+  section, section > svg { display: block; width: ${width}pt; height: ${height}pt }
+  section + section { break-before: page }
+  text { text-rendering: geometricPrecision }
+  @media screen {
+    section { content-visibility: auto; border-bottom: 8pt solid #CBD5E1 }
+  }
+</style>
+</head>
+<body>
+${toMarkup(shape('svg', {}, shape('defs', {}, artwork)))}
+${pages.map(toMarkup).join('\n')}
+</body>
+</html>`;
+}
