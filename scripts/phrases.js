@@ -7,49 +7,82 @@ import { glob } from 'tinyglobby';
 
 const ROOT = join(import.meta.dirname, '..');
 
+/** The server and the app both load this workspace's catalog too. */
+const SHARED = 'domain/src';
+
 /** Each workspace's source, and the catalog that holds its Spanish. */
 export const CATALOGS = {
-  'domain/src': 'domain/src/locales/es.json',
+  [SHARED]: 'domain/src/locales/es.json',
   'server/src': 'server/src/locales/es.json',
   mobile: 'mobile/localization/languages/es.json',
 };
 
-function phrasesOfCall({ callee, arguments: [text, options] }) {
+/** The keys that i18next looks up for a call of `t()` or `msg()`. */
+function keysOfCall({ callee, arguments: [text, options] }) {
   const name = callee.name ?? callee.property?.name;
 
   if (!['t', 'msg'].includes(name) || text?.type !== 'StringLiteral') return [];
 
-  const singular = options?.properties?.find(
-    ({ key }) => key?.name === 'defaultValue_one',
-  );
+  const option = (wanted) =>
+    options?.properties?.find(({ key }) => key?.name === wanted)?.value;
+  const context = option('context')?.value;
+  const key = context ? `${text.value}_${context}` : text.value;
 
-  return [
-    [text.value, text.value],
-    ...(singular ? [[`${text.value}_one`, singular.value.value]] : []),
-  ];
+  return option('defaultValue_one') ? [key, `${key}_one`] : [key];
 }
 
-/** The English of every `t()` and `msg()` in a folder, by catalog key. */
-export async function collectPhrases(folder) {
+/** Every key that a workspace uses, with the first file that uses it. */
+async function collectPhrases(folder) {
   const phrases = new Map();
-  const paths = await glob('**/*.{js,jsx}', {
+  const files = await glob('**/*.{js,jsx}', {
     cwd: join(ROOT, folder),
     ignore: ['node_modules', 'dist*/**', 'test'],
-    absolute: true,
   });
 
-  for (const path of paths.sort()) {
-    const options = { sourceType: 'module', plugins: ['jsx'] };
+  for (const file of files.sort()) {
+    const source = await readFile(join(ROOT, folder, file), 'utf8');
+    const tree = parse(source, { sourceType: 'module', plugins: ['jsx'] });
 
-    traverseFast(parse(await readFile(path, 'utf8'), options), (node) => {
+    traverseFast(tree, (node) => {
       if (node.type !== 'CallExpression') return;
 
-      for (const phrase of phrasesOfCall(node)) phrases.set(...phrase);
+      for (const key of keysOfCall(node)) {
+        if (!phrases.has(key)) phrases.set(key, `${folder}/${file}`);
+      }
     });
   }
 
   return phrases;
 }
 
-export const readCatalog = async (folder) =>
-  JSON.parse(await readFile(join(ROOT, CATALOGS[folder]), 'utf8'));
+export const readCatalog = async (path) =>
+  JSON.parse(await readFile(join(ROOT, path), 'utf8'));
+
+/** For each catalog, the phrases that it lacks and those that nothing uses. */
+export async function compareCatalogs() {
+  const shared = await collectPhrases(SHARED);
+
+  const neededIn = async (folder) =>
+    folder === SHARED
+      ? shared
+      : new Map(
+          [...(await collectPhrases(folder))].filter(
+            ([key]) => !shared.has(key),
+          ),
+        );
+
+  return Promise.all(
+    Object.entries(CATALOGS).map(async ([folder, path]) => {
+      const needed = await neededIn(folder);
+      const catalog = await readCatalog(path);
+
+      return {
+        path,
+        missing: [...needed]
+          .filter(([key]) => !catalog[key])
+          .map(([key, file]) => ({ key, file })),
+        stale: Object.keys(catalog).filter((key) => !needed.has(key)),
+      };
+    }),
+  );
+}

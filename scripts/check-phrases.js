@@ -1,0 +1,13 @@
+import { compareCatalogs } from './phrases.js';
+
+for (const { path, missing, stale } of await compareCatalogs()) {
+  console.log(`${path}: ${missing.length} missing, ${stale.length} stale`);
+
+  for (const { key, file } of missing) {
+    console.log(`  missing ${JSON.stringify(key)} (${file})`);
+  }
+
+  for (const key of stale) console.log(`  stale   ${JSON.stringify(key)}`);
+
+  if (missing.length > 0 || stale.length > 0) process.exitCode = 1;
+}
