@@ -9,51 +9,17 @@ import {
   WorkCard,
   ZoneRevenueCard,
 } from '../../components/dashboard';
-import {
-  Grid,
-  QueryState,
-  Row,
-  Screen,
-  Skeleton,
-  Stack,
-} from '../../components/ui';
+import { Grid, QueryState, Screen, Skeleton, Stack } from '../../components/ui';
 import { useDashboard } from '../../hooks/dashboard';
 import { useFormat, useMe, useToday } from '../../hooks/data';
 import { useLayout } from '../../hooks/ui';
 import { OwnerGuide } from '../onboarding/OwnerGuide';
 
-const TWO_COLUMNS_FROM = 1100;
-
-function Overview({ dashboard, onOpen }) {
-  const { width } = useLayout();
-
-  const revenue = (
-    <RevenueCard revenueByMonth={dashboard.revenueByMonth} onOpen={onOpen} />
-  );
-  const attention = (
-    <AttentionCard attention={dashboard.attention} onOpen={onOpen} />
-  );
-  const work = dashboard.hasPlans && <WorkCard work={dashboard.work30d} />;
-
-  return width >= TWO_COLUMNS_FROM ? (
-    <Row align="stretch">
-      <Stack flex={3}>
-        {revenue}
-        {work}
-      </Stack>
-      <Stack flex={2}>{attention}</Stack>
-    </Row>
-  ) : (
-    <>
-      {revenue}
-      {attention}
-      {work}
-    </>
-  );
-}
+const TWO_COLUMNS_FROM = 1200;
 
 function Figures({ dashboard, onOpen }) {
   const isOwner = useMe().role === 'owner';
+  const sideBySide = useLayout().width >= TWO_COLUMNS_FROM;
 
   return (
     <>
@@ -64,7 +30,22 @@ function Figures({ dashboard, onOpen }) {
       )}
 
       <KeyFigures dashboard={dashboard} onOpen={onOpen} />
-      <Overview dashboard={dashboard} onOpen={onOpen} />
+
+      <Stack style={sideBySide && { flexDirection: 'row' }}>
+        <Stack flex={sideBySide && 3}>
+          <RevenueCard
+            revenueByMonth={dashboard.revenueByMonth}
+            onOpen={onOpen}
+          />
+        </Stack>
+        <Stack flex={sideBySide && 2}>
+          <AttentionCard attention={dashboard.attention} onOpen={onOpen} />
+        </Stack>
+      </Stack>
+
+      {dashboard.hasPlans && (
+        <WorkCard work={dashboard.work30d} sideBySide={sideBySide} />
+      )}
 
       {dashboard.hasPlans && (
         <Grid minWidth={260} maxColumns={3}>

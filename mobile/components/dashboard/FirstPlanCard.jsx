@@ -15,7 +15,7 @@ export function FirstPlanCard({ onAdd }) {
         message={
           onAdd
             ? t(
-                'Start with what you sell: how often you come, and what it costs.',
+                'Start with what you sell: how often you come, and what it costs. We will guide you from there.',
               )
             : t('These figures fill in once the owner has added a plan.')
         }

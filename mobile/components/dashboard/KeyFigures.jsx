@@ -7,7 +7,11 @@ import { Grid, StatTile, useMeasuredWidth } from '../ui';
 import { Explanation } from './Explanation';
 import { describeTiles } from './tiles';
 
-const TILE_WIDTH = 160;
+const NARROWEST_TILE = 160;
+
+/** The icon, the ⓘ and the padding, which share a line with the value. */
+const BESIDE_VALUE = 98;
+const DIGIT_WIDTH = 11.5;
 
 /** Six tiles fill every row at any of these. */
 const COLUMN_COUNTS = [6, 3];
@@ -18,14 +22,20 @@ export function KeyFigures({ dashboard, onOpen }) {
   const [width, onLayout] = useMeasuredWidth(useLayout().width);
 
   const tiles = describeTiles(dashboard, { t, format });
-  const columns = COLUMN_COUNTS.find((count) => count * TILE_WIDTH <= width);
+  const columns =
+    COLUMN_COUNTS.find((count) => count * NARROWEST_TILE <= width) ?? 2;
+
+  // If one value has to go under its icon, they all do.
+  const longest = Math.max(...tiles.map(({ value }) => value.length));
+  const stacked = BESIDE_VALUE + longest * DIGIT_WIDTH > width / columns;
 
   return (
     <View onLayout={onLayout}>
-      <Grid columns={columns ?? 2}>
+      <Grid columns={columns}>
         {tiles.map(({ icon, tone, list, ...figure }) => (
           <StatTile
             key={icon}
+            stacked={stacked}
             icon={icon}
             tone={tone}
             value={figure.value}

@@ -2,6 +2,7 @@ import { CANCEL_REASONS } from '@curbloop/domain/schedule/cancel-reasons';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
+import { Button } from '../ui';
 import { RankingCard } from './RankingCard';
 
 export function ZoneRevenueCard({ zones, onOpen }) {
@@ -71,6 +72,16 @@ export function WaitlistCard({ postcodes, onOpen }) {
         icon: 'map-marker-plus-outline',
         message: t('People who sign up outside your zones show up here.'),
       }}
+      footer={
+        postcodes.length > 0 && (
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('Manage the waitlist')}
+            onPress={() => onOpen('Enrollment')}
+          />
+        )
+      }
       rows={postcodes.map(({ postcode, count }) => ({
         key: postcode,
         label: postcode,

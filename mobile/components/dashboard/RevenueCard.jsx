@@ -20,7 +20,9 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
   }));
 
   const latest = months.length - 1;
-  const [chosen, setChosen] = useState(latest);
+  const [pressed, setPressed] = useState(latest);
+  const [pointedAt, setPointedAt] = useState(null);
+  const chosen = pointedAt ?? pressed;
 
   const { date: from, cents } = months[chosen];
   const to = addDays(addMonths(from, 1), -1);
@@ -55,8 +57,9 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
       <RevenueChart
         months={months}
         chosen={chosen}
-        onChoose={setChosen}
-        height={isWide ? 210 : 132}
+        onChoose={setPressed}
+        onPoint={setPointedAt}
+        minHeight={isWide ? 220 : 168}
       />
     </FigureCard>
   );

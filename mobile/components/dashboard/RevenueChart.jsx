@@ -1,18 +1,17 @@
 import { moneyScale } from '@curbloop/domain/figures';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { useFormat } from '../../hooks/data';
 import { makeStyles, useTheme } from '../../hooks/ui';
-import { Text, useMeasuredWidth } from '../ui';
+import { Text } from '../ui';
 
 const SECTIONS = 3;
 const AXIS_WIDTH = 44;
 const LABEL_WIDTH = 40;
 const LABEL_HEIGHT = 26;
 const DOT = 14;
-
-/** The library leaves this much above its top rule. */
 const HEADROOM = 10;
 
 function Curve({ months, spacing, height, scale }) {
@@ -52,6 +51,7 @@ function Curve({ months, spacing, height, scale }) {
       rulesType="solid"
       rulesColor={colors.border}
       xAxisColor={colors.border}
+      yAxisExtraHeight={HEADROOM}
       yAxisThickness={0}
       yAxisLabelWidth={AXIS_WIDTH}
       yAxisLabelTexts={scale.map(format.shortMoney)}
@@ -60,24 +60,27 @@ function Curve({ months, spacing, height, scale }) {
   );
 }
 
-/** `months` are `{date, cents}`. Pointing at one, or pressing it, chooses it. */
-export function RevenueChart({ months, chosen, onChoose, height }) {
+/** `months` are `{date, cents}`. The callbacks get an index, or null off the chart. */
+export function RevenueChart({ months, chosen, onChoose, onPoint, minHeight }) {
   const styles = useStyles();
   const format = useFormat();
-  const [width, onLayout] = useMeasuredWidth(280);
+  const [room, setRoom] = useState({ width: 280, height: minHeight });
 
-  const spacing = (width - AXIS_WIDTH) / months.length;
+  const height = room.height - HEADROOM - LABEL_HEIGHT;
+  const spacing = (room.width - AXIS_WIDTH) / months.length;
   const labelEvery = Math.ceil(LABEL_WIDTH / spacing);
   const highest = Math.max(...months.map(({ cents }) => cents));
   const scale = moneyScale(highest, SECTIONS);
 
   const depthOf = (cents) => height * (1 - Math.max(0, cents) / scale.at(-1));
 
+  // A tab that is hidden measures nothing, and keeps its last size.
+  function measure({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setRoom(layout);
+  }
+
   return (
-    <View
-      onLayout={onLayout}
-      style={{ height: HEADROOM + height + LABEL_HEIGHT }}
-    >
+    <View onLayout={measure} style={{ flexGrow: 1, minHeight }}>
       <View aria-hidden style={styles.curve}>
         <Curve
           months={months}
@@ -94,7 +97,8 @@ export function RevenueChart({ months, chosen, onChoose, height }) {
             role="button"
             aria-label={`${format.date(date, 'monthYear')}: ${format.money(cents)}`}
             onPress={() => onChoose(index)}
-            onHoverIn={() => onChoose(index)}
+            onHoverIn={() => onPoint(index)}
+            onHoverOut={() => onPoint(null)}
             style={styles.month}
           >
             {index === chosen && (

@@ -2,14 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { size, space } from '../../styles';
 import { ProgressBar, Row, Stack, Text, Touchable } from '../ui';
 import { Explanation } from './Explanation';
+
+const SMALL_PHONE = 375;
 
 /** Today's stops, for the header. `onOpen` gets the status that was pressed. */
 export function TodayProgress({ jobs: { done, skipped, pending }, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width } = useLayout();
   const total = done + skipped + pending;
 
   const link = (status, text) => (
@@ -18,11 +22,14 @@ export function TodayProgress({ jobs: { done, skipped, pending }, onOpen }) {
     </Touchable>
   );
 
-  const ofTotal = t('of {{total}} stops done', {
-    count: total,
-    total: format.number(total),
-    defaultValue_one: 'of {{total}} stop done',
-  });
+  const ofTotal =
+    width < SMALL_PHONE
+      ? t('of {{total}} done', { total: format.number(total) })
+      : t('of {{total}} stops done', {
+          count: total,
+          total: format.number(total),
+          defaultValue_one: 'of {{total}} stop done',
+        });
 
   return (
     <View style={styles.today}>
@@ -71,7 +78,7 @@ export function TodayProgress({ jobs: { done, skipped, pending }, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  today: { marginTop: -space.md, marginBottom: -space.lg },
+  today: { marginTop: -space.sm, marginBottom: -space.lg },
   link: {
     minHeight: size.touch,
     justifyContent: 'flex-end',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
-import { ListRow, Menu } from '../ui';
+import { Grid, ListRow, Menu, Text } from '../ui';
 import { Explanation } from './Explanation';
 import { FigureCard } from './FigureCard';
 
@@ -48,25 +48,33 @@ function describeWork(work, { t, format }) {
   ];
 }
 
-export function WorkCard({ work }) {
+export function WorkCard({ work, sideBySide }) {
   const { t } = useTranslation();
   const format = useFormat();
 
+  const rows = describeWork(work, { t, format }).map(
+    ({ icon, tone, ...figure }) => (
+      <ListRow
+        key={icon}
+        icon={icon}
+        tone={tone}
+        title={figure.title}
+        hint={figure.working}
+        trailing={<Text variant="heading">{figure.value}</Text>}
+        action={<Explanation {...figure} />}
+      />
+    ),
+  );
+
   return (
     <FigureCard title={t('On the road')} subtitle={t('Last 30 days')}>
-      <Menu plain>
-        {describeWork(work, { t, format }).map(({ icon, tone, ...figure }) => (
-          <ListRow
-            key={icon}
-            icon={icon}
-            tone={tone}
-            title={figure.title}
-            hint={figure.working}
-            value={figure.value}
-            action={<Explanation {...figure} />}
-          />
-        ))}
-      </Menu>
+      {sideBySide ? (
+        <Grid columns={rows.length} gap="xxl">
+          {rows}
+        </Grid>
+      ) : (
+        <Menu plain>{rows}</Menu>
+      )}
     </FigureCard>
   );
 }

@@ -1,8 +1,7 @@
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import pg from 'pg';
-import QueryStream from 'pg-query-stream';
 import { ZipFile } from 'yazl';
 
 import { download } from '#platform';
@@ -11,14 +10,29 @@ import { exportedTables } from './tables.js';
 
 const ROWS_AT_ONCE = 500;
 
-const csvOf = (columns) =>
-  stringify({
-    bom: true,
-    header: true,
-    columns: columns.map((name) => ({ key: `record.${name}`, header: name })),
-    escape_formulas: true,
-    cast: { boolean: String },
-  });
+const CSV = { escape_formulas: true, cast: { boolean: String } };
+
+/** A table's CSV, in pieces large enough to compress quickly. */
+async function* csvOf(client, { query, columns }, companyId) {
+  await client.query(`DECLARE records NO SCROLL CURSOR FOR ${query}`, [
+    companyId,
+  ]);
+
+  yield stringify([columns], { bom: true });
+
+  for (;;) {
+    const { rows } = await client.query(`FETCH ${ROWS_AT_ONCE} FROM records`);
+
+    if (rows.length === 0) break;
+
+    yield stringify(
+      rows.map(({ record }) => columns.map((name) => record[name])),
+      CSV,
+    );
+  }
+
+  await client.query('CLOSE records');
+}
 
 /** A zip with a CSV for each table, read only as fast as it is downloaded. */
 export async function exportCompany(ctx) {
@@ -28,16 +42,10 @@ export async function exportCompany(ctx) {
   // A slow download would keep a pooled connection from everyone else.
   const client = new pg.Client(ctx.database.options);
 
-  function openTable({ query, columns }) {
-    const csv = csvOf(columns);
-    const rows = new QueryStream(query, [ctx.company.id], {
-      batchSize: ROWS_AT_ONCE,
-    });
-
-    pipeline(client.query(rows), csv).catch(fail);
-
-    return csv;
-  }
+  const openTable = (table) =>
+    Readable.from(csvOf(client, table, ctx.company.id), {
+      objectMode: false,
+    }).on('error', fail);
 
   client.on('error', fail);
   zip.on('error', fail);

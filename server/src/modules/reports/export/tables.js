@@ -12,6 +12,7 @@ const WORKING_TABLES = [
   'daily_revenue',
   'devices',
   'sign_in_links',
+  'ticket_links',
 ];
 
 const TABLES = `
