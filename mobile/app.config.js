@@ -4,6 +4,7 @@ const { version } = require('./package.json');
 
 const apiUrl = process.env.CURBLOOP_API_URL;
 const appId = process.env.CURBLOOP_APP_ID ?? 'com.curbloop.app';
+const buildNumber = process.env.CURBLOOP_BUILD_NUMBER ?? '1';
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const webMapsKey = process.env.GOOGLE_MAPS_WEB_KEY;
@@ -41,6 +42,7 @@ module.exports = {
 
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
@@ -48,12 +50,16 @@ module.exports = {
 
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND,
     },
     permissions: ['android.permission.POST_NOTIFICATIONS'],
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -114,9 +120,11 @@ module.exports = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysPermission: SHIFT_LOCATION,
         locationAlwaysAndWhenInUsePermission: SHIFT_LOCATION,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
     [

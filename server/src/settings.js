@@ -58,7 +58,11 @@ export const environment = z.object({
 /** Checks the environment. The error's message lists every fault in it. */
 export function readEnvironment(variables) {
   const given = Object.entries(variables).filter(([, value]) => value !== '');
-  const { data, error } = environment.safeParse(Object.fromEntries(given));
+
+  // An operator needs zod's own detail, not the short words that forms show.
+  const { data, error } = environment.safeParse(Object.fromEntries(given), {
+    error: z.locales.en().localeError,
+  });
 
   if (!error) return data;
 
