@@ -4,12 +4,10 @@ import {
   ActionMenu,
   Button,
   EmptyState,
+  HeaderFigures,
   IconButton,
-  Row,
   Screen,
   SplitView,
-  Stack,
-  Text,
 } from '../../components/ui';
 import {
   useBillingParams,
@@ -34,14 +32,12 @@ function Figures({ summary }) {
   ];
 
   return (
-    <Row gap="xxxl" align="start">
-      {figures.map(([label, cents]) => (
-        <Stack key={label} gap="none">
-          <Text variant="title">{summary ? format.money(cents) : '–'}</Text>
-          <Text tone="muted">{label}</Text>
-        </Stack>
-      ))}
-    </Row>
+    <HeaderFigures
+      figures={figures.map(([label, cents]) => ({
+        label,
+        value: summary && format.money(cents),
+      }))}
+    />
   );
 }
 

@@ -24,6 +24,7 @@ import {
 } from '../../hooks/billing';
 import { useFormat, useMe } from '../../hooks/data';
 import { useDisclosure } from '../../hooks/ui';
+import { RedeemButton } from '../gift-cards/RedeemButton';
 import { ChargeSheet } from './ChargeSheet';
 import { WalletCard } from './WalletCard';
 
@@ -158,6 +159,7 @@ export function BillingPanel({ customer: { id, erasedAt } }) {
               value={format.money(wallet.creditBalanceCents)}
             />
             {role === 'owner' && !erasedAt && <OwnerActions customerId={id} />}
+            {!erasedAt && <RedeemButton size="small" customerId={id} />}
           </Card>
 
           {!erasedAt && <WalletCard wallet={wallet} cardUpdate={cardUpdate} />}

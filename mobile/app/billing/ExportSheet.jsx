@@ -39,7 +39,7 @@ const REPORTS = {
   },
   balances: {
     title: msg('Unspent gift money and credit'),
-    hint: msg('What customers held on the last day'),
+    hint: msg('Balances and unredeemed cards on the last day'),
     icon: 'gift-outline',
     tone: 'warning',
   },

@@ -24,6 +24,7 @@ import {
   useWallet,
 } from '../../hooks/billing';
 import { useFormat, useMe } from '../../hooks/data';
+import { RedeemButton } from '../gift-cards/RedeemButton';
 import { WalletCard } from './WalletCard';
 
 function Owed({ wallet, cardUpdate }) {
@@ -96,6 +97,8 @@ function Overview({ wallet, cardUpdate }) {
           hint={t('Spent next')}
         />
       </Grid>
+
+      <RedeemButton icon="gift-outline" customerId={wallet.customerId} />
     </>
   );
 }

@@ -4,9 +4,9 @@ import { BinsCard, ContactCard, NotesCard } from '../../components/customers';
 import { Banner, Grid, Stack } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { OnboardingPanel } from '../onboarding/OnboardingPanel';
+import { ReferralsPanel } from '../referrals/ReferralsPanel';
 import { PlanCard } from '../schedule/PlanCard';
 import { AddressCard } from './AddressCard';
-import { ReferralsCard } from './ReferralsCard';
 
 export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
             customer={customer}
             onEdit={() => openSheet('contact')}
           />
-          <ReferralsCard customer={customer} onOpen={onOpenCustomer} />
+          <ReferralsPanel customer={customer} onOpen={onOpenCustomer} />
         </Stack>
       </Grid>
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Stars } from '../../components/onboarding';
 import { PhotoGrid } from '../../components/photos';
-import { LinkCard } from '../../components/qr';
 import {
   Card,
   EmptyState,
@@ -14,10 +13,11 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { useFormat, useMe } from '../../hooks/data';
+import { useFormat } from '../../hooks/data';
 import { useLeaveGuard } from '../../hooks/navigation';
 import { useOwnChecklist, useRate } from '../../hooks/onboarding';
 import { useToast, useZodForm } from '../../hooks/ui';
+import { ReferralLinkCard } from '../referrals/ReferralLinkCard';
 
 function WhatWentWrong({ checklist: { customerId, rating, ratingComment } }) {
   const { t } = useTranslation();
@@ -51,28 +51,10 @@ function WhatWentWrong({ checklist: { customerId, rating, ratingComment } }) {
   );
 }
 
-function Referral({ code }) {
-  const { t } = useTranslation();
-  const { company, appUrl } = useMe();
-
-  return (
-    <LinkCard
-      title={t('Know a neighbor who would like this?')}
-      hint={t('This is your own referral link.')}
-      url={`${appUrl}/join/${company.slug}?ref=${code}`}
-      code={code}
-      shareMessage={t(
-        '{{companyName}} just cleaned my bins. Here is my link:',
-        { companyName: company.name },
-      )}
-    />
-  );
-}
-
 function Review({ checklist }) {
   const { t } = useTranslation();
   const rate = useRate();
-  const { customerId, customer, firstClean, rating } = checklist;
+  const { customerId, firstClean, rating } = checklist;
 
   const photos = firstClean.photos.map(({ url, isBefore }) => {
     const label = isBefore ? t('Before') : t('After');
@@ -96,7 +78,11 @@ function Review({ checklist }) {
 
       {rating &&
         (isGoodRating(rating) ? (
-          <Referral code={customer.referralCode} />
+          <ReferralLinkCard
+            hint={t(
+              'Know a neighbor who would like this? Here is your own link.',
+            )}
+          />
         ) : (
           <WhatWentWrong checklist={checklist} />
         ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { makeStyles, useToast } from '../../hooks/ui';
-import { copyText } from '../../services/device/clipboard';
+import { useCopyLink } from '../../hooks/files/useCopyLink';
+import { makeStyles } from '../../hooks/ui';
 import { canShare, shareLink } from '../../services/device/share';
 import { Button, Card, Row, Stack, Text } from '../ui';
 import { QrCode } from './QrCode';
@@ -9,16 +9,9 @@ import { QrCode } from './QrCode';
 export function LinkCard({ title, hint, url, code, shareMessage, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toast = useToast();
+  const copyLink = useCopyLink();
 
-  async function copy() {
-    if (await copyText(url)) toast.success(t('Link copied'));
-    else
-      toast.error(
-        t("We couldn't copy the link. Select it and copy it yourself."),
-      );
-  }
-
+  const copy = () => copyLink(url);
   const share = () => shareLink({ message: shareMessage, url }).catch(copy);
 
   return (

@@ -17,6 +17,7 @@ export { Touchable } from './controls/Touchable';
 export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';
 export { Banner } from './display/Banner';
+export { HeaderFigures } from './display/HeaderFigures';
 export { Icon } from './display/Icon';
 export { IconDisc } from './display/IconDisc';
 export { KeyValue } from './display/KeyValue';

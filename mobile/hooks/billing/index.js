@@ -12,6 +12,7 @@ export {
   useInvoices,
   useInvoiceTotals,
   useIssueDraft,
+  useMoneyAction,
   useOneOffCharge,
   useRecordPayment,
   useRefund,

@@ -4,9 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { booksApi } from '../../services/api/books';
-import { inlineImage } from '../../utils/inlineImage';
 import { useAction, useFormat, useMe } from '../data';
-import { useDownload } from '../files';
+import { useDownload, useInlineImage } from '../files';
 
 export const useSalesTax = () =>
   useQuery({ queryKey: ['sales-tax'], queryFn: booksApi.salesTax });
@@ -28,13 +27,7 @@ export function useInvoicePage(invoice) {
   const { t } = useTranslation();
   const format = useFormat();
   const { company } = useMe();
-
-  const logo = useQuery({
-    queryKey: ['media', company.logoUrl],
-    queryFn: () => inlineImage(company.logoUrl),
-    enabled: Boolean(company.logoUrl),
-    retry: false,
-  });
+  const logo = useInlineImage(company.logoUrl);
 
   return logo.isLoading
     ? null

@@ -12,6 +12,7 @@ export const useMoneyAction = (send, options) =>
     refetch: [
       'invoices',
       'wallet',
+      'gift-cards',
       'customers',
       'subscriptions',
       'onboarding',

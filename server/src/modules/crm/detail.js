@@ -1,6 +1,7 @@
+import { Login } from '../accounts/index.js';
 import { balancesOf, cardsOf } from '../billing/index.js';
 import { presentZone, Zone } from '../catalog/index.js';
-import { Customer, presentCustomer } from '../customers/index.js';
+import { presentCustomer } from '../customers/index.js';
 import { consentsOf } from '../notifications/index.js';
 import { checklistsOf } from '../onboarding/index.js';
 import { presentSubscription, subscriptionsOf } from '../schedule/index.js';
@@ -10,9 +11,8 @@ export async function presentDetail(ctx, customer) {
   const { id, zoneId } = customer;
   const record = presentCustomer(ctx, customer);
 
+  const login = await Login.of(ctx).find(customer.userId);
   const zone = zoneId && (await Zone.of(ctx).find(zoneId));
-  const referrer =
-    record.referredBy && (await Customer.of(ctx).find(record.referredBy));
   const subscription = (await subscriptionsOf(ctx, [id])).get(id);
   const consent = (await consentsOf(ctx, [customer])).get(id);
   const balances = (await balancesOf(ctx, [id])).get(id);
@@ -22,10 +22,10 @@ export async function presentDetail(ctx, customer) {
   return {
     ...record,
     ...balances,
+    language: login.language,
     onboarding,
     paymentCustomerRef: card?.customerRef ?? null,
     zone: zone && presentZone(zone),
-    referrerName: referrer?.name,
     subscription: presentSubscription(subscription),
     smsConsent: consent.sms,
     smsOptedOut: consent.smsOptedOut,

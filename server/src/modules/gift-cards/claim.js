@@ -5,7 +5,9 @@ import { Op } from 'sequelize';
 
 import { addGiftMoney } from '../billing/index.js';
 import { recordActivity, refuseIfErased } from '../customers/index.js';
+import { forgetDeliveries } from '../notifications/index.js';
 import { announce } from './announce.js';
+import { refOf } from './email.js';
 import { GiftCard } from './models.js';
 import { requireRedeemable, unknownCode } from './refusals.js';
 
@@ -64,7 +66,7 @@ export async function followLedger(ctx, { giftCardId, balanceCents }) {
 export async function forgetRecipient(ctx, { customer: { id, email } }) {
   const theirs = [{ customerId: id }, email && { recipientEmail: email }];
 
-  await GiftCard.of(ctx).update(
+  const cards = await GiftCard.of(ctx).update(
     {
       recipientEmail: null,
       recipientName: null,
@@ -73,5 +75,7 @@ export async function forgetRecipient(ctx, { customer: { id, email } }) {
     },
     { where: { [Op.or]: theirs.filter(Boolean) } },
   );
+
+  await forgetDeliveries(ctx, cards.map(refOf));
   await announce(ctx);
 }

@@ -2,9 +2,6 @@ import { Delivery } from '../notifications/index.js';
 import { refOf } from './email.js';
 
 async function emailsOf(ctx, card) {
-  // An erased recipient leaves no address behind.
-  if (!card.recipientEmail) return [];
-
   const deliveries = await Delivery.of(ctx).findAll({
     where: { ref: refOf(card) },
     order: ['createdAt', 'id'],

@@ -1,0 +1,149 @@
+import { isOffice } from '@curbloop/domain/roles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  FACE_WIDTH,
+  GiftCardFace,
+} from '../../components/gift-cards/GiftCardFace';
+import {
+  Button,
+  Card,
+  EmptyState,
+  QueryState,
+  Screen,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useFormat, useMe } from '../../hooks/data';
+import { useGift } from '../../hooks/gift-cards/useGift';
+import { openPath } from '../../stores/destination';
+
+const leaveFor = (path) => () => openPath(path, { replace: true });
+
+function WaysToUse({ slug, code, role }) {
+  const { t } = useTranslation();
+  const wallet = `/wallet?gift=${code}`;
+
+  if (role === 'customer') {
+    return (
+      <Button
+        icon="wallet-outline"
+        label={t('Add to my wallet')}
+        onPress={leaveFor(wallet)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Button
+        label={t('Book my first clean')}
+        onPress={() => openPath(`/join/${slug}?gift=${code}`)}
+      />
+      {!role && (
+        <Button
+          variant="outline"
+          label={t("I'm already a customer")}
+          onPress={() =>
+            openPath(`/sign-in/code?next=${encodeURIComponent(wallet)}`)
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function Present({ gift, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { companyName, code, balanceCents, message, senderName } = gift;
+
+  return (
+    <>
+      <GiftCardFace
+        companyName={companyName}
+        label={t('Toward bin cleaning')}
+        amount={format.price(balanceCents)}
+        code={code}
+      />
+
+      {Boolean(message || senderName) && (
+        <Card gap="xs">
+          {!!message && <Text variant="lead">“{message}”</Text>}
+          {!!senderName && (
+            <Text tone="muted">
+              {t('A gift from {{senderName}}', { senderName })}
+            </Text>
+          )}
+        </Card>
+      )}
+
+      {children}
+
+      <Text tone="muted" align="center">
+        {t('It never expires. What is left pays the next invoice.')}
+      </Text>
+    </>
+  );
+}
+
+/** Where a card's link and QR code lead, for a newcomer, a customer or the office. */
+export function Gift({ route }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { slug, code = '' } = route.params;
+  const query = useGift({ slug, code });
+
+  const role = me && (me.company.slug === slug ? me.role : 'outsider');
+
+  const officeButton = isOffice(role) && (
+    <Button
+      label={t('Open in Gift cards')}
+      onPress={leaveFor(`/gift-cards?q=${encodeURIComponent(code)}`)}
+    />
+  );
+
+  return (
+    <Screen title={t('A gift of clean bins')} centered onBack={null}>
+      <Stack style={styles.column}>
+        {query.error?.isRefusal ? (
+          <Card>
+            <EmptyState
+              icon="gift-outline"
+              tone="muted"
+              title={query.error.message}
+              message={
+                !officeButton &&
+                t('If that seems wrong, ask the company that issued the card.')
+              }
+            >
+              {officeButton || (
+                <Button
+                  variant="outline"
+                  label={me ? t('Open your account') : t('Sign in')}
+                  onPress={leaveFor('/')}
+                />
+              )}
+            </EmptyState>
+          </Card>
+        ) : (
+          <QueryState query={query} skeleton={<Skeleton height={200} />}>
+            {(gift) => (
+              <Present gift={gift}>
+                {officeButton || (
+                  <WaysToUse slug={slug} code={gift.code} role={role} />
+                )}
+              </Present>
+            )}
+          </QueryState>
+        )}
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: FACE_WIDTH, alignSelf: 'center' },
+});

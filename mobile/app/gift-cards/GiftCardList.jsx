@@ -1,0 +1,107 @@
+import { GIFT_STAGES } from '@curbloop/domain/rewards/gift-cards';
+import { useTranslation } from 'react-i18next';
+
+import { GiftCardRow } from '../../components/gift-cards';
+import { PagedList } from '../../components/lists';
+import {
+  Chip,
+  Chips,
+  EmptyState,
+  Row,
+  SearchBar,
+  Stack,
+} from '../../components/ui';
+import { useMe } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
+
+export const LIST_WIDTH = 340;
+
+export function GiftCardFilters({ list, summary }) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const Bar = isWide ? Row : Stack;
+
+  const { stage, batchId, q } = list.filter;
+
+  // The counts are of all cards, so they would mislead beside a narrower list.
+  const stages = Object.entries(GIFT_STAGES)
+    .filter(([value]) => value === stage || summary?.[value].count > 0)
+    .map(([value, label]) => ({
+      value,
+      label: t(label),
+      count: batchId || q ? undefined : summary?.[value].count,
+    }));
+
+  return (
+    <Bar gap={isWide ? 'xl' : 'md'}>
+      <Stack style={isWide && { width: LIST_WIDTH }}>
+        <SearchBar
+          value={list.text}
+          onChange={list.setText}
+          placeholder={t('Code, name or email')}
+        />
+      </Stack>
+      <Chips
+        label={t('Status')}
+        options={[{ value: undefined, label: t('All') }, ...stages]}
+        value={stage}
+        onChange={(value) => list.change({ stage: value })}
+      />
+    </Bar>
+  );
+}
+
+function BatchFilter({ name, onRemove }) {
+  const { t } = useTranslation();
+  const label = name ?? t('Batch');
+
+  return (
+    <Row>
+      <Chip
+        selected
+        icon="cards-outline"
+        trailingIcon="close"
+        label={label}
+        aria-label={t('Remove the filter {{label}}', { label })}
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+export function GiftCardList({ query, list, openId, onOpen }) {
+  const { t } = useTranslation();
+  const { timeZone } = useMe().company;
+
+  return (
+    <PagedList
+      key={JSON.stringify(list.filter)}
+      query={query}
+      label={t('Gift cards')}
+      header={
+        list.filter.batchId && (
+          <BatchFilter
+            name={query.items[0]?.batchName}
+            onRemove={() => list.change({ batchId: undefined })}
+          />
+        )
+      }
+      renderItem={({ item }) => (
+        <GiftCardRow
+          giftCard={item}
+          timeZone={timeZone}
+          selected={item.id === openId}
+          onPress={() => onOpen(item)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="text-box-search-outline"
+          title={t('No gift cards match')}
+          message={t("Try a code's last four characters, or another filter.")}
+          action={{ label: t('Show all gift cards'), onPress: list.clear }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { msg } from '@curbloop/domain/language';
+import { giftCardSheets } from '@curbloop/domain/rewards/gift-card-sheets';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { giftCardsApi } from '../../services/api/giftCards';
+import { useFormat, useMe, usePagedQuery } from '../data';
+import { useInlineImage } from '../files';
+import { useCardAction } from './useGiftCards';
+
+export const useBatches = () =>
+  usePagedQuery(['gift-card-batches', 'list'], giftCardsApi.listBatches);
+
+export const useBatch = (id) =>
+  useQuery({
+    queryKey: ['gift-card-batches', id],
+    queryFn: () => giftCardsApi.getBatch(id),
+  });
+
+export const useIssueBatch = (options) =>
+  useCardAction(giftCardsApi.issueBatch, options);
+
+export const useVoidBatch = (id) =>
+  useCardAction((reason) => giftCardsApi.voidBatch(id, reason), {
+    done: msg('The cards are void'),
+  });
+
+/** Cards as pages to print, once they and the company's logo are there. */
+export function useCardSheets(cards) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { company, appUrl } = useMe();
+  const { data: logo, isLoading } = useInlineImage(company.logoUrl);
+
+  return useMemo(
+    () =>
+      cards && !isLoading
+        ? giftCardSheets({ cards, company, logo, appUrl }, { t, format })
+        : null,
+    [cards, isLoading, company, logo, appUrl, t, format],
+  );
+}

@@ -1,0 +1,8 @@
+export {
+  useRecordReferral,
+  useReferrals,
+  useReferralSummary,
+  useReferrer,
+  useReferrers,
+  useSaveRewards,
+} from './useReferrals';
