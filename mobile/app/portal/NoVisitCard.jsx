@@ -9,12 +9,17 @@ import { openPath } from '../../stores/destination';
 import { PlanSheet } from '../schedule/PlanSheet';
 
 /** Why nothing is booked, and the one thing that would change it. */
-function useReason({ customer, subscription }, choosePlan) {
+function useReason({ customer, subscription, isPastDue }, choosePlan) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { company } = useMe();
   const resume = useResumePlan();
+
+  const toWallet = {
+    label: t('Open your wallet'),
+    onPress: () => navigation.navigate('Wallet'),
+  };
 
   if (subscription?.pauseCause === 'payment') {
     return {
@@ -22,10 +27,17 @@ function useReason({ customer, subscription }, choosePlan) {
       tone: 'error',
       title: t('Your visits are on hold'),
       message: t('Pay what is owed, and your visits start again by themselves'),
-      button: {
-        label: t('Open your wallet'),
-        onPress: () => navigation.navigate('Wallet'),
-      },
+      button: toWallet,
+    };
+  }
+
+  if (subscription?.status === 'cancelled' && isPastDue) {
+    return {
+      icon: 'calendar-remove-outline',
+      tone: 'muted',
+      title: t('Your plan has ended'),
+      message: t('Pay what is owed in your Wallet, then start again'),
+      button: toWallet,
     };
   }
 

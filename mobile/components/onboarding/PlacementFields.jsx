@@ -13,7 +13,12 @@ const ICONS = {
 };
 
 /** `photo` has the props of the photo's slot. */
-export function PlacementFields({ control, photo, hasHiddenGateCode }) {
+export function PlacementFields({
+  control,
+  photo,
+  hasHiddenGateCode,
+  gateCodeAction,
+}) {
   const { t } = useTranslation();
   const placement = useFormField(control, 'placement');
 
@@ -46,6 +51,8 @@ export function PlacementFields({ control, photo, hasHiddenGateCode }) {
         name="gateCode"
         autoComplete="off"
         label={t('Gate code')}
+        placeholder={hasHiddenGateCode ? '••••' : undefined}
+        trailing={gateCodeAction}
         hint={
           hasHiddenGateCode
             ? t('A code is saved. Type a new one to replace it.')

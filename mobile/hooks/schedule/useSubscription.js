@@ -2,6 +2,7 @@ import { msg } from '@curbloop/domain/language';
 import { useQuery } from '@tanstack/react-query';
 
 import { subscriptionsApi } from '../../services/api/subscriptions';
+import { useMe } from '../data';
 import { useScheduleAction } from './useScheduleAction';
 
 /** A customer's latest subscription, or null. */
@@ -28,5 +29,9 @@ export const usePausePlan = () =>
 export const useResumePlan = () =>
   useScheduleAction(subscriptionsApi.resume, msg('Plan resumed'));
 
+/** A customer is told by the notice that confirms it. */
 export const useCancelPlan = () =>
-  useScheduleAction(subscriptionsApi.cancel, msg('Plan cancelled'));
+  useScheduleAction(
+    subscriptionsApi.cancel,
+    useMe().memberId ? msg('Plan cancelled') : undefined,
+  );

@@ -123,6 +123,18 @@ it('says of support only what the settings do', async () => {
   expect((await owner.get('C/support')).note).toBe('Answered from Ohio.');
 });
 
+it("shows that the mail server refused support's address", async () => {
+  const owner = await signUp(server);
+
+  setSupport({ email: 'support@typo.invalid' });
+
+  const { id } = await owner.post('C/tickets', QUESTION);
+
+  await server.finishJobs();
+
+  expect((await owner.get(`C/tickets/${id}`)).deliveryStatus).toBe('failed');
+});
+
 it('takes no ticket that nobody would get', async () => {
   const owner = await signUp(server);
 

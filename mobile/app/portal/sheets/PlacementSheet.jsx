@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PlacementFields } from '../../../components/onboarding';
-import { Button, FormSheet } from '../../../components/ui';
+import { FormSheet, IconButton } from '../../../components/ui';
 import { usePlacementForm } from '../../../hooks/onboarding';
 import { useChangeDetails } from '../../../hooks/portal';
 
@@ -9,6 +9,16 @@ export function PlacementSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const change = useChangeDetails();
   const { form, save, isDirty, fields } = usePlacementForm(customer);
+
+  const removeCode = customer.hasGateCode && (
+    <IconButton
+      icon="delete-outline"
+      tone="error"
+      label={t('Remove the saved gate code')}
+      loading={change.isPending}
+      onPress={() => change.mutate({ id: customer.id, gateCode: null })}
+    />
+  );
 
   return (
     <FormSheet
@@ -19,17 +29,7 @@ export function PlacementSheet({ customer, onClose }) {
       onSubmit={save}
       onClose={onClose}
     >
-      <PlacementFields {...fields} />
-
-      {customer.hasGateCode && (
-        <Button
-          variant="dangerQuiet"
-          size="small"
-          label={t('Remove the saved gate code')}
-          loading={change.isPending}
-          onPress={() => change.mutate({ id: customer.id, gateCode: null })}
-        />
-      )}
+      <PlacementFields {...fields} gateCodeAction={removeCode} />
     </FormSheet>
   );
 }
