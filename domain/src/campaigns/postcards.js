@@ -19,6 +19,10 @@ export const BATCH_AUDIENCES = {
   cancelled: { label: msg('Past customers') },
 };
 
+/** Neighbors are found around active customers. */
+export const statusOf = (audience) =>
+  audience === 'neighbors' ? 'active' : audience;
+
 export const COLOR_SCHEMES = [
   { label: msg('Evergreen'), color: '#0B7954', accent: '#FFD447' },
   { label: msg('Ocean'), color: '#1259C3', accent: '#FFB938' },
@@ -43,7 +47,7 @@ export const LAYOUTS = {
     scheme: COLOR_SCHEMES[1],
   },
   makeover: {
-    label: msg('Before and after'),
+    label: msg('Makeover'),
     headline: msg('Say goodbye to that smell.'),
     offer: msg('Try one clean'),
     scheme: COLOR_SCHEMES[2],

@@ -25,7 +25,7 @@ import { useInsertion } from './useInsertion';
 
 const SAMPLE_CUSTOMER = { name: 'Alex Rivera', address: '418 Maple Ave' };
 const BOTH_CHANNELS = ['email', 'sms'];
-const TALL = { minHeight: 140 };
+const TALL = { minHeight: 190 };
 
 function FieldChips({ fields, onInsert }) {
   const { t } = useTranslation();
@@ -51,7 +51,8 @@ function FieldChips({ fields, onInsert }) {
 /**
  * A form's message fields, beside a live preview. `fields` has a label by name
  * and `sample` a value by name. `channels` holds `email`, `sms` or both, and
- * `asText` gives a filled-in body as it would be texted. Children go under it.
+ * `asText` gives a filled-in body as it would be texted. Children go under it,
+ * and `underPreview` under the preview.
  */
 export function TemplateEditor({
   control,
@@ -63,6 +64,7 @@ export function TemplateEditor({
   action,
   channels = BOTH_CHANNELS,
   asText = String,
+  underPreview,
   children,
 }) {
   const { t } = useTranslation();
@@ -136,6 +138,8 @@ export function TemplateEditor({
             action={action}
           />
         )}
+
+        {underPreview}
       </Card>
     </Columns>
   );

@@ -1,4 +1,4 @@
-import { MAX_CARDS } from '@curbloop/domain/campaigns/postcards';
+import { MAX_CARDS, statusOf } from '@curbloop/domain/campaigns/postcards';
 
 import { customerFilterSql } from '../../audiences/index.js';
 import { openZones } from '../../catalog/index.js';
@@ -49,18 +49,14 @@ async function neighborsOf(ctx, filter, metres, limit) {
 /** The `homes` that a `batchInput` reaches, and whether its limit left any out. */
 export async function findHomes(ctx, { audience, filter, metres, maxCards }) {
   const most = maxCards ?? MAX_CARDS;
+  const chosen = { ...filter, status: statusOf(audience) };
 
   await requireFilterRecords(ctx, filter);
 
   const homes =
     audience === 'neighbors'
-      ? await neighborsOf(
-          ctx,
-          { ...filter, status: 'active' },
-          metres,
-          most + 1,
-        )
-      : await customersIn(ctx, { ...filter, status: audience }, most + 1);
+      ? await neighborsOf(ctx, chosen, metres, most + 1)
+      : await customersIn(ctx, chosen, most + 1);
 
   return { homes: homes.slice(0, most), hasMore: homes.length > most };
 }

@@ -1,0 +1,74 @@
+import { drawPostcard } from '@curbloop/domain/campaigns/postcard/draw';
+import { msg } from '@curbloop/domain/language';
+import { batchInput } from '@curbloop/domain/schemas/campaigns';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+
+import { campaignsApi } from '../../services/api/campaigns';
+import { useAction, useFormat, useMe } from '../data';
+import { useInlineImage } from '../files';
+import { usePreview } from '../schedule/usePreview';
+
+const refetch = ['campaigns'];
+
+const aspectOf = (uri) =>
+  new Promise((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve(width / height), reject),
+  );
+
+const useAspect = (url, uri) =>
+  useQuery({
+    queryKey: ['media', 'aspect', url],
+    queryFn: () => aspectOf(uri),
+    enabled: Boolean(uri),
+    staleTime: Infinity,
+  });
+
+/** `draw(design)` gives a card's sides. They lack pictures until `isComplete`. */
+export function usePostcardArt({ photoUrl, link } = {}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { company, appUrl } = useMe();
+
+  const pictures = [useInlineImage(photoUrl), useInlineImage(company.logoUrl)];
+  const [photo, logo] = pictures.map(({ data }) => data);
+  const aspect = useAspect(company.logoUrl, logo).data ?? 1;
+  const failed = pictures.find(({ isError }) => isError);
+
+  const draw = useCallback(
+    (design) =>
+      drawPostcard(design, {
+        company,
+        link: link ?? `${appUrl}/join/${company.slug}`,
+        photo: photo && { href: photo },
+        logo: logo && { href: logo, aspect },
+        t,
+        format,
+      }),
+    [company, link, appUrl, photo, logo, aspect, t, format],
+  );
+
+  return {
+    draw,
+    isComplete: !failed && !pictures.some(({ isLoading }) => isLoading),
+    retry: failed && (() => failed.refetch()),
+  };
+}
+
+export const useBatch = (id) =>
+  useQuery({
+    queryKey: ['postcard-batches', id],
+    queryFn: () => campaignsApi.getBatch(id),
+    staleTime: 0,
+  });
+
+export const useBatchPreview = (form) =>
+  usePreview('postcard-batch', campaignsApi.previewBatch, batchInput, form);
+
+export const useCreateBatch = () =>
+  useAction(campaignsApi.createBatch, { refetch });
+
+export const useDeleteBatch = () =>
+  useAction(campaignsApi.removeBatch, { refetch, done: msg('Batch deleted') });
