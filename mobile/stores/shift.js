@@ -71,6 +71,9 @@ async function send({ lat, lng, heading, at }) {
   }
 }
 
+/** The first position is refused if it gets there before the shift's start. */
+export const resendPosition = () => lastFix && send(lastFix);
+
 /** Takes each location that the device gives, and says whether it was sent on. */
 export async function reportLocation(location) {
   if (!useSharing.persist.hasHydrated()) await useSharing.persist.rehydrate();

@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useOwnRoute, useShift } from '../../hooks/driver';
-import { useDisclosure } from '../../hooks/ui';
+import { useDisclosure, useLayout } from '../../hooks/ui';
 import { AnnouncementCards } from '../messages/AnnouncementCards';
 import { ReportCards } from '../messages/ReportCards';
 import { ReportSheet } from '../messages/ReportSheet';
@@ -20,12 +20,25 @@ import { RouteAhead } from './RouteAhead';
 import { RouteSummary } from './RouteSummary';
 import { TodayHeader } from './TodayHeader';
 
+function useShiftWords(shift) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isNarrow } = useLayout();
+
+  if (!shift) return t('Off shift');
+
+  return isNarrow
+    ? t('On shift')
+    : t('On shift since {{time}}', { time: format.time(shift.startedAt) });
+}
+
 export function Today({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const reportSheet = useDisclosure();
   const isDriver = useMe().role === 'driver';
   const { shift, trouble, shareFromHere } = useShift();
+  const shiftWords = useShiftWords(shift);
 
   const day = useOwnRoute(params.date);
   const { route, query, isLater } = day;
@@ -67,12 +80,7 @@ export function Today({ route: { params = {} }, navigation }) {
       variant={isDriver ? 'home' : 'page'}
       width={hasStopsLeft ? 'wide' : 'readable'}
       scroll={false}
-      eyebrow={dotted(
-        route?.truckName,
-        shift
-          ? t('On shift since {{time}}', { time: format.time(shift.startedAt) })
-          : t('Off shift'),
-      )}
+      eyebrow={dotted(route?.truckName, shiftWords)}
       title={isLater ? format.date(route.date, 'medium') : t('Today')}
       actions={route && <IconButton {...action} />}
       header={query.data && <TodayHeader day={day} />}
@@ -96,7 +104,7 @@ export function Today({ route: { params = {} }, navigation }) {
                 icon="map-marker-path"
                 title={t('No route yet')}
                 message={t(
-                  'Your stops show here once a route is published for you.',
+                  'Your stops show here as soon as the office publishes your route.',
                 )}
                 action={
                   !isDriver && {

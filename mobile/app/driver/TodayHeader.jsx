@@ -31,6 +31,9 @@ export function TodayHeader({ day }) {
   const { t } = useTranslation();
   const { shift } = useShift();
 
+  // A finished route's summary has End shift itself.
+  const isEnding = shift && day.route && day.progress.left === 0;
+
   return (
     <Row gap="xl">
       {day.route ? (
@@ -41,7 +44,9 @@ export function TodayHeader({ day }) {
         </Text>
       )}
 
-      <ShiftButton day={day} variant={shift ? 'tinted' : 'filled'} />
+      {!isEnding && (
+        <ShiftButton day={day} variant={shift ? 'tinted' : 'filled'} />
+      )}
     </Row>
   );
 }

@@ -56,7 +56,7 @@ export function DaySummary({ stops, unsentCount, footer }) {
       footer={footer}
     >
       {day.left === 0 && (
-        <Stack gap="xs" align="center" padding="sm">
+        <Stack gap="sm" align="center" padding="sm">
           <IconDisc icon="check-bold" size={72} solid />
           <Text variant="title" level={2} align="center">
             {t('Route finished')}

@@ -1,12 +1,14 @@
 import { PLACEMENTS } from '@curbloop/domain/customers';
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '../../hooks/ui';
 import { Photo } from '../photos';
 import { IconDisc, Row, Stack, Text } from '../ui';
 
 /** Where the bins stand, as the customer described and photographed it. */
 export function Placement({ stop, photoUri, zoomable }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { placement, placementNote, placementPhoto } = stop;
 
   if (!placement && !placementNote && !placementPhoto) return null;
@@ -15,7 +17,9 @@ export function Placement({ stop, photoUri, zoomable }) {
 
   return (
     <Row>
-      <IconDisc icon="map-marker-outline" tone="info" />
+      {!(isNarrow && placementPhoto) && (
+        <IconDisc icon="map-marker-outline" tone="info" />
+      )}
 
       <Stack flex gap="none">
         <Text variant="strong">

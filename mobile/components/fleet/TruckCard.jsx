@@ -38,7 +38,6 @@ function Fact({ icon, children }) {
 
 function Progress({ truck: { progress, route, color } }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { total, left, skipped } = progress;
 
   if (total === 0) return <Text tone="muted">{t('No route today')}</Text>;
@@ -53,12 +52,7 @@ function Progress({ truck: { progress, route, color } }) {
         {dotted(
           words,
           skipped > 0 && t('{{number}} skipped', { number: skipped }),
-          route.status === 'draft'
-            ? t('not published')
-            : route.finishAt &&
-                t('back around {{time}}', {
-                  time: format.time(route.finishAt),
-                }),
+          route.status === 'draft' && t('not published'),
         )}
       </Text>
     </Stack>
@@ -90,7 +84,8 @@ function ShiftFact({ shift: { position, startedAt } }) {
 
 export function TruckCard({ truck, selected, onPress, onMessage, onCall }) {
   const { t } = useTranslation();
-  const { truckName, driverName, shift, color } = truck;
+  const format = useFormat();
+  const { truckName, driverName, route, shift, color } = truck;
   const { nextStop } = truck.progress;
   const signal = SIGNALS[truck.signal];
 
@@ -135,6 +130,11 @@ export function TruckCard({ truck, selected, onPress, onMessage, onCall }) {
               {nextStop.status === 'in_progress'
                 ? t('Cleaning at {{address}}', { address: nextStop.streetLine })
                 : t('Next: {{address}}', { address: nextStop.streetLine })}
+            </Fact>
+          )}
+          {route?.finishAt && (
+            <Fact icon="flag-checkered">
+              {t('Back around {{time}}', { time: format.time(route.finishAt) })}
             </Fact>
           )}
           {shift && <ShiftFact shift={shift} />}

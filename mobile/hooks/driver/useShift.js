@@ -24,6 +24,7 @@ import {
   beginSharing,
   endSharing,
   endSharingIfOver,
+  resendPosition,
   resumeTracking,
   useSharing,
 } from '../../stores/shift';
@@ -128,7 +129,8 @@ export function useShift() {
 /** Keeps the device's tracking in step with its shift and its permissions. */
 export function useShiftUpkeep() {
   const { t } = useTranslation();
-  const endedAt = useLatestShift()?.endedAt;
+  const { id, endedAt, position } = useLatestShift() ?? {};
+  const isUnseen = Boolean(id) && !endedAt && !position;
   const isSharing = useIsSharing();
   const isBlocked = useSharing((state) => state.isBlocked) && isSharing;
 
@@ -143,6 +145,10 @@ export function useShiftUpkeep() {
 
     return focusManager.subscribe((isFocused) => isFocused && resumeTracking());
   }, [isSharing, endedAt]);
+
+  useEffect(() => {
+    if (isUnseen) resendPosition();
+  }, [isUnseen]);
 
   useEffect(() => {
     if (isBlocked) tellOffice();

@@ -1,7 +1,7 @@
 import { instantAt } from '@curbloop/domain/dates';
+import { tallyStops } from '@curbloop/domain/fieldwork/day';
 import { estimateArrivals } from '@curbloop/domain/routing/estimates';
 import { isSettled } from '@curbloop/domain/routing/order';
-import { isFinished } from '@curbloop/domain/routing/stops';
 
 import { itinerariesOf } from './itineraries.js';
 import { routeSettings } from './models.js';
@@ -18,17 +18,11 @@ function departure(ctx, { route, stops }, startTime) {
 
 export function measureProgress(ctx, itinerary, startTime) {
   const { route, stops } = itinerary;
-  const left = stops.filter((stop) => !isFinished(stop));
-  const count = (status) =>
-    stops.filter((stop) => stop.status === status).length;
-  const isAhead = left.length > 0 && route.date >= ctx.today();
+  const tally = tallyStops(stops);
+  const isAhead = tally.left > 0 && route.date >= ctx.today();
 
   return {
-    total: stops.length,
-    done: count('done'),
-    skipped: count('skipped'),
-    left: left.length,
-    nextStop: left.find(isSettled) ?? left[0] ?? null,
+    ...tally,
     ...(isAhead
       ? estimateArrivals(itinerary, departure(ctx, itinerary, startTime))
       : NO_ESTIMATE),
