@@ -1,6 +1,8 @@
-import { compareCatalogs } from './phrases.js';
+import { matchCatalogs } from './phrases.js';
 
-for (const { path, missing, stale } of await compareCatalogs()) {
+for (const { path, phrases, stale } of await matchCatalogs()) {
+  const missing = phrases.filter(({ spanish }) => !spanish);
+
   console.log(`${path}: ${missing.length} missing, ${stale.length} stale`);
 
   for (const { key, file } of missing) {

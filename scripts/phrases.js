@@ -18,36 +18,41 @@ export const CATALOGS = {
 };
 
 /** The keys that i18next looks up for a call of `t()` or `msg()`. */
-function keysOfCall({ callee, arguments: [text, options] }) {
+function phrasesOfCall({ callee, arguments: [text, options] }) {
   const name = callee.name ?? callee.property?.name;
 
   if (!['t', 'msg'].includes(name) || text?.type !== 'StringLiteral') return [];
 
   const option = (wanted) =>
-    options?.properties?.find(({ key }) => key?.name === wanted)?.value;
-  const context = option('context')?.value;
+    options?.properties?.find(({ key }) => key?.name === wanted)?.value.value;
+
+  const context = option('context');
+  const singular = option('defaultValue_one');
   const key = context ? `${text.value}_${context}` : text.value;
 
-  return option('defaultValue_one') ? [key, `${key}_one`] : [key];
+  return [
+    { key, english: text.value },
+    ...(singular ? [{ key: `${key}_one`, english: singular }] : []),
+  ];
 }
 
-/** Every key that a workspace uses, with the first file that uses it. */
+/** Every phrase of a workspace by its key, with a file that uses it. */
 async function collectPhrases(folder) {
   const phrases = new Map();
-  const files = await glob('**/*.{js,jsx}', {
-    cwd: join(ROOT, folder),
-    ignore: ['node_modules', 'dist*/**', 'test'],
+  const files = await glob(`${folder}/**/*.{js,jsx}`, {
+    cwd: ROOT,
+    ignore: [`${folder}/{node_modules,dist*,test}/**`],
   });
 
   for (const file of files.sort()) {
-    const source = await readFile(join(ROOT, folder, file), 'utf8');
+    const source = await readFile(join(ROOT, file), 'utf8');
     const tree = parse(source, { sourceType: 'module', plugins: ['jsx'] });
 
     traverseFast(tree, (node) => {
       if (node.type !== 'CallExpression') return;
 
-      for (const key of keysOfCall(node)) {
-        if (!phrases.has(key)) phrases.set(key, `${folder}/${file}`);
+      for (const phrase of phrasesOfCall(node)) {
+        phrases.set(phrase.key, { ...phrase, file });
       }
     });
   }
@@ -58,31 +63,33 @@ async function collectPhrases(folder) {
 export const readCatalog = async (path) =>
   JSON.parse(await readFile(join(ROOT, path), 'utf8'));
 
-/** For each catalog, the phrases that it lacks and those that nothing uses. */
-export async function compareCatalogs() {
+async function matchCatalog(folder, shared) {
+  const path = CATALOGS[folder];
+  const catalog = await readCatalog(path);
+  const needed = await collectPhrases(folder);
+
+  if (folder !== SHARED) {
+    for (const key of shared.keys()) needed.delete(key);
+  }
+
+  return {
+    path,
+    phrases: [...needed.values()].map((phrase) => ({
+      ...phrase,
+      spanish: catalog[phrase.key],
+    })),
+    stale: Object.keys(catalog).filter((key) => !needed.has(key)),
+  };
+}
+
+/**
+ * For each catalog, the phrases that belong in it, with their Spanish where it
+ * has any, and the `stale` keys that nothing uses.
+ */
+export async function matchCatalogs() {
   const shared = await collectPhrases(SHARED);
 
-  const neededIn = async (folder) =>
-    folder === SHARED
-      ? shared
-      : new Map(
-          [...(await collectPhrases(folder))].filter(
-            ([key]) => !shared.has(key),
-          ),
-        );
-
   return Promise.all(
-    Object.entries(CATALOGS).map(async ([folder, path]) => {
-      const needed = await neededIn(folder);
-      const catalog = await readCatalog(path);
-
-      return {
-        path,
-        missing: [...needed]
-          .filter(([key]) => !catalog[key])
-          .map(([key, file]) => ({ key, file })),
-        stale: Object.keys(catalog).filter((key) => !needed.has(key)),
-      };
-    }),
+    Object.keys(CATALOGS).map((folder) => matchCatalog(folder, shared)),
   );
 }

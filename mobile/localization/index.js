@@ -5,6 +5,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { markLanguage } from './markLanguage';
+
 /** Each is named in its own language, so that its speakers can find it. */
 export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
@@ -30,4 +32,6 @@ export async function showLanguage(language) {
   }
 
   await i18n.changeLanguage(language);
+
+  markLanguage(language);
 }

@@ -1,4 +1,5 @@
 import { msg } from '../language.js';
+import { describeSkipReason } from '../schedule/jobs.js';
 
 export const INVOICE_STATUSES = {
   draft: msg('Draft'),
@@ -26,8 +27,13 @@ const LINES = {
 };
 
 /** A one-off charge is in the office's own words. */
-export const describeLine = ({ kind, name }, t) =>
-  kind in LINES ? t(LINES[kind], { name }) : name;
+export function describeLine({ kind, name }, t) {
+  if (!(kind in LINES)) return name;
+
+  return t(LINES[kind], {
+    name: kind === 'skip_fee' ? describeSkipReason(name, t) : name,
+  });
+}
 
 /** The day of the visit, or the days of the month, that an invoice is for. */
 export function describeService({ serviceDate, serviceEndDate }, format, t) {

@@ -44,9 +44,14 @@ const KEYWORDS = {
     'optout',
     'cancel',
     'unsubscribe',
+    'alto',
+    'baja',
+    'cancelar',
+    'detener',
+    'parar',
   ],
   start: ['start', 'unstop'],
-  help: ['help', 'info'],
+  help: ['help', 'info', 'ayuda'],
 };
 
 /** `stop`, `start` or `help` where a reply is one of their words, or null. */

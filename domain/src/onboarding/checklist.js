@@ -22,7 +22,7 @@ export const STAGES = {
   at_risk: { label: msg('At risk') },
   needs_info: { label: msg('Needs info') },
   ready: { label: msg('Ready') },
-  complete: { label: msg('Complete') },
+  complete: { label: msg('Completed') },
 };
 
 /** What customers can do themselves, and so what they are reminded of. */
@@ -78,6 +78,13 @@ function statesOf(facts) {
   return states;
 }
 
+/**
+ * Without an address file every pin starts out approximate, which says nothing
+ * about this home, and the driver navigates by its street address.
+ */
+const endangersVisit = (item, { pinSource, hasAddressFile }) =>
+  item !== 'pin' || hasAddressFile || !pinSource;
+
 /** Works out `{states, stage, blockers}` from what the records say. */
 export function assess(facts, today) {
   const states = statesOf(facts);
@@ -100,14 +107,14 @@ export function assess(facts, today) {
     return result('missed', ['firstClean', ...AHEAD_OF_THE_VISIT]);
   }
 
-  if (!AHEAD_OF_THE_VISIT.some((item) => isGap(states[item]))) {
-    return result('ready', []);
-  }
+  const gaps = AHEAD_OF_THE_VISIT.filter((item) => isGap(states[item]));
 
-  return result(
-    daysLeft <= RISK_DAYS ? 'at_risk' : 'needs_info',
-    AHEAD_OF_THE_VISIT,
-  );
+  if (gaps.length === 0) return result('ready', []);
+
+  const isAtRisk =
+    daysLeft <= RISK_DAYS && gaps.some((item) => endangersVisit(item, facts));
+
+  return result(isAtRisk ? 'at_risk' : 'needs_info', gaps);
 }
 
 export const leftForCustomer = ({ blockers }) =>

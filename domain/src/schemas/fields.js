@@ -6,6 +6,19 @@ import { MAX_CENTS } from '../money.js';
 
 const TOO_LONG = msg('This is too long');
 
+function plainMessage({ code, origin }) {
+  if (code === 'invalid_value') return msg('Choose one');
+  if (code === 'too_big' && origin === 'string') return TOO_LONG;
+  if (code === 'too_big') return msg('This is too large');
+  if (code === 'too_small' && origin === 'number')
+    return msg('This is too small');
+
+  return msg("This is missing or can't be used");
+}
+
+// For rules with no message, since zod's own are technical and in English.
+z.config({ customError: plainMessage });
+
 export const id = z.guid(msg('Choose one'));
 
 export const text = (max) =>

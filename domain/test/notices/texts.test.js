@@ -33,6 +33,8 @@ describe('keywords', () => {
     ['cancel', 'stop'],
     ['UNSTOP', 'start'],
     ['Info?', 'help'],
+    ['¡Alto!', 'stop'],
+    ['Ayuda', 'help'],
     ["Don't stop by the side gate", null],
     ['Cancel Tuesday', null],
   ])('reads %j as %s', (reply, keyword) => {

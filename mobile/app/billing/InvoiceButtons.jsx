@@ -70,7 +70,7 @@ export function InvoiceButtons({ invoice, onSheet }) {
     return [
       isOwner &&
         invoice.payments.length > 0 && {
-          label: t('Refund'),
+          label: t('Refund', { context: 'verb' }),
           icon: 'arrow-u-left-top',
           variant: 'outline',
           onPress: () => onSheet({ name: 'refund' }),

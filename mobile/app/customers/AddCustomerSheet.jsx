@@ -23,6 +23,7 @@ const BLANK = {
   email: '',
   phone: '',
   smsConsent: false,
+  language: 'en',
   zoneId: null,
   bins: ONE_BIN,
   planId: null,

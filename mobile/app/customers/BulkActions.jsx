@@ -61,7 +61,11 @@ export function BulkActions({ selection }) {
   const messageSheet = useDisclosure();
 
   const actions = [
-    { label: t('Tag'), icon: 'label-outline', onPress: tagSheet.open },
+    {
+      label: t('Tag', { context: 'verb' }),
+      icon: 'label-outline',
+      onPress: tagSheet.open,
+    },
     {
       label: t('Message'),
       icon: 'message-outline',

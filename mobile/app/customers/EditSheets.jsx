@@ -55,6 +55,7 @@ export function ContactSheet({ customer, onClose }) {
     email: customer.email ?? '',
     phone: format.phone(customer.phone ?? ''),
     smsConsent: customer.smsConsent,
+    language: customer.language,
     zoneId: customer.zoneId,
     taxExempt: customer.taxExempt,
   });

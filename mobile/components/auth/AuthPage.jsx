@@ -7,10 +7,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLanguageChoice } from '../../hooks/auth';
 import { makeStyles, useLayout, useTheme } from '../../hooks/ui';
 import {
-  Button,
   Gradient,
   IconButton,
   Logo,
@@ -20,25 +18,11 @@ import {
   Stack,
   Text,
 } from '../ui';
+import { LanguageSwitch } from './LanguageSwitch';
 import { LoginChoice } from './LoginChoice';
 
 const CARD_WIDTH = 460;
 const CARD_FROM = 600;
-
-function LanguageSwitch() {
-  const { options, value, onChange } = useLanguageChoice();
-  const other = options.find((option) => option.value !== value);
-
-  return (
-    <Button
-      variant="onHeader"
-      size="small"
-      icon="translate"
-      label={other.label}
-      onPress={() => onChange(other.value)}
-    />
-  );
-}
 
 /** The frame of every page that leads to a sign-in, given as `signIn`. */
 export function AuthPage({ title, subtitle, signIn, onBack, children }) {
@@ -66,7 +50,7 @@ export function AuthPage({ title, subtitle, signIn, onBack, children }) {
                   onPress={onBack}
                 />
               )}
-              <LanguageSwitch />
+              <LanguageSwitch variant="onHeader" size="small" />
             </Row>
 
             <Stack

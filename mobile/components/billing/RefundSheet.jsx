@@ -40,7 +40,7 @@ export function RefundSheet({ invoice: { payments }, ...sheet }) {
       submitLabel={
         isPossible
           ? t('Refund {{amount}}', { amount: format.money(cents) })
-          : t('Refund')
+          : t('Refund', { context: 'verb' })
       }
       danger
     >

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
+import { LANGUAGE_OPTIONS } from '../../localization';
 import { Banner, CheckboxField, Chip, ChipsField, Row, TextField } from '../ui';
 
 const LIKENESSES = {
@@ -123,6 +124,13 @@ export function ContactFields({ form, check, offersTexts, onOpenDuplicate }) {
           label={t('They agreed to get texts at this number')}
         />
       )}
+
+      <ChipsField
+        control={control}
+        name="language"
+        label={t("Customer's language")}
+        options={LANGUAGE_OPTIONS}
+      />
 
       {check?.duplicates.map(({ id, name, streetLine, status, likeness }) => (
         <Banner

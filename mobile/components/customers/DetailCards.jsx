@@ -53,6 +53,10 @@ export function ContactCard({ customer, offersTexts, onEdit }) {
         hint={!customer.marketingEmail && t('Unsubscribed from offers')}
       />
       <DetailLine
+        icon="translate"
+        text={customer.language === 'es' && t('Prefers Spanish')}
+      />
+      <DetailLine
         icon="account-plus-outline"
         text={[t(ORIGINS[origin].label), source].filter(Boolean).join(' · ')}
         hint={format.dateTime(createdAt, 'full')}

@@ -39,13 +39,20 @@ function useBulkSend(send) {
           defaultValue_one: 'Sent to {{count}} customer.',
         }),
       alreadyToday &&
-        t('{{count}} already got one today.', { count: alreadyToday }),
+        t('{{count}} already got one today.', {
+          count: alreadyToday,
+          defaultValue_one: '{{count}} already got one today.',
+        }),
       unreachable &&
         t("{{count}} can't be reached by email or text.", {
           count: unreachable,
+          defaultValue_one: "{{count}} can't be reached by email or text.",
         }),
       nothingToDo &&
-        t('{{count}} had nothing left to do.', { count: nothingToDo }),
+        t('{{count}} had nothing left to do.', {
+          count: nothingToDo,
+          defaultValue_one: '{{count}} had nothing left to do.',
+        }),
     ].filter(Boolean);
 
     if (lines.length > 0) toast[sent ? 'success' : 'info'](lines.join(' '));

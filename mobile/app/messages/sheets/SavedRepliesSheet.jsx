@@ -50,7 +50,7 @@ function ReplyEditor({ reply: { id, title = '', text = '' }, onClose }) {
         control={form.control}
         name="text"
         multiline
-        label={t('Reply')}
+        label={t('Reply', { context: 'noun' })}
         hint={t("{{field}} becomes the customer's first name.", {
           field: NAME_FIELD,
         })}

@@ -53,7 +53,12 @@ function Calendar({ label, value, min, max, onChange, onClose }) {
       title={label}
       size="small"
       onClose={onClose}
-      footer={<Button label={t('Done')} onPress={() => finish(shown)} />}
+      footer={
+        <Button
+          label={t('Done', { context: 'button' })}
+          onPress={() => finish(shown)}
+        />
+      }
     >
       <DateTimePicker
         {...dates}

@@ -104,7 +104,7 @@ function itemize(invoice, { t, format }) {
     [t('Total'), invoice.amountCents],
     [t('Paid with gift money'), giftCents],
     [t('Paid with credit'), creditCents],
-    [t('Paid'), paidCents - giftCents - creditCents],
+    [t('Paid', { context: 'amount' }), paidCents - giftCents - creditCents],
     [t('Refunded'), invoice.refundedCents],
     [t('Amount due'), dueOn(invoice)],
   ]

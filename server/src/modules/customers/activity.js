@@ -1,5 +1,7 @@
 import { createFormat } from '@curbloop/domain/format';
 import { describeBins } from '@curbloop/domain/plans';
+import { describeCancelReason } from '@curbloop/domain/schedule/cancel-reasons';
+import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 
 import { currentLanguage, t } from '#platform';
 
@@ -7,8 +9,8 @@ import { Activity } from './models.js';
 
 /**
  * Adds `{customerId, jobId?, text, values?, at?}` lines to timelines, in the
- * caller's name. Values named `…Date`, `…Cents`, `…Phone`, `…Bins` or `…Label`
- * are put in the reader's words when read.
+ * caller's name. Values named `…Date`, `…Cents`, `…Phone`, `…Bins`, `…Label`,
+ * `skipReason` or `cancelReason` are put in the reader's words when read.
  */
 export async function recordActivity(ctx, entries) {
   await Activity.of(ctx).createMany(
@@ -30,6 +32,8 @@ function inWords(name, value, format) {
   if (/cents$/i.test(name)) return format.money(value);
   if (/phone$/i.test(name)) return format.phone(value);
   if (/label$/i.test(name)) return t(value);
+  if (name === 'skipReason') return describeSkipReason(value, t);
+  if (name === 'cancelReason') return describeCancelReason(value, t);
   if (/bins$/i.test(name) && Array.isArray(value))
     return describeBins(value, t);
 

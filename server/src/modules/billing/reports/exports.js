@@ -50,7 +50,7 @@ const REPORTS = {
       [t('Subtotal'), (row) => row.amountCents - row.taxCents],
       [t('Sales tax'), (row) => row.taxCents],
       [t('Total'), (row) => row.amountCents],
-      [t('Paid'), (row) => row.paidCents],
+      [t('Paid', { context: 'amount' }), (row) => row.paidCents],
       [t('Refunded'), (row) => row.refundedCents],
       [t('Amount due'), dueOn],
       [t('Date paid'), (row) => row.paidDate],

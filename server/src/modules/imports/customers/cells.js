@@ -22,7 +22,7 @@ function choice(meanings, message) {
   };
 }
 
-const YES = 'yes y true t 1 x';
+const YES = 'yes y true t 1 x si';
 const NO = 'no n false f 0';
 
 export const readYesOrNo = choice(
@@ -35,11 +35,14 @@ export const readYesOrNo = choice(
 
 export const readStatus = choice(
   [
-    ['active', `${YES} active current customer subscribed pastdue`],
-    ['paused', 'paused pause hold onhold suspended'],
-    ['cancelled', `${NO} cancelled canceled inactive archived former closed`],
-    ['lead', 'lead prospect quote quoted'],
-    ['waitlist', 'waitlist waitlisted waiting waitinglist'],
+    ['active', `${YES} active current customer subscribed pastdue activo`],
+    ['paused', 'paused pause hold onhold suspended enpausa'],
+    [
+      'cancelled',
+      `${NO} cancelled canceled inactive archived former closed cancelado`,
+    ],
+    ['lead', 'lead prospect quote quoted prospecto'],
+    ['waitlist', 'waitlist waitlisted waiting waitinglist listadeespera'],
   ],
   msg(
     '"{{value}}" is not a status. Use active, paused, cancelled, lead or waitlist.',
@@ -48,13 +51,13 @@ export const readStatus = choice(
 
 export const readWeekday = choice(
   [
-    'sunday sundays sun su',
-    'monday mondays mon mo m',
-    'tuesday tuesdays tues tue tu',
-    'wednesday wednesdays weds wed we w',
-    'thursday thursdays thurs thur thu th',
-    'friday fridays fri fr f',
-    'saturday saturdays sat sa',
+    'sunday sundays sun su domingo',
+    'monday mondays mon mo m lunes',
+    'tuesday tuesdays tues tue tu martes',
+    'wednesday wednesdays weds wed we w miercoles',
+    'thursday thursdays thurs thur thu th jueves',
+    'friday fridays fri fr f viernes',
+    'saturday saturdays sat sa sabado',
   ].map((words, weekday) => [weekday, words]),
   msg('"{{value}}" is not one day of the week.'),
 );

@@ -128,9 +128,9 @@ export async function cancelSubscription(ctx, subscription, { reason } = {}) {
 
   return finish(ctx, subscription, 'cancelled', {
     text: reason
-      ? msg('Cancelled the plan: {{reason}}')
+      ? msg('Cancelled the plan: {{cancelReason}}')
       : msg('Cancelled the plan'),
-    values: { reason },
+    values: { cancelReason: reason },
   });
 }
 

@@ -29,8 +29,8 @@ async function reportSkips(ctx, jobs) {
   await recordForJobs(
     ctx,
     jobs,
-    msg('Skipped the visit on {{date}}: {{reason}}'),
-    (job) => ({ reason: job.skipReason }),
+    msg('Skipped the visit on {{date}}: {{skipReason}}'),
+    ({ skipReason }) => ({ skipReason }),
   );
   await settleAfter(ctx, jobs);
 
