@@ -66,7 +66,7 @@ test('gift cards print ten to a Letter page, each on its Avery 5371 card', async
   }
 
   const overflowing = await cards[0]
-    .locator('.face, .front, .words, footer')
+    .locator('.face, .front, .words, footer, footer p')
     .evaluateAll((parts) =>
       parts
         .filter(

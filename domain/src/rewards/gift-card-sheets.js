@@ -34,7 +34,7 @@ const TEMPLATE = `<!doctype html>
   footer div { display: flex; align-items: baseline; justify-content: space-between }
   code { font: bold 12.5pt/1.2 Menlo, Consolas, 'DejaVu Sans Mono', monospace; letter-spacing: 0.5pt }
   footer b { color: #0b7954 }
-  footer p { max-height: 17pt; margin-top: 1pt; overflow: hidden; overflow-wrap: anywhere }
+  footer p { max-height: 17pt; margin-top: 1pt; overflow: hidden; word-break: break-all }
 </style>
 </head>
 <body>

@@ -27,16 +27,17 @@ export async function listReferrers(ctx, { q, cursor, limit }) {
   const [rank, sortName, id] =
     decodeCursor(cursor, SORT_KEYS.length) ?? BEFORE_EVERYONE;
 
-  // Those with no sign-ups are most people, and are read in their index's order.
+  // Referrers are read by id and the rest in index order, so nothing reads all.
   const rows = await ctx.sql(
     `WITH tallies AS (
        SELECT referrer_id, ${TALLIES} FROM referrals
        WHERE company_id = $companyId GROUP BY referrer_id
      )
-     SELECT ${WHO}, -signups AS rank, signups, conversions, "earnedCents"
-     FROM tallies JOIN customers ON customers.id = referrer_id
-     WHERE ${where}
-       AND (-signups, sort_name, customers.id) > ($rank, $sortName, $id)
+     SELECT who.*, -signups AS rank, signups, conversions, "earnedCents"
+     FROM tallies, LATERAL (
+       SELECT ${WHO} FROM customers WHERE id = referrer_id AND ${where} LIMIT 1
+     ) AS who
+     WHERE (-signups, "sortName", id) > ($rank, $sortName, $id)
      UNION ALL (
        SELECT ${WHO}, 0, 0, 0, 0 FROM customers
        WHERE ${where} AND id NOT IN (SELECT referrer_id FROM tallies)
