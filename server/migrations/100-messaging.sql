@@ -20,6 +20,8 @@ CREATE TABLE threads (
   -- leave them alone, or they would bury the inbox.
   preview_seq integer,
   active_at timestamptz NOT NULL,
+  -- While a job to ring bells is waiting, it also serves later messages.
+  alerts_queued boolean NOT NULL DEFAULT false,
   -- The office reads and answers a customer as one.
   inbound_seq integer NOT NULL DEFAULT 0,
   office_read_seq integer NOT NULL DEFAULT 0,

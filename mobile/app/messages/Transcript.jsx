@@ -65,9 +65,9 @@ export function Transcript({ thread, people, transcript, onReply, onEdit }) {
     openedAt: now(),
   }));
   const [{ name, messageId, ...sheet }, setSheet] = useState({});
-  const { query, messages, place, isAway, lastSeq, jumpTo } = transcript;
+  const { query, messages, place, isAway, seqToRead, jumpTo } = transcript;
 
-  useReadMark(thread, isAway || transcript.hasNewer ? 0 : lastSeq);
+  useReadMark(thread, isAway || transcript.hasNewer ? 0 : seqToRead);
 
   const rows = useMemo(
     () => rowsOf(messages, { ...opening, userId, timeZone: company.timeZone }),

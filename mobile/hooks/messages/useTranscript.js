@@ -51,6 +51,10 @@ export function useTranscript(thread, startSeq) {
     [items, refused, pending, me],
   );
 
+  // One's own messages are never unread, so sending one moves no mark.
+  const lastToRead =
+    items?.findLast(({ senderId }) => senderId !== me.userId) ?? items?.[0];
+
   const extend = (end) => () => {
     if (query.data?.[end] && !extension.isPending) extension.mutate(end);
   };
@@ -70,7 +74,7 @@ export function useTranscript(thread, startSeq) {
   return {
     query,
     messages,
-    lastSeq: items?.at(-1)?.seq ?? 0,
+    seqToRead: lastToRead?.seq ?? 0,
     hasOlder,
     hasNewer,
     isExtending: extension.isPending,

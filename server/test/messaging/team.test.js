@@ -251,6 +251,24 @@ it('alerts someone off shift only by mention, direct message or announcement', a
   ]);
 });
 
+it('rings once for a burst of chatter, and loses no mention inside it', async () => {
+  const { sam, dee, everyone } = await openCrew(server);
+  const texts = ['One', 'Two', `Call me, @${dee.name}`, 'Four', 'Five', 'Six'];
+
+  await startShift(server, dee);
+  await Promise.all(texts.map((text) => say(sam, everyone, text)));
+
+  const alerts = await alertsOf(server, dee);
+
+  expect(alerts.map(({ kind }) => kind).sort()).toEqual(['mention', 'message']);
+
+  await say(sam, everyone, 'Seven');
+
+  expect(await alertsOf(server, dee)).toContainEqual(
+    expect.objectContaining({ kind: 'message', body: 'Seven' }),
+  );
+});
+
 it('keeps an announcement waiting until each person acknowledges it', async () => {
   const { owner, sam, dee, rafa, everyone } = await openCrew(server);
   const announcement = { kind: 'announcement', text: 'Freeze until 9' };

@@ -1,11 +1,13 @@
 import { ROLE_THREADS, whoToAlert } from '@curbloop/domain/messaging/threads';
 import { summarize } from '@curbloop/domain/messaging/words';
 import { isOffice } from '@curbloop/domain/roles';
+import { Op } from 'sequelize';
 
-import { activeMembers, Login, presentMember } from '../accounts/index.js';
-import { alertUsers } from '../notifications/index.js';
+import { activeMembers, presentMember } from '../accounts/index.js';
+import { alertUsers, withdrawAlerts } from '../notifications/index.js';
+import { teamIn } from './access.js';
 import { Message, Reader, Thread } from './models.js';
-import { excerptOf } from './present-messages.js';
+import { excerptOf, namesOf } from './present-messages.js';
 
 export const pathOf = (thread) => `/messages?threadId=${thread.id}`;
 
@@ -17,7 +19,7 @@ export const topicsOf = ({ id }) => ({
   stop_report: `thread ${id} report`,
 });
 
-/** Keeps an alert from landing just after its message has been read. */
+/** Keeps an alert from landing just after its message is read or deleted. */
 export const lockAlerts = (ctx, thread) => ctx.lock(`alerts ${thread.id}`);
 
 function recipientsOf({ message, thread, team, mutedIds }) {
@@ -54,8 +56,8 @@ function titleOf(kind, thread, name, t) {
   return t('{{name}} in {{group}}', { name, group });
 }
 
-async function sendAlerts(ctx, thread, message) {
-  const sender = await Login.of(ctx).find(message.senderId);
+/** Gives a function that says whose bell a message should ring. */
+async function loadRecipients(ctx, thread) {
   const team = (await activeMembers(ctx)).map(presentMember);
   const readers = await Reader.of(ctx).findAll({
     where: { threadId: thread.id },
@@ -63,44 +65,97 @@ async function sendAlerts(ctx, thread, message) {
 
   const idsWhere = (test) => readers.filter(test).map(({ userId }) => userId);
   const mutedIds = idsWhere(({ muted }) => muted);
-  const seenIds = idsWhere(({ readSeq }) => readSeq >= message.seq);
 
-  const recipients = recipientsOf({ message, thread, team, mutedIds }).filter(
-    (id) => id !== sender.id && !seenIds.includes(id),
+  return (message) => {
+    const seenIds = idsWhere(({ readSeq }) => readSeq >= message.seq);
+
+    return recipientsOf({ message, thread, team, mutedIds }).filter(
+      (id) => id !== message.senderId && !seenIds.includes(id),
+    );
+  };
+}
+
+/** Of messages given newest first, each person gets the latest of this kind. */
+function alertsOfKind(kind, messages, recipientsFor) {
+  const alerted = new Set();
+
+  return messages.flatMap((message) => {
+    const userIds = recipientsFor(message).filter(
+      (id) => !alerted.has(id) && kindFor(id, message) === kind,
+    );
+
+    userIds.forEach((id) => alerted.add(id));
+
+    return userIds.length > 0 ? { kind, message, userIds } : [];
+  });
+}
+
+async function sendAlerts(ctx, thread, messages) {
+  const topics = topicsOf(thread);
+  const recipientsFor = await loadRecipients(ctx, thread);
+  const alerts = Object.keys(topics).flatMap((kind) =>
+    alertsOfKind(kind, messages, recipientsFor),
+  );
+  const senders = await namesOf(
+    ctx,
+    alerts.map(({ message }) => message.senderId),
   );
 
-  for (const [kind, topic] of Object.entries(topicsOf(thread))) {
-    const userIds = recipients.filter((id) => kindFor(id, message) === kind);
-
-    if (userIds.length === 0) continue;
+  for (const { kind, message, userIds } of alerts) {
+    const { name } = senders.get(message.senderId);
 
     await alertUsers(
       ctx,
       { userIds },
       {
         kind,
-        topic,
+        topic: topics[kind],
         key: message.id,
         path: pathOf(thread),
-        title: ({ t }) => titleOf(kind, thread, sender.name, t),
+        title: ({ t }) => titleOf(kind, thread, name, t),
         body: (reader) => excerptOf(summarize(message, reader)),
       },
     );
   }
 }
 
-/** A job, so that sending a message doesn't wait for the bell. */
-export const alertAboutMessage = (ctx, { id }) =>
-  ctx.transaction(async () => {
-    const message = await Message.of(ctx).findOne({
-      where: { id, deletedAt: null },
-      lock: true,
+/**
+ * A job, so that sending doesn't wait for the bell. It serves every message
+ * that came before it began, and the next message queues another.
+ */
+export async function alertAboutMessages(ctx, { threadId, fromSeq }) {
+  const [thread] = await Thread.of(ctx).update(
+    { alertsQueued: false },
+    { where: { id: threadId } },
+  );
+
+  if (!thread) return;
+
+  await ctx.transaction(async () => {
+    await lockAlerts(ctx, thread);
+
+    const messages = await Message.of(ctx).findAll({
+      where: {
+        threadId,
+        seq: { [Op.between]: [fromSeq, thread.lastSeq] },
+        senderId: { [Op.ne]: null },
+        deletedAt: null,
+      },
+      order: [['seq', 'DESC']],
     });
 
-    if (!message) return;
-
-    const thread = await Thread.of(ctx).find(message.threadId);
-
-    await lockAlerts(ctx, thread);
-    await sendAlerts(ctx, thread, message);
+    await sendAlerts(ctx, thread, messages);
   });
+}
+
+/** Takes back the alerts about these messages, which are being deleted. */
+export async function withdrawMessageAlerts(ctx, thread, messageIds) {
+  const team = await teamIn(ctx, thread);
+
+  await lockAlerts(ctx, thread);
+  await withdrawAlerts(
+    ctx,
+    [...thread.userIds, ...team.map(({ userId }) => userId)],
+    messageIds,
+  );
+}

@@ -6,8 +6,7 @@ import {
 
 import { conflict, fieldError, forbidden, t } from '#platform';
 
-import { withdrawAlerts } from '../notifications/index.js';
-import { teamIn } from './access.js';
+import { withdrawMessageAlerts } from './alerts.js';
 import { Message } from './models.js';
 import { reviseMessage, searchTextOf } from './posting.js';
 import { mentionsOf } from './sending.js';
@@ -75,13 +74,8 @@ export async function deleteMessage(ctx, locked) {
     pinnedAt: null,
     deletedAt: ctx.now(),
   });
-  const team = await teamIn(ctx, thread);
 
-  await withdrawAlerts(
-    ctx,
-    [...thread.userIds, ...team.map(({ userId }) => userId)],
-    message.id,
-  );
+  await withdrawMessageAlerts(ctx, thread, [message.id]);
 
   return marker;
 }

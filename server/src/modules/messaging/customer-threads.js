@@ -2,8 +2,7 @@ import { OFFICE } from '@curbloop/domain/roles';
 import { Op } from 'sequelize';
 
 import { removePhotos } from '../media/index.js';
-import { withdrawAlerts } from '../notifications/index.js';
-import { teamIn } from './access.js';
+import { withdrawMessageAlerts } from './alerts.js';
 import { Message, Thread } from './models.js';
 
 export const openCustomerThreads = (ctx, { customers }) =>
@@ -79,15 +78,14 @@ export function announceThreads(ctx, threads) {
 
 export async function emptyCustomerThread(ctx, { customer }) {
   const thread = await lockCustomerThread(ctx, customer.id);
-  const office = await teamIn(ctx, thread);
   const written = await Message.of(ctx).findAll({
     where: { threadId: thread.id, senderId: { [Op.ne]: null } },
   });
   const paths = written.flatMap(({ photoPath }) => photoPath ?? []);
 
-  await withdrawAlerts(
+  await withdrawMessageAlerts(
     ctx,
-    office.map(({ userId }) => userId),
+    thread,
     written.map(({ id }) => id),
   );
 

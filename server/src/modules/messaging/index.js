@@ -1,4 +1,4 @@
-import { alertAboutMessage } from './alerts.js';
+import { alertAboutMessages } from './alerts.js';
 import { copyNotices, followDeliveries } from './automatic-messages.js';
 import {
   emptyCustomerThread,
@@ -45,7 +45,7 @@ export const messagingModule = {
     'text.received': receiveText,
   },
   jobs: {
-    'message-alert': { handle: alertAboutMessage },
+    'message-alert': { handle: alertAboutMessages },
     'remove-message-photos': { handle: removeMessagePhotos },
   },
   sweeps: [emailUnreadReplies],

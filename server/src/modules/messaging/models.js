@@ -17,6 +17,7 @@ export const Thread = defineTable('threads', {
   revision: INTEGER,
   previewSeq: INTEGER,
   activeAt: DATE,
+  alertsQueued: BOOLEAN,
   inboundSeq: INTEGER,
   officeReadSeq: INTEGER,
   needsReply: BOOLEAN,

@@ -35,14 +35,19 @@ export async function postMessage(ctx, thread, fields) {
 
   if (!message) throw conflict('id_taken', t('Another message has this id'));
 
+  const needsJob = Boolean(message.senderId) && !thread.alertsQueued;
+
   await thread.update({
     lastSeq: seq,
     previewSeq: seq,
     revision,
     activeAt: message.createdAt,
+    ...(needsJob && { alertsQueued: true }),
   });
 
-  if (message.senderId) await ctx.enqueue('message-alert', { id: message.id });
+  if (needsJob) {
+    await ctx.enqueue('message-alert', { threadId: thread.id, fromSeq: seq });
+  }
 
   return publishMessage(ctx, 'message.new', thread, message);
 }

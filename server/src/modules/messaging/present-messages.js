@@ -34,8 +34,16 @@ const presentDelivery = ({ channel, status, reason }) => ({
   reason,
 });
 
-export const namesOf = (ctx, userIds) =>
-  Login.of(ctx).byIds(userIds, { attributes: ['id', 'name'] });
+/** A Map of `{name}` by user id. The caller's own takes no query. */
+export async function namesOf(ctx, userIds) {
+  const { actor } = ctx;
+  const logins = await Login.of(ctx).byIds(
+    userIds.filter((id) => id !== actor?.userId),
+    { attributes: ['id', 'name'] },
+  );
+
+  return actor ? logins.set(actor.userId, actor) : logins;
+}
 
 /** The same for everyone who may see them, so one socket event serves all. */
 export async function presentMessages(ctx, messages) {

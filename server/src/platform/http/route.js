@@ -14,6 +14,8 @@ export const PUBLIC = ['public'];
  * - `status`: of a successful answer, where that is not 200.
  * - `transaction`: false for a write that calls out or opens its own.
  * - `remembered`: false for a write whose answer must never be given again.
+ * - `knowsRepeats(input)`: true where the handler itself answers a repeat, as by
+ *   a record's own id, so that no `Idempotency-Key` has to be kept.
  * - `handle(ctx, {params, query, body, file, req})`: gives the answer.
  * - `deliver(ctx, answer, {req, res})`: a last look, after the commit.
  */

@@ -48,7 +48,7 @@ function act(ctx, route, req, file) {
 
   const handle = async () => (await route.handle(ctx, input)) ?? {};
   const handleOnce = () =>
-    route.remembered
+    route.remembered && !route.knowsRepeats?.(input)
       ? actOnce(ctx, input, handle, { inTransaction: route.transaction })
       : handle();
 

@@ -48,6 +48,7 @@ export const messageRoutes = [
     roles: SIGNED_IN,
     body: messageInput,
     status: 201,
+    knowsRepeats: ({ body }) => Boolean(body.id),
 
     async handle(ctx, { params, body }) {
       const { customerId } = ctx.actor;
