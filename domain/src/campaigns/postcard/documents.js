@@ -43,12 +43,15 @@ function side(name, recipient, { x, y, scale = 1 }) {
   );
 }
 
-const bothSides = (drawPage) => ['front', 'back'].map(drawPage);
+/** The front comes once, since a photo on every other page is slow to print. */
+const cardPages = (scale) => (recipients) => {
+  const corner = { x: BLEED, y: BLEED, scale };
 
-const cardPages = (scale) => (recipients) =>
-  (recipients ?? [null]).flatMap((recipient) =>
-    bothSides((name) => side(name, recipient, { x: BLEED, y: BLEED, scale })),
-  );
+  return [
+    side('front', null, corner),
+    ...(recipients ?? [null]).map((each) => side('back', each, corner)),
+  ];
+};
 
 function cropMarks({ x, y }) {
   const { gap, length } = CROP_MARK;
@@ -68,7 +71,7 @@ function cropMarks({ x, y }) {
 
 const letterPages = (recipients) =>
   inGroupsOf(LETTER_SLOTS.length, recipients ?? [null, null]).flatMap((pair) =>
-    bothSides((name) =>
+    ['front', 'back'].map((name) =>
       pair.map((recipient, index) => [
         side(name, recipient, LETTER_SLOTS[index]),
         cropMarks(LETTER_SLOTS[index]),
@@ -94,7 +97,9 @@ const labelPages = (recipients) =>
 export const PRINT_FORMATS = {
   card: {
     label: msg('6 × 4 cards'),
-    hint: msg('For a print shop: front, then back, with a 1/8 inch bleed.'),
+    hint: msg(
+      'For a print shop: the front once, then each back, with a 1/8 inch bleed.',
+    ),
     page: withBleed(1),
     perFile: 500,
     layOut: cardPages(1),
@@ -114,7 +119,7 @@ export const PRINT_FORMATS = {
       'Two cards a sheet, with crop marks. Print both sides at 100%, flipped on the long edge.',
     ),
     page: LETTER,
-    perFile: 500,
+    perFile: 50,
     layOut: letterPages,
   },
   labels: {

@@ -65,7 +65,7 @@ export function StartStop({ campaign }) {
           icon="play"
           label={t('Start campaign')}
           flex={!isWide}
-          disabled={steps.length === 0 || (sendsNow && count === undefined)}
+          disabled={steps.length === 0 || (sendsNow && !count)}
           loading={start.isPending}
           onPress={askToStart}
         />
