@@ -56,8 +56,15 @@ test('the office and a driver talk, settle a report and ride out a dead spot', a
     await write(office, 'Ice on the bridge', 'Announcement');
     await expect(logOf(office)).toContainText('Acknowledged by 0 of 1');
 
+    await button(phone, 'Back').click();
+    await button(phone, 'Today').click();
     await button(phone, 'Got it').click();
     await expect(logOf(office)).toContainText('Acknowledged by 1 of 1');
+    await expect(button(phone, 'Got it')).toBeHidden();
+
+    await button(phone, /^Messages/).click();
+    await button(phone, /^Everyone/).click();
+    await expect(logOf(phone)).toContainText('Ice on the bridge');
   });
 
   await test.step('the driver goes offline and comes back', async () => {
@@ -90,18 +97,22 @@ test('the office and a driver talk, settle a report and ride out a dead spot', a
 
   await test.step('a stop report, resolved in place', async () => {
     const [jobId] = route.stopIds;
+    const stop = phone.getByRole('main');
 
-    await driver.post('C/stop-reports', { reason: 'bins_not_out', jobId });
     await button(phone, 'Back').click();
-    await button(phone, /^Dispatch/).click();
+    await button(phone, 'Today').click();
+    await button(phone, /^Next stop/).click();
+    await button(phone, /^Tell the office/).click();
+    await button(phone, 'Bins not out').click();
 
     await button(office, /^Bins not out/).click();
     await button(office, 'Claim').click();
-    await expect(logOf(phone)).toContainText('Olive Owner is on it');
+    await expect(stop).toContainText('Olive Owner is on it');
     await expectAccessible(office);
 
     await button(office, 'Send to the end').click();
-    await expect(logOf(phone)).toContainText('Sent the stop to the end');
+    await expect(stop).toContainText('Sent the stop to the end');
+    await expect(stop).toContainText('Stop 3 of 3');
 
     expect((await day.reload(route)).stopIds.at(-1)).toBe(jobId);
   });

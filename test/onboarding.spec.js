@@ -1,10 +1,8 @@
 import { APPROVED_CARD } from '../dev/stand-ins/card-page.js';
-import {
-  addCustomer,
-  openCompany,
-  uploadPhoto,
-} from '../server/test/support/company.js';
+import { addCustomer, openCompany } from '../server/test/support/company.js';
+import { hire } from '../server/test/support/people.js';
 import { expect, PHONE, test } from './support/browser.js';
+import { completeNextStop } from './support/driving.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -71,12 +69,21 @@ test('a customer with nothing on file is followed until cleaned and paid', async
   });
 
   await test.step('her first visit is done', async () => {
-    const [job] = (await owner.get('C/jobs', { customerId: ana.id })).items;
-
-    await server.travelTo('2027-01-12 09:00');
-    await owner.post(`C/jobs/${job.id}/complete`, {
-      photoPaths: [await uploadPhoto(owner)],
+    const driver = await hire(server, owner, 'driver');
+    const routes = await owner.post('C/routes/auto-assign', {
+      date: '2027-01-12',
     });
+
+    await owner.post(`C/routes/${routes.items[0].id}/publish`);
+    await server.travelTo('2027-01-12 09:00');
+
+    const phone = await open(driver, '/today', PHONE);
+
+    await expect(button(phone, /^Next stop/)).toContainText(
+      /First visit.*Behind the hedge.*Gate 4412/,
+    );
+    await completeNextStop(phone);
+    await phone.getByText('The office has everything').waitFor();
   });
 
   await test.step('she rates it in one tap, and is complete', async () => {
