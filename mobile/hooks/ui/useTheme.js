@@ -1,11 +1,20 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { usePreferences } from '../../stores/preferences';
 import { themes } from '../../styles';
 
+// In a browser, useColorScheme subscribes again on every render of every
+// component, and misses a change that falls in between.
+const useSystem = create((set) => {
+  Appearance.addChangeListener(set);
+
+  return { colorScheme: Appearance.getColorScheme() };
+});
+
 export function useTheme() {
   const choice = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme();
+  const system = useSystem(({ colorScheme }) => colorScheme);
   const scheme = choice === 'system' ? system : choice;
 
   return scheme === 'dark' ? themes.dark : themes.light;
