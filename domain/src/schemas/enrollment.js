@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ONE_BIN } from '../customers.js';
 import { MAX_SOURCE_LENGTH, STEPS } from '../enrollment/signup.js';
-import { msg } from '../language.js';
+import { LANGUAGES, msg } from '../language.js';
 import { emailedCode } from './accounts.js';
 import { binsInput } from './catalog.js';
 import { pinInput, placementInput } from './customers.js';
@@ -64,7 +64,7 @@ export const enrollmentInput = quoteInput.extend({
 /** A caller may have no email, and never gives the office a card. */
 export const phoneOrderInput = enrollmentInput
   .omit({ cardSetupId: true, position: true })
-  .extend({ email: optional(email) });
+  .extend({ email: optional(email), language: optional(z.enum(LANGUAGES)) });
 
 export const returningInput = z.object({
   email,

@@ -54,7 +54,6 @@ export function Enrollment({ navigation }) {
   return (
     <Screen
       title={t('Enrollment')}
-      subtitle={t('Customers book themselves')}
       width="wide"
       actions={actions}
       onRefresh={() =>
@@ -67,11 +66,9 @@ export function Enrollment({ navigation }) {
             <Stack>
               <ReadinessCard plans={onOffer} zones={zones.data.items} />
               <ShareCard plans={onOffer} />
-            </Stack>
-            <Stack>
-              <FunnelCard />
               <WaitlistCard />
             </Stack>
+            <FunnelCard />
           </Columns>
         )}
       </QueryState>

@@ -30,12 +30,12 @@ const STEP_LABELS = {
   done: msg('Booked'),
 };
 
-/** "door-hanger" is "Door hanger". */
+/** "truck-qr" is "Truck QR". */
 const nameSource = (source, t) =>
   source
     ? source
         .replace(/[-_]+/g, ' ')
-        .replace(/^./, (first) => first.toUpperCase())
+        .replace(/\bqr\b|^./g, (letters) => letters.toUpperCase())
     : t('Plain link');
 
 function Steps({ reached }) {
@@ -113,7 +113,7 @@ export function FunnelCard() {
 
   return (
     <Card
-      title={t('From visit to booking')}
+      title={t('Sign-up funnel')}
       action={
         <Button
           variant="quiet"

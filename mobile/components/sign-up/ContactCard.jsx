@@ -3,7 +3,8 @@ import spellChecker from '@zootools/email-spell-checker';
 import { useTranslation } from 'react-i18next';
 
 import { useDebounced } from '../../hooks/ui';
-import { Banner, Card, CheckboxField, TextField } from '../ui';
+import { LANGUAGE_OPTIONS } from '../../localization';
+import { Banner, Card, CheckboxField, ChipsField, TextField } from '../ui';
 
 const PAUSE_MS = 700;
 
@@ -63,6 +64,15 @@ export function ContactCard({ wizard, form }) {
         label={t('Mobile number (optional)')}
       />
 
+      {isPhoneOrder && (
+        <ChipsField
+          control={form.control}
+          name="language"
+          label={t("Customer's language")}
+          options={LANGUAGE_OPTIONS}
+        />
+      )}
+
       {sendsTexts && (
         <CheckboxField
           control={form.control}
@@ -70,7 +80,7 @@ export function ContactCard({ wizard, form }) {
           label={
             isPhoneOrder
               ? t('They agreed to texts, in these words')
-              : t('Text me reminders')
+              : t('Keep me posted by text')
           }
           hint={t(SMS_CONSENT, { companyName: company.name })}
         />

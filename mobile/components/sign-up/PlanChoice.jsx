@@ -1,4 +1,9 @@
-import { BILLING_MODES, FREQUENCIES, priceFor } from '@curbloop/domain/plans';
+import {
+  BILLING_MODES,
+  countExtraBins,
+  FREQUENCIES,
+  priceFor,
+} from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard, Text } from '../ui';
@@ -10,7 +15,7 @@ function describeRhythm({ name, frequency, billingMode }, t) {
 
   return [often !== name && often, t(BILLING_MODES[billingMode].label)]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 export function PlanChoice({ plan, bins, format, ...choice }) {
@@ -25,7 +30,7 @@ export function PlanChoice({ plan, bins, format, ...choice }) {
       value={format.price(priceFor(plan, bins))}
       valueHint={isOnce ? t('once') : t(BILLING_MODES[plan.billingMode].unit)}
     >
-      {choice.selected && plan.extraBinCents > 0 && (
+      {countExtraBins(plan, bins) > 0 && plan.extraBinCents > 0 && (
         <Text variant="caption" tone="brand">
           {t('{{count}} bins included, {{price}} per extra', {
             count: plan.binsIncluded,

@@ -1,19 +1,16 @@
 import { describeOffer } from '@curbloop/domain/rewards/referrals';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../hooks/ui';
-import { copyText } from '../../services/device/clipboard';
+import { useCopyLink } from '../../hooks/files/useCopyLink';
 import { canShare, shareLink } from '../../services/device/share';
 import { Button, Card, Text } from '../ui';
 
 export function ReferralInvite({ referral, company, format }) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const copyLink = useCopyLink();
   const url = referral.link;
 
-  async function copy() {
-    if (await copyText(url)) toast.success(t('Link copied'));
-  }
+  const copy = () => copyLink(url);
 
   const share = () =>
     shareLink({

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '../../hooks/ui';
 import { Banner, Button, Row, Screen, Stack, Text, WizardSteps } from '../ui';
 import { SubmitContext } from '../ui/contexts';
 
@@ -16,7 +15,6 @@ export function StepPage({
   ...heading
 }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const { company, index, backTo, waitReason } = wizard;
 
   const submit = form.submit(onSubmit);
@@ -30,7 +28,7 @@ export function StepPage({
     <>
       {form.formError && <Banner tone="error" message={form.formError} />}
 
-      <Row justify="end">
+      <Row>
         {price && (
           <Stack gap="none" flex role="status">
             <Text variant="heading">{price.amount}</Text>
@@ -42,7 +40,7 @@ export function StepPage({
 
         <Button
           label={submitLabel ?? t('Continue')}
-          flex={!price || !isWide}
+          flex
           loading={form.isSubmitting || isBusy}
           onPress={submit}
         />

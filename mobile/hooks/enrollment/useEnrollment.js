@@ -4,8 +4,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { enrollmentApi } from '../../services/api/enrollment';
-import { inlineImage } from '../../utils/inlineImage';
 import { useAction, useFormat, useMe } from '../data';
+import { useInlineImage } from '../files';
 
 export const useEnrollmentChoices = () =>
   useQuery({
@@ -32,11 +32,7 @@ export function useFlyer({ plans, url }) {
   const format = useFormat();
   const { company } = useMe();
 
-  const logo = useQuery({
-    queryKey: ['media', company.logoPath],
-    queryFn: () => inlineImage(company.logoUrl),
-    enabled: Boolean(company.logoUrl),
-  });
+  const logo = useInlineImage(company.logoUrl);
 
   return logo.isLoading
     ? null

@@ -20,6 +20,7 @@ export const BLANK_DRAFT = {
   name: '',
   email: '',
   phone: '',
+  language: null,
   smsConsent: false,
   placement: null,
   placementNote: '',
@@ -58,6 +59,7 @@ export const contactOf = (draft, home) => ({
   name: draft.name,
   email: draft.email,
   phone: draft.phone,
+  language: draft.language,
   smsConsent: draft.smsConsent,
 });
 

@@ -68,10 +68,10 @@ function useFunnelCount(
  * Takes up what the link carries, and counts the visit. While an emailed link's
  * answers are being fetched, it gives their query.
  */
-export function useArrival(wizard, isReturning) {
+export function useArrival(wizard) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isResuming = Boolean(useRoute().params?.resume) && isReturning;
+  const isResuming = Boolean(useRoute().params?.resume) && wizard.isReturning;
 
   const savedForm = useQuery({
     queryKey: ['enrollment', 'saved-form'],

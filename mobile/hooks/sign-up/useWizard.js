@@ -63,6 +63,7 @@ export function useWizard(slug, mode) {
     format: useFormat(page.data?.company.timeZone),
     isOnline,
     isPhoneOrder,
+    isReturning: isReturning(),
     isPreview: mode === 'preview',
     api,
     asking,
@@ -74,7 +75,7 @@ export function useWizard(slug, mode) {
       setDraft({ ...BLANK_DRAFT, source: draft.source, outcome }),
   };
 
-  const savedForm = useArrival(wizard, isReturning());
+  const savedForm = useArrival(wizard);
   const awaited = [page, needsHome && home].find(
     (query) => query && !query.data,
   );

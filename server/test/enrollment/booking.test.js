@@ -125,7 +125,7 @@ describe('the address', () => {
       await read({ street: '418 maple ave', postcode: '30301-1234' }),
     ).toBe(ANA.address);
     expect(await read({ street: ANA.address })).toBe(ANA.address);
-    expect(await read({ street: '418 Maple Ave, Atlanta', unit: 'B' })).toBe(
+    expect(await read({ street: '418 Maple Ave, Atlanta', unit: 'b' })).toBe(
       '418 Maple Ave Unit B, Atlanta, GA 30301',
     );
   });

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { giveCard } from '../support/cards.js';
 import { createClient } from '../support/client.js';
-import { addCustomer } from '../support/company.js';
+import { addCustomer, uploadPhoto } from '../support/company.js';
 import { useServer } from '../support/use-server.js';
 import { ANA, BEN, issueGift, openForm } from './visitor.js';
 
@@ -138,6 +139,24 @@ describe('a known email', () => {
     expect(
       (await form.customers()).map(({ address }) => address).sort(),
     ).toEqual([ANA.address, BEN.address]);
+  });
+
+  it('cannot cancel and start again to get around a failed payment', async () => {
+    const form = await openForm(server);
+    const { owner } = form;
+    const { customer, job, signIn } = await form.enroll();
+    const ana = createClient(server.url, signIn);
+
+    await giveCard(ana, customer, { declines: true });
+    await owner.post(`C/jobs/${job.id}/complete`, {
+      photoPaths: [await uploadPhoto(owner)],
+    });
+    await server.finishJobs();
+    await owner.post(`C/customers/${customer.id}/cancel`, {});
+
+    for (const { address } of [ANA, BEN]) {
+      expect((await form.tryEnroll({ address }, ana)).body.code).toBe('unpaid');
+    }
   });
 
   it('is not proved by being signed in as someone else', async () => {

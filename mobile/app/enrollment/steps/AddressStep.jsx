@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LanguageSwitch } from '../../../components/auth';
 import { CodeNotes, CompanyIntro, StepPage } from '../../../components/sign-up';
 import {
   Banner,
@@ -145,6 +146,7 @@ export function AddressStep({ wizard }) {
           onPress={() => openPath('/sign-in/code')}
         />
       )}
+      {!me && <LanguageSwitch variant="quiet" />}
     </StepPage>
   );
 }

@@ -1,4 +1,5 @@
 import { PLACEMENTS } from '@curbloop/domain/customers';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,13 +8,20 @@ import {
   EmailProofSheet,
   StepPage,
 } from '../../../components/sign-up';
-import { Button, Card, ChipsField, TextField } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ChipsField,
+  TextField,
+} from '../../../components/ui';
 import {
   useCodes,
   useDetails,
   useEmailProof,
   useStepForm,
 } from '../../../hooks/sign-up';
+import { openPath } from '../../../stores/destination';
 import { optionsOf } from '../../../utils/optionsOf';
 
 export function DetailsStep({ wizard }) {
@@ -24,18 +32,38 @@ export function DetailsStep({ wizard }) {
   const proof = useEmailProof(wizard, form);
   const { addCode, submit } = useDetails(wizard, form);
 
+  const scroller = useRef(null);
   const applyCode = form.submit(addCode);
+  const [firstCount] = useState(codes.length);
+  const answer = form.formState.errors.code ?? codes.length - firstCount;
+
+  // The code's box comes last, so its answer would lie under the footer.
+  useEffect(() => {
+    if (answer) scroller.current?.scrollToEnd();
+  }, [answer]);
 
   return (
     <StepPage
       wizard={wizard}
       form={form}
       title={isPhoneOrder ? t('Their details') : t('Your details')}
-      subtitle={t('First visit {{date}}', {
+      subtitle={t('First visit: {{date}}', {
         date: format.date(draft.firstDate),
       })}
+      scrollRef={scroller}
       onSubmit={proof.guard(submit)}
     >
+      {wizard.isReturning && (
+        <Banner
+          icon="account-check-outline"
+          message={t("You're signed in.")}
+          action={{
+            label: t('Open your account'),
+            onPress: () => openPath('/', { replace: true }),
+          }}
+        />
+      )}
+
       <ContactCard wizard={wizard} form={form} />
 
       <Card gap="lg">

@@ -145,7 +145,9 @@ function Booked({ wizard, outcome }) {
 
 function Footer({ wizard, outcome }) {
   const { t } = useTranslation();
-  const startAgain = () => wizard.backTo(0);
+  const startAgain = leaveFor(
+    wizard.isPhoneOrder ? '/phone-order' : `/join/${wizard.company.slug}`,
+  );
 
   if (wizard.isPhoneOrder) {
     return (
@@ -205,9 +207,7 @@ export function DoneStep({ wizard }) {
           icon="bell-ring-outline"
           eyebrow={outcome.customer.name}
           title={outcome.customer.streetLine}
-          message={t(
-            "We'll send a link as soon as we can come. Each neighbor who joins brings that closer.",
-          )}
+          message={t("We'll send a link to book as soon as we can come.")}
         />
       )}
     </Screen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BinsField } from '../../../components/customers/BinsField';
 import { PlanChoice, StepPage } from '../../../components/sign-up';
-import { Card, Chips, Stack } from '../../../components/ui';
+import { Card, ChipsField, Divider, Stack } from '../../../components/ui';
 import { useStepForm } from '../../../hooks/sign-up';
 
 function problemWithBins({ draft, company, format, isPhoneOrder }, t) {
@@ -50,10 +50,7 @@ export function PlanStep({ wizard }) {
       title={
         wizard.isPhoneOrder ? t('Choose their plan') : t('Choose your plan')
       }
-      subtitle={t('{{street}} · we clean on {{day}}s', {
-        street: home.streetLine,
-        day: format.weekday(home.zone.serviceWeekday),
-      })}
+      subtitle={home.streetLine}
       price={
         !problem && {
           amount: format.money(priceFor(plan, draft.bins)),
@@ -67,6 +64,16 @@ export function PlanStep({ wizard }) {
           value={draft.bins}
           error={problem}
           onChange={(bins) => choose({ bins })}
+        />
+        <Divider />
+        <ChipsField
+          label={t('First visit: {{date}}', { date: format.date(firstDate) })}
+          value={firstDate}
+          options={home.firstDates.map((date) => ({
+            value: date,
+            label: format.date(date, 'short'),
+          }))}
+          onChange={(date) => choose({ firstDate: date })}
         />
       </Card>
 
@@ -82,24 +89,6 @@ export function PlanStep({ wizard }) {
           />
         ))}
       </Stack>
-
-      <Card
-        tint="brand"
-        icon="calendar-check"
-        title={format.date(firstDate)}
-        subtitle={t('First visit')}
-      >
-        <Chips
-          wrap
-          label={t('First visit')}
-          value={firstDate}
-          options={home.firstDates.map((date) => ({
-            value: date,
-            label: format.date(date, 'short'),
-          }))}
-          onChange={(date) => choose({ firstDate: date })}
-        />
-      </Card>
     </StepPage>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -70,6 +71,7 @@ export function ReviewStep({ wizard }) {
   const { t } = useTranslation();
   const { draft, format, isPreview } = wizard;
   const form = useStepForm(wizard);
+  const scroller = useRef(null);
   const quoting = useQuote(wizard);
   const quote = quoting.data;
   const card = useCard(wizard, quote);
@@ -79,6 +81,12 @@ export function ReviewStep({ wizard }) {
   const plan = wizard.plans.find(({ id }) => id === draft.planId);
   const charge = quote && firstCharge({ quote, plan, codes }, { t, format });
   const label = card.isNeeded ? t('Add a card') : t('Confirm');
+
+  const unticked = form.formState.errors.agreedTerms;
+
+  useEffect(() => {
+    if (unticked) scroller.current?.scrollToEnd();
+  }, [unticked]);
 
   async function submit() {
     if (isPreview) return openPath('/enrollment', { replace: true });
@@ -98,6 +106,7 @@ export function ReviewStep({ wizard }) {
       wizard={wizard}
       form={form}
       title={t('Review and book')}
+      scrollRef={scroller}
       price={charge}
       submitLabel={isPreview ? t('End preview') : label}
       isBusy={card.isBusy || quoting.isLoading}

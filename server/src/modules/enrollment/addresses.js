@@ -39,7 +39,7 @@ async function readHome(ctx, { street, unit, postcode }) {
   return parseAddress(
     [
       `${place.number} ${place.street}`,
-      BARE_UNIT.test(unit) ? `Unit ${unit}` : unit,
+      BARE_UNIT.test(unit) ? `Unit ${unit.toUpperCase()}` : unit,
       place.city,
       `${place.state ?? ''} ${postcode}`,
     ].join(', '),

@@ -81,6 +81,7 @@ async function tellOffice(ctx, { customer, subscription, job }) {
     { roles: OFFICE },
     {
       kind: 'enrolled',
+      about: [customer.id],
       path: `/customers/${customer.id}`,
       title: (reader) =>
         atThisHome > 1

@@ -43,6 +43,23 @@ async function refuseIfEnrolled(ctx, customers, place) {
   }
 }
 
+/** Signing up again, at any address, is no way around a failed payment. */
+async function refuseIfPastDue(ctx, customers) {
+  if (isPhoneOrder(ctx) || customers.length === 0) return;
+
+  const latest = await subscriptionsOf(
+    ctx,
+    customers.map(({ id }) => id),
+  );
+
+  if ([...latest.values()].some(({ isPastDue }) => isPastDue)) {
+    throw conflict(
+      'unpaid',
+      t('Pay what is owed in your Wallet, then start again'),
+    );
+  }
+}
+
 const knownToOffice = (ctx, { email, phone }, place) =>
   customersWhere(ctx, {
     [Op.or]: [
@@ -71,6 +88,7 @@ export async function findOwnRecord(ctx, input, place) {
     );
   }
 
+  await refuseIfPastDue(ctx, known);
   await refuseIfEnrolled(ctx, known, place);
 
   return recordFor(own, place);

@@ -53,7 +53,7 @@ export async function saveCustomer(
     place,
     status,
     zoneId: zone?.id,
-    language: isPhoneOrder(ctx) ? undefined : currentLanguage(),
+    language: isPhoneOrder(ctx) ? input.language : currentLanguage(),
   };
 
   const customer = record
