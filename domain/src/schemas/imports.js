@@ -90,3 +90,5 @@ export const customerImportInput = z.object({
 });
 
 export const goLiveInput = z.object({ goLiveDate: date });
+
+export const earlyVisitChanges = z.object({ isHeld: z.boolean() });

@@ -12,18 +12,20 @@ import {
   Text,
 } from '../../components/ui';
 import { usePlans, useZones } from '../../hooks/catalog';
-import { useFormat } from '../../hooks/data';
+import { useFormat, useMe } from '../../hooks/data';
 import {
   useImportTemplate,
   useImportWizard,
   usePickFile,
 } from '../../hooks/imports';
+import { EarlyVisitsCard } from './EarlyVisitsCard';
 import { ImportWizard } from './ImportWizard';
 import { PastImports } from './PastImports';
 
 export function Import({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { role } = useMe();
   const catalog = [
     usePlans({ archived: false }),
     useZones({ archived: false }),
@@ -109,6 +111,8 @@ export function Import({ navigation }) {
           })}
         </Text>
       </Card>
+
+      {role === 'owner' && <EarlyVisitsCard />}
 
       <PastImports onOpen={openImport} />
     </Screen>

@@ -13,6 +13,7 @@ import {
 import { useFormat, useMe } from '../../hooks/data';
 import { useCustomerImport, useUndoImport } from '../../hooks/imports';
 import { useConfirm } from '../../hooks/ui';
+import { EarlyVisitsCard } from './EarlyVisitsCard';
 import { GoLiveCard } from './GoLiveCard';
 
 function UndoButton({ id }) {
@@ -111,6 +112,7 @@ export function ImportDetail({ navigation, route }) {
       )}
 
       <GoLiveCard record={record} isOwner={isOwner} />
+      {isOwner && <EarlyVisitsCard />}
       <NextSteps navigation={navigation} />
     </>
   );

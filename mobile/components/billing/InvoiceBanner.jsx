@@ -56,7 +56,7 @@ function aboutDraft({ status, kind, dueDate }, t, format) {
             date: format.date(dueDate),
           })
         : t(
-            'The visit was done after it had been cancelled. You decide whether to bill it.',
+            'The visit had been cancelled, or came before go-live. You decide whether to bill it.',
           ),
   };
 }

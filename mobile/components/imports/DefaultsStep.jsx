@@ -63,6 +63,7 @@ export function DefaultsStep({ defaults, plans, zones, today, onChange }) {
         </Text>
         <DateField
           label={t('Go-live date')}
+          hint={t('You decide whether visits before it are billed here.')}
           min={today}
           {...field('goLiveDate')}
         />

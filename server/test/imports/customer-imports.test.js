@@ -22,6 +22,14 @@ const homes = (count) =>
     ...Array.from({ length: count }, (_, index) => home(index + 1)),
   ].join('\n');
 
+async function cleanOn({ owner }, date) {
+  const [job] = (await owner.get('C/jobs', { date })).items;
+
+  await owner.post(`C/jobs/${job.id}/complete`, {
+    photoPaths: [await uploadPhoto(owner)],
+  });
+}
+
 describe('an import', () => {
   it('carries everything that the file has', async () => {
     const company = await openCompany(server);
@@ -209,6 +217,49 @@ describe('going live', () => {
 
     expect(await issued(company)).toEqual([1500, 4000]);
   });
+
+  it('holds the invoices of earlier visits until the owner decides', async () => {
+    const company = await openCompany(server);
+    const { owner } = company;
+
+    await runImport(company, ANN, { goLiveDate: '2027-02-01' });
+    await cleanOn(company, '2027-01-12');
+
+    expect(await server.emailsTo('ann@example.com')).toEqual([]);
+    expect(await owner.get('C/early-visits')).toMatchObject({
+      count: 1,
+      totalCents: 1500,
+    });
+
+    await owner.post('C/early-visits/discard');
+    await cleanOn(company, '2027-01-19');
+    await Promise.all([1, 2].map(() => owner.post('C/early-visits/bill')));
+    await cleanOn(company, '2027-01-26');
+    await cleanOn(company, '2027-02-02');
+
+    const { items } = await owner.get('C/invoices');
+
+    expect(
+      items.map((each) => [each.serviceDate, each.status, each.number]).sort(),
+    ).toEqual([
+      ['2027-01-12', 'void', null],
+      ['2027-01-19', 'open', 1],
+      ['2027-01-26', 'draft', null],
+      ['2027-02-02', 'open', 2],
+    ]);
+  });
+
+  it('holds no visit where no date was named, or the owner says not to', async () => {
+    const company = await openCompany(server);
+
+    await runImport(company, ANN);
+    await cleanOn(company, '2027-01-12');
+    await company.owner.patch('C/early-visits', { isHeld: false });
+    await runImport(company, ANN, { goLiveDate: '2027-02-01' });
+    await cleanOn(company, '2027-01-19');
+
+    expect(await issued(company)).toEqual([1500, 1500]);
+  });
 });
 
 describe('undoing an import', () => {
@@ -246,16 +297,7 @@ describe('undoing an import', () => {
         owner.patch(`C/customers/${id}`, { notes: 'Typed here' }),
     ],
     ['a sign-in', (_, customer) => signInAs(server, customer)],
-    [
-      'a visit',
-      async (owner) => {
-        const [job] = (await owner.get('C/jobs')).items;
-
-        await owner.post(`C/jobs/${job.id}/complete`, {
-          photoPaths: [await uploadPhoto(owner)],
-        });
-      },
-    ],
+    ['a visit', (owner) => cleanOn({ owner }, '2027-01-12')],
   ])('is refused after %s', async (_, act) => {
     const company = await openCompany(server);
     const { id } = await runImport(company, ANN);

@@ -2,11 +2,12 @@ import {
   billBeforeNewPrices,
   billDueMonths,
   followSubscription,
+  restartCycles,
   startCycles,
 } from './invoicing/monthly.js';
 import { billOpeningBalances } from './invoicing/opening-balances.js';
 import {
-  billSkip,
+  billSkips,
   billVisit,
   reconsiderVisit,
   refundCancelledVisits,
@@ -23,11 +24,14 @@ import { queueDueCharges } from './payments/charge-queue.js';
 import { chargeQueued } from './payments/charges.js';
 import { chaseAttempts, PROCESSOR_JOB } from './payments/processor.js';
 import { finishRefunds } from './payments/refunds.js';
+import { foldInvoiceTotals } from './reports/invoice-totals.js';
 import { bookRoutes } from './routes/books.js';
+import { earlyVisitRoutes } from './routes/early-visits.js';
 import { invoiceRoutes } from './routes/invoices.js';
 import { paymentRoutes } from './routes/payments.js';
 import { walletRoutes } from './routes/wallet.js';
 
+export { holdEarlyVisitsByDefault } from './invoicing/early-visits.js';
 export { restartCycles } from './invoicing/monthly.js';
 export {
   bringAccountsForward,
@@ -44,7 +48,7 @@ export {
 export { cardsOf } from './payments/cards.js';
 export { presentCard, presentInvoice } from './presenters.js';
 export { exportBalances } from './reports/exports.js';
-export { totalInvoices } from './reports/invoice-list.js';
+export { totalInvoices } from './reports/invoice-totals.js';
 export { revenueByMonth, revenueByZone } from './reports/revenue.js';
 export { quoteFor } from './tax.js';
 
@@ -54,7 +58,13 @@ const asSystem = (listener) => (ctx, event) =>
 
 export const billingModule = {
   name: 'billing',
-  routes: [...invoiceRoutes, ...paymentRoutes, ...walletRoutes, ...bookRoutes],
+  routes: [
+    ...invoiceRoutes,
+    ...paymentRoutes,
+    ...walletRoutes,
+    ...bookRoutes,
+    ...earlyVisitRoutes,
+  ],
   emits: [
     'invoice.paid',
     'invoice.failed',
@@ -63,11 +73,13 @@ export const billingModule = {
   ],
   listeners: {
     'job.completed': asSystem(billVisit),
-    'job.skipped': asSystem(billSkip),
+    'jobs.skipped': asSystem(billSkips),
     'job.reopened': asSystem(reconsiderVisit),
     'jobs.cancelled': asSystem(refundCancelledVisits),
     'subscriptions.started': startCycles,
     'subscriptions.repricing': billBeforeNewPrices,
+    'subscriptions.reanchored': (ctx, { subscriptions }) =>
+      restartCycles(ctx, subscriptions),
     'subscription.changed': followSubscription,
     'customer.erased': forgetCards,
   },
@@ -85,5 +97,6 @@ export const billingModule = {
     warnOfExpiringCards,
     forgetAbandonedSetups,
     foldDailyRevenue,
+    foldInvoiceTotals,
   ],
 };

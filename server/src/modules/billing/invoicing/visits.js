@@ -10,6 +10,7 @@ import {
   lockInvoice,
 } from '../customers.js';
 import { Invoice } from '../models.js';
+import { holdForOwner, waitsForOwner } from './early-visits.js';
 import { draftInvoices, issueInvoices } from './issue.js';
 import { withdraw } from './void.js';
 
@@ -31,12 +32,12 @@ async function withdrawAll(ctx, where) {
   }
 }
 
-async function linesOf(ctx, job) {
+const termsOf = (ctx, job) => Subscription.of(ctx).find(job.subscriptionId);
+
+function linesOf(job, terms) {
   if (job.kind !== 'regular') {
     return [lineOf('extra_visit', null, job.amountCents)];
   }
-
-  const terms = await Subscription.of(ctx).find(job.subscriptionId);
 
   return linesTotalling(job.amountCents, terms, [{ count: job.binCount }]);
 }
@@ -63,6 +64,17 @@ async function holdForOffice(ctx, bill) {
   );
 }
 
+async function issueUnlessEarly(ctx, charges) {
+  const bills = [];
+
+  for (const { job, terms, bill } of charges) {
+    if (await waitsForOwner(ctx, job, terms)) await holdForOwner(ctx, bill);
+    else bills.push(bill);
+  }
+
+  if (bills.length > 0) await issueInvoices(ctx, bills);
+}
+
 export async function billVisit(ctx, { job, wasCancelled }) {
   // A visit that was paid for before it was reopened is paid for still.
   const [reopened] = await Invoice.of(ctx).update(
@@ -74,30 +86,44 @@ export async function billVisit(ctx, { job, wasCancelled }) {
     await reopened.update({ sourceKey: null });
   if (job.amountCents === 0) return;
 
+  const terms = await termsOf(ctx, job);
   const bill = {
     ...billFor(job),
     kind: 'visit',
     sourceKey: visitKey(job),
-    lines: await linesOf(ctx, job),
+    lines: linesOf(job, terms),
   };
 
   if (wasCancelled) await holdForOffice(ctx, bill);
-  else await issueInvoices(ctx, [bill]);
+  else await issueUnlessEarly(ctx, [{ job, terms, bill }]);
 }
 
-export async function billSkip(ctx, { job, feeCents }) {
-  await withdrawAll(ctx, { jobId: job.id, jobReopened: true });
+const skipFeeFor = (job) => ({
+  ...billFor(job),
+  kind: 'skip_fee',
+  sourceKey: skipKey(job),
+  lines: [lineOf('skip_fee', job.skipReason, job.skipFeeCents)],
+});
 
-  if (!feeCents) return;
+export async function billSkips(ctx, { skips }) {
+  const jobs = skips.map(({ job }) => job);
+  const charged = jobs.filter((job) => job.skipFeeCents > 0);
+  const terms = await Subscription.of(ctx).byIds(
+    charged.map((job) => job.subscriptionId),
+  );
 
-  await issueInvoices(ctx, [
-    {
-      ...billFor(job),
-      kind: 'skip_fee',
-      sourceKey: skipKey(job),
-      lines: [lineOf('skip_fee', job.skipReason, feeCents)],
-    },
-  ]);
+  await withdrawAll(ctx, {
+    jobId: jobs.map(({ id }) => id),
+    jobReopened: true,
+  });
+  await issueUnlessEarly(
+    ctx,
+    charged.map((job) => ({
+      job,
+      terms: terms.get(job.subscriptionId),
+      bill: skipFeeFor(job),
+    })),
+  );
 }
 
 /**

@@ -3,7 +3,11 @@ import { addDays, addMonths } from '@curbloop/domain/dates';
 
 import { conflict, fieldError, t } from '#platform';
 
-import { moveOpeningBalances, restartCycles } from '../../billing/index.js';
+import {
+  holdEarlyVisitsByDefault,
+  moveOpeningBalances,
+  restartCycles,
+} from '../../billing/index.js';
 import { moveGoLive } from '../../schedule/index.js';
 import { ImportedCustomer } from './models.js';
 
@@ -37,7 +41,8 @@ export async function changeGoLive(ctx, record, goLiveDate) {
 
   await restartCycles(ctx, await moveGoLive(ctx, customerIds, goLiveDate));
   await moveOpeningBalances(ctx, customerIds, goLiveDate);
-  await ctx.changed(['customer-imports', 'customers']);
+  await holdEarlyVisitsByDefault(ctx);
+  await ctx.changed(['customer-imports', 'customers', 'invoices']);
 
   return record.update({ goLiveDate });
 }

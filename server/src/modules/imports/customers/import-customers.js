@@ -4,6 +4,7 @@ import { missingColumn } from '@curbloop/domain/schemas/imports';
 
 import { fieldError, refused, t } from '#platform';
 
+import { holdEarlyVisitsByDefault } from '../../billing/index.js';
 import { openZones, Plan } from '../../catalog/index.js';
 import { progressReporter } from '../files/progress.js';
 import { guessMapping, guessProduct } from './columns.js';
@@ -89,12 +90,20 @@ export async function importCustomers(ctx, file, options) {
 
     await saveRows(ctx, record, changing, report);
 
+    // Naming a date says that another system is billing until then.
+    if (options.goLiveDate) await holdEarlyVisitsByDefault(ctx);
+
     // Whatever is dated later than this happened to them after the import.
     await CustomerImport.of(ctx).update(
       { createdAt: ctx.now() },
       { where: { id: record.id } },
     );
-    await ctx.changed(['customer-imports', 'address-points']);
+    await ctx.changed([
+      'customer-imports',
+      'address-points',
+      'invoices',
+      'onboarding',
+    ]);
 
     return { id: record.id, ...reading, ...summary };
   });

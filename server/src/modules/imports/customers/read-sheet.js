@@ -51,7 +51,7 @@ function toRow(cells, index) {
   if (cells.some((cell) => /[\0\ufffd\p{Cs}]/u.test(cell))) {
     throw new Problem(
       msg(
-        'Row {{row}} has letters that could not be read. Save the file as CSV UTF-8 or as an Excel workbook (.xlsx).',
+        'Row {{row}} has letters that could not be read, because the file is not UTF-8. Save it as CSV UTF-8 or as an Excel workbook (.xlsx).',
       ),
       { row: index + 1 },
     );

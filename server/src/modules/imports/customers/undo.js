@@ -127,7 +127,13 @@ export async function undoImport(ctx, id) {
       })),
   );
 
-  await ctx.changed(['customer-imports', 'jobs', 'routes', 'invoices']);
+  await ctx.changed([
+    'customer-imports',
+    'jobs',
+    'routes',
+    'invoices',
+    'onboarding',
+  ]);
 
   return record.update({ undoneAt: ctx.now() });
 }
