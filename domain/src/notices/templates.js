@@ -1,6 +1,7 @@
 import Mustache from 'mustache';
 
 import { msg } from '../language.js';
+import { greetingName } from '../names.js';
 
 /** The fields that every message to a customer may use, with their labels. */
 export const COMMON_FIELDS = {
@@ -11,14 +12,24 @@ export const COMMON_FIELDS = {
   companyPhone: msg('Company phone'),
 };
 
+const MOST_PARSED = 100;
 const FIELD_TAGS = ['name', '&', '#', '^'];
 const BAD_BRACES = msg('A field needs two braces on each side');
 const UNKNOWN_FIELD = msg('This message has no field called "{{field}}"');
 
 // Mustache's own writer would keep every draft that it was ever shown.
 const writer = new Mustache.Writer();
+const parsed = new Map();
 
-writer.templateCache = undefined;
+writer.templateCache = {
+  get: (template) => parsed.get(template),
+
+  set(template, tokens) {
+    if (parsed.size >= MOST_PARSED) parsed.clear();
+
+    parsed.set(template, tokens);
+  },
+};
 
 const flatten = (tokens) =>
   tokens.flatMap(([type, value, , , children]) => [
@@ -56,7 +67,7 @@ export const renderTemplate = (template, values) =>
   writer.render(template, values, {}, { escape: String }).trim();
 
 export const commonValues = (customer, company, format) => ({
-  firstName: customer.name.split(/\s+/)[0],
+  firstName: greetingName(customer.name),
   name: customer.name,
   address: customer.streetLine ?? customer.address,
   companyName: company.name,

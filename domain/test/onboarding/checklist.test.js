@@ -10,6 +10,7 @@ const READY = {
   hasCard: true,
   hasPlacement: true,
   hasPaid: false,
+  hasAddressFile: true,
   pinSource: 'manual',
   welcomeStatuses: ['sent'],
   nextVisit: '2027-01-12',
@@ -17,6 +18,8 @@ const READY = {
   skippedOn: null,
   waivers: {},
 };
+
+const NO_FILE = { hasAddressFile: false, nextVisit: TODAY };
 
 const judge = (changes) => assess({ ...READY, ...changes }, TODAY);
 
@@ -26,6 +29,8 @@ describe('the stage of a new customer', () => {
     [{ hasCard: false, nextVisit: '2027-01-11' }, 'needs_info', ['card']],
     [{ hasCard: false, nextVisit: '2027-01-10' }, 'at_risk', ['card']],
     [{ pinSource: 'interpolated', nextVisit: TODAY }, 'at_risk', ['pin']],
+    [{ ...NO_FILE, pinSource: 'postcode' }, 'needs_info', ['pin']],
+    [{ ...NO_FILE, pinSource: null }, 'at_risk', ['pin']],
     [{ nextVisit: null }, 'needs_info', ['firstVisit']],
     [{ nextVisit: '2027-01-07' }, 'missed', ['firstClean']],
     [{ skippedOn: '2027-01-05' }, 'missed', ['firstClean']],

@@ -9,8 +9,30 @@ import {
   Screen,
 } from '../../components/ui';
 import { useChecklist } from '../../hooks/onboarding';
+import { useLayout } from '../../hooks/ui';
 import { ChecklistCard } from './ChecklistCard';
 import { useFollowUp } from './useFollowUp';
+
+/** On a phone, four make a square, and three share a row without their icons. */
+function FollowUpButtons({ actions }) {
+  const { isWide } = useLayout();
+  const columns = !isWide && actions.length > 3 ? 2 : actions.length;
+  const hasRoom = isWide || columns < 3;
+
+  return (
+    <Grid columns={columns} gap="sm">
+      {actions.map(({ icon, ...action }) => (
+        <Button
+          key={action.label}
+          variant="outline"
+          size="small"
+          icon={hasRoom ? icon : undefined}
+          {...action}
+        />
+      ))}
+    </Grid>
+  );
+}
 
 /** A screen of its own on a phone, and the queue's pane where it is wide. */
 export function NewCustomer({ route }) {
@@ -36,16 +58,7 @@ export function NewCustomer({ route }) {
       <QueryState query={query}>
         {(checklist) => (
           <>
-            <Grid minWidth={120} gap="sm">
-              {followUp.actionsFor(checklist).map((action) => (
-                <Button
-                  key={action.label}
-                  variant="outline"
-                  size="small"
-                  {...action}
-                />
-              ))}
-            </Grid>
+            <FollowUpButtons actions={followUp.actionsFor(checklist)} />
 
             <ChecklistCard
               title={t('Checklist')}

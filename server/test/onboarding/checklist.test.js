@@ -107,6 +107,48 @@ describe('the checklist', () => {
   });
 });
 
+describe('someone who starts a plan again', () => {
+  async function restart({ owner, customer, plan }) {
+    await owner.post(`C/customers/${customer.id}/cancel`, {});
+    await server.travelTo('2027-01-14 10:00');
+    await owner.post(`C/customers/${customer.id}/subscription`, {
+      planId: plan.id,
+    });
+  }
+
+  it('is welcomed back, and has no second first visit', async () => {
+    const ana = await newCustomer(server);
+
+    await ana.finishSetup();
+    await server.travelTo('2027-01-12 10:00');
+    await ana.clean();
+    await restart(ana);
+
+    const { items } = await ana.owner.get('C/jobs', { status: 'scheduled' });
+
+    expect(items[0]).toMatchObject({ date: '2027-01-19', isFirst: false });
+    expect((await server.emailsTo(ana.customer.email)).at(-1).text).toMatch(
+      /have you back.*Your next clean .* January 19/,
+    );
+    expect((await ana.owner.get('C/onboarding')).items).toEqual([]);
+  });
+
+  it('starts afresh where their only visit was missed', async () => {
+    const ana = await newCustomer(server);
+
+    await server.travelTo('2027-01-12 10:00');
+    await ana.owner.post(`C/jobs/${(await ana.firstJob()).id}/skip`, {
+      reason: 'Bins not out',
+    });
+    await restart(ana);
+
+    expect(await ana.checklist()).toMatchObject({
+      stage: 'needs_info',
+      firstVisitDate: '2027-01-19',
+    });
+  });
+});
+
 describe('the first clean', () => {
   it('sends the photos, and only a poor rating alerts the office', async () => {
     const { owner, customer, path, clean } = await newCustomer(server, {

@@ -34,9 +34,7 @@ export async function followClean(ctx, { job }) {
 }
 
 /** The miss is kept here, since rescheduling the visit wipes it from the job. */
-export async function followSkip(ctx, { job }) {
-  if (!job.isFirst) return;
-
+async function noteMissedVisit(ctx, job) {
   const { id, name } = await Customer.of(ctx).find(job.customerId);
 
   await Onboarding.of(ctx).update(
@@ -58,6 +56,12 @@ export async function followSkip(ctx, { job }) {
     },
   );
   await announce(ctx, [id]);
+}
+
+export async function followSkips(ctx, { skips }) {
+  for (const { job } of skips) {
+    if (job.isFirst) await noteMissedVisit(ctx, job);
+  }
 }
 
 const reportPoorRating = (ctx, { id, name }, { rating, ratingComment }) =>

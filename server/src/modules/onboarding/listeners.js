@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 
-import { followClean, followSkip } from './first-clean.js';
+import { followClean, followSkips } from './first-clean.js';
 import { Onboarding } from './models.js';
 import { announce, reviewCompletion } from './records.js';
 import { withdrawNeedlessReminders } from './reminders.js';
@@ -8,19 +8,20 @@ import { beginOnboarding, SETUP_LINK } from './welcome.js';
 
 const UNDER_WAY = { startedOn: { [Op.ne]: null }, completedAt: null };
 
-/** Most changes are to settled customers, and needn't refresh the queue. */
-async function announceIfNew(ctx, where) {
-  const affected = await Onboarding.of(ctx).findAll({
+async function newCustomerIds(ctx, where) {
+  const onboardings = await Onboarding.of(ctx).findAll({
     attributes: ['customerId'],
     where: { ...where, ...UNDER_WAY },
   });
 
-  if (affected.length > 0) {
-    await announce(
-      ctx,
-      affected.map(({ customerId }) => customerId),
-    );
-  }
+  return onboardings.map(({ customerId }) => customerId);
+}
+
+/** Most changes are to settled customers, and needn't refresh the queue. */
+async function announceIfNew(ctx, where) {
+  const customerIds = await newCustomerIds(ctx, where);
+
+  if (customerIds.length > 0) await announce(ctx, customerIds);
 }
 
 const followVisits = (ctx, changes) =>
@@ -31,16 +32,23 @@ async function followSetup(ctx, customerIds) {
   await announceIfNew(ctx, { customerId: customerIds });
 }
 
+async function followPayments(ctx, { invoices }) {
+  const customerId = invoices.map((invoice) => invoice.customerId);
+
+  for (const id of await newCustomerIds(ctx, { customerId })) {
+    await reviewCompletion(ctx, { ...UNDER_WAY, customerId: id });
+  }
+}
+
 export const listeners = {
   'subscriptions.started': beginOnboarding,
   'job.completed': followClean,
-  'job.skipped': followSkip,
+  'jobs.skipped': followSkips,
 
   'job.reopened': (ctx, { job }) =>
     reviewCompletion(ctx, { customerId: job.customerId }),
 
-  'invoice.paid': (ctx, { invoice }) =>
-    reviewCompletion(ctx, { ...UNDER_WAY, customerId: invoice.customerId }),
+  'invoices.paid': followPayments,
 
   'jobs.moved': (ctx, { moves }) => followVisits(ctx, moves),
   'jobs.cancelled': (ctx, { cancellations }) =>

@@ -51,6 +51,20 @@ export const WELCOME = defineNotice({
   }),
 });
 
+export const WELCOME_BACK = defineNotice({
+  kind: 'welcome_back',
+  group: 'onboarding',
+  title: msg('Welcome back'),
+  when: msg('When someone you have cleaned for starts a plan again'),
+  subject: msg('Welcome back to {{companyName}}'),
+  body: msg(
+    'Good to have you back, {{firstName}}! Your next clean at {{address}} is on {{date}}. {{nextStep}}',
+  ),
+  action: msg('Get ready for your next clean'),
+  fields: WELCOME.fields,
+  sample: WELCOME.sample,
+});
+
 export const SETUP_REMINDER = defineNotice({
   kind: 'setup_reminder',
   group: 'onboarding',

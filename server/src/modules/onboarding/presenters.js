@@ -1,6 +1,4 @@
 import { addDays } from '@curbloop/domain/dates';
-import { isGap, leftForCustomer } from '@curbloop/domain/onboarding/checklist';
-import { isServed } from '@curbloop/domain/customers';
 import { isOffice } from '@curbloop/domain/roles';
 
 import { presentCustomer } from '../customers/index.js';
@@ -8,7 +6,7 @@ import { presentPhoto } from '../media/index.js';
 import { consentsOf } from '../notifications/index.js';
 import { Job } from '../schedule/index.js';
 import { firstCleanOf } from './first-clean.js';
-import { progressOf } from './progress.js';
+import { progressOf, tasksOf } from './progress.js';
 import { canBeReminded } from './reminders.js';
 
 const ASK_FOR_RATING_DAYS = 14;
@@ -39,14 +37,6 @@ const presentClean = (ctx, job) => ({
     isBefore: job.beforePhotoPaths.includes(path),
   })),
 });
-
-/** Someone who was imported is known already, and is asked only for a card. */
-function tasksOf(progress) {
-  if (!isServed(progress)) return [];
-  if (progress.startedOn) return leftForCustomer(progress);
-
-  return isGap(progress.states.card) ? ['card'] : [];
-}
 
 const visitToMove = (ctx, { id, firstVisitDate }) =>
   Job.of(ctx).findOne({

@@ -1,5 +1,11 @@
 /** A customer's progress: what the records say, and what that adds up to. */
-import { assess, isSettled } from '@curbloop/domain/onboarding/checklist';
+import { isServed } from '@curbloop/domain/customers';
+import {
+  assess,
+  isGap,
+  isSettled,
+  leftForCustomer,
+} from '@curbloop/domain/onboarding/checklist';
 
 import { isNoticeOn } from '../notifications/index.js';
 import { WELCOME } from './notices.js';
@@ -17,6 +23,10 @@ const factsWhere = (condition) => `
     visits.*,
     (SELECT true FROM cards
      WHERE company_id = $companyId AND customer_id = c.id) AS "hasCard",
+    EXISTS (SELECT FROM address_files
+            WHERE company_id = $companyId
+              AND points_by_postcode -> c.postcode IS NOT NULL)
+      AS "hasAddressFile",
     (SELECT true FROM invoices
      WHERE company_id = $companyId AND customer_id = c.id
        AND status IN ('paid', 'refunded') AND kind IN ('visit', 'monthly')
@@ -30,7 +40,8 @@ const factsWhere = (condition) => `
   LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
   CROSS JOIN LATERAL (
     SELECT min(date) FILTER (WHERE status = 'done') AS "cleanedOn",
-      max(date) FILTER (WHERE status = 'skipped') AS "skippedOn",
+      max(date) FILTER (WHERE status = 'skipped'
+        AND date >= coalesce(o.started_on, date)) AS "skippedOn",
       min(date) FILTER (WHERE status IN ('scheduled', 'in_progress'))
         AS "nextVisit"
     FROM jobs WHERE company_id = $companyId AND customer_id = c.id
@@ -65,6 +76,16 @@ export const progressUnderWay = (ctx) =>
     `o.started_on IS NOT NULL AND o.completed_at IS NULL
      AND c.status IN ('active', 'paused')`,
   );
+
+/** Someone imported or complete is known already, and is asked only for a card. */
+export function tasksOf(progress) {
+  const { startedOn, stage, states } = progress;
+
+  if (!isServed(progress)) return [];
+  if (startedOn && stage !== 'complete') return leftForCustomer(progress);
+
+  return isGap(states.card) ? ['card'] : [];
+}
 
 /** By customer id, their `stage` and whether each item is settled. */
 export async function checklistsOf(ctx, customers) {

@@ -1,5 +1,4 @@
 import { msg } from '@curbloop/domain/language';
-import { leftForCustomer } from '@curbloop/domain/onboarding/checklist';
 
 import { conflict, fieldError, t } from '#platform';
 
@@ -13,8 +12,13 @@ import {
 } from '../notifications/index.js';
 import { subscriptionsOf } from '../schedule/index.js';
 import { Onboarding } from './models.js';
-import { describeNextStep, describeVisit, WELCOME } from './notices.js';
-import { progressOf } from './progress.js';
+import {
+  describeNextStep,
+  describeVisit,
+  WELCOME,
+  WELCOME_BACK,
+} from './notices.js';
+import { progressOf, tasksOf } from './progress.js';
 import { announce, ensureOnboardings, lockOnboarding } from './records.js';
 
 export const SETUP_LINK = { path: '/setup', signIn: true };
@@ -52,7 +56,7 @@ export const trackWelcomes = (ctx, notices) =>
     },
   );
 
-async function sendWelcomes(ctx, subscriptions) {
+async function sendWelcomes(ctx, definition, subscriptions) {
   const all = await progressOf(ctx, [...subscriptions.keys()]);
 
   const welcomes = all.map((progress) => {
@@ -68,45 +72,56 @@ async function sendWelcomes(ctx, subscriptions) {
         date: describeVisit(progress.nextVisit, reader),
         plan: planName,
         price: reader.format.money(totalCents),
-        nextStep: describeNextStep(leftForCustomer(progress), reader),
+        nextStep: describeNextStep(tasksOf(progress), reader),
       }),
     };
   });
 
-  await trackWelcomes(ctx, await notifyCustomers(ctx, WELCOME, welcomes));
+  await trackWelcomes(ctx, await notifyCustomers(ctx, definition, welcomes));
 }
 
+const customerIdsOf = (started) => started.map(({ customer }) => customer.id);
+
 /** The welcome carries the agreed terms. With it switched off, they go alone. */
-const sendTermsAlone = (ctx, started, text) =>
-  sendToCustomers(
-    ctx,
-    started.map(({ customer }) => ({
-      customer,
-      channel: 'email',
-      subject: t('The terms of your plan'),
-      text,
-    })),
-  );
+async function greet(ctx, definition, started, termsWording) {
+  if (started.length === 0) return;
+
+  if (await isNoticeOn(ctx, definition)) {
+    const subscriptions = new Map(
+      started.map(({ customer, subscription }) => [customer.id, subscription]),
+    );
+
+    await sendWelcomes(ctx, definition, subscriptions);
+  } else if (termsWording) {
+    await sendToCustomers(
+      ctx,
+      started.map(({ customer }) => ({
+        customer,
+        channel: 'email',
+        subject: t('The terms of your plan'),
+        text: termsWording,
+      })),
+    );
+  }
+}
 
 export async function beginOnboarding(ctx, { started, origin, termsWording }) {
   if (origin === 'import') return;
 
   const today = ctx.today();
-  const subscriptions = new Map(
-    started.map(({ customer, subscription }) => [customer.id, subscription]),
-  );
-  const customerIds = [...subscriptions.keys()];
+  const isNew = ({ subscription }) => subscription.awaitsFirstVisit;
+  const newcomers = started.filter(isNew);
+  const returning = started.filter((each) => !isNew(each));
 
-  await ensureOnboardings(ctx, customerIds);
+  await ensureOnboardings(ctx, customerIdsOf(newcomers));
   await Onboarding.of(ctx).update(
-    { startedOn: today, checkedOn: today },
-    { where: { customerId: customerIds, completedAt: null } },
+    { startedOn: today, checkedOn: today, missedOn: null },
+    { where: { customerId: customerIdsOf(newcomers), completedAt: null } },
   );
 
-  if (await isNoticeOn(ctx, WELCOME)) await sendWelcomes(ctx, subscriptions);
-  else if (termsWording) await sendTermsAlone(ctx, started, termsWording);
-
-  await announce(ctx, customerIds);
+  await greet(ctx, WELCOME, newcomers, termsWording);
+  await greet(ctx, WELCOME_BACK, returning, termsWording);
+  await announce(ctx, customerIdsOf(started));
 }
 
 export async function welcomeAgain(ctx, customer, { email }) {
@@ -128,7 +143,7 @@ export async function welcomeAgain(ctx, customer, { email }) {
 
   if (welcomeId) await dismissFailures(ctx, { noticeId: welcomeId });
 
-  await sendWelcomes(ctx, subscriptions);
+  await sendWelcomes(ctx, WELCOME, subscriptions);
   await recordActivity(ctx, [
     { customerId: customer.id, text: msg('Sent the welcome again') },
   ]);

@@ -66,9 +66,21 @@ function firstDayOf(
   };
 }
 
+/** Someone who comes back has had their first visit already. */
+async function cleanedBefore(ctx, customerIds) {
+  const rows = await ctx.sql(
+    `SELECT DISTINCT customer_id AS id FROM jobs
+     WHERE company_id = $companyId AND customer_id = ANY($customerIds)
+       AND status = 'done'`,
+    { customerIds },
+  );
+
+  return new Set(rows.map(({ id }) => id));
+}
+
 const pausedFields = (ctx) => ({ pausedAt: ctx.now(), pauseCause: 'office' });
 
-function draftOf(ctx, entry, days, { origin, termsWording }) {
+function draftOf(ctx, entry, days, { origin, termsWording, returning }) {
   const { customer, plan, priceCents, goLiveDate, status = 'active' } = entry;
   const { date, madeFor, byHand } = firstDayOf(entry, days);
 
@@ -80,7 +92,7 @@ function draftOf(ctx, entry, days, { origin, termsWording }) {
     status,
     anchorDate: date,
     countedFrom: madeFor,
-    awaitsFirstVisit: origin !== 'import',
+    awaitsFirstVisit: origin !== 'import' && !returning.has(customer.id),
     goLiveDate,
     termsWording,
   };
@@ -109,17 +121,19 @@ function draftOf(ctx, entry, days, { origin, termsWording }) {
 export async function startSubscriptions(ctx, entries, options = {}) {
   if (entries.length === 0) return [];
 
-  await makeWay(
-    ctx,
-    entries.map(({ customer }) => customer.id),
-  );
+  const customerIds = entries.map(({ customer }) => customer.id);
 
+  await makeWay(ctx, customerIds);
+
+  const returning = await cleanedBefore(ctx, customerIds);
   const days = {
     calendarOf: await loadCalendars(ctx),
     today: ctx.today(),
     soonest: tomorrow(ctx),
   };
-  const drafts = entries.map((entry) => draftOf(ctx, entry, days, options));
+  const drafts = entries.map((entry) =>
+    draftOf(ctx, entry, days, { ...options, returning }),
+  );
   const rows = drafts.map(({ subscription }) => subscription);
   const ids = rows.map(({ id }) => id);
 
