@@ -55,7 +55,11 @@ module.exports = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND,
     },
-    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // Positions reach the tracking task as persisted jobs, which need this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',

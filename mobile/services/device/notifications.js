@@ -4,6 +4,10 @@ import { Linking, Platform } from 'react-native';
 
 const CHANNEL = 'updates';
 
+// Android shows only an icon's outline, and the launcher's is a blank disc.
+// The build makes this one from expo-location's `androidForegroundServiceIcon`.
+const SMALL_ICON = 'location_foreground_service_icon';
+
 // Notifee throws at import where its native module is absent, as in Expo Go.
 const library =
   Constants.executionEnvironment === 'storeClient'
@@ -53,7 +57,11 @@ export const deviceNotifications = {
       title: asShown(title),
       body: asShown(body),
       data,
-      android: { channelId, pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: SMALL_ICON,
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     });
   },

@@ -1,6 +1,8 @@
 import { fromLocalDay, toLocalNoon } from '@curbloop/domain/dates';
 import { createFormat } from '@curbloop/domain/format';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -21,31 +23,20 @@ function nearestAllowed(min, max) {
   return max && today > max ? max : today;
 }
 
-function Calendar({ label, value, min, max, onChange, onClose }) {
+const pickerProps = ({ shown, min, max, onChange }) => ({
+  value: toLocalNoon(shown),
+  minimumDate: min ? toLocalNoon(min) : undefined,
+  maximumDate: max ? toLocalNoon(max) : undefined,
+  onValueChange: (_, day) => onChange(fromLocalDay(day)),
+});
+
+function CalendarSheet({ label, onClose, ...choice }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const shown = value || nearestAllowed(min, max);
 
-  const dates = {
-    value: toLocalNoon(shown),
-    minimumDate: min ? toLocalNoon(min) : undefined,
-    maximumDate: max ? toLocalNoon(max) : undefined,
-  };
-
-  function finish(date) {
+  function finish() {
     onClose();
-    onChange(date);
-  }
-
-  // Android's picker is a dialog of its own.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...dates}
-        onValueChange={(_, day) => finish(fromLocalDay(day))}
-        onDismiss={onClose}
-      />
-    );
+    choice.onChange(choice.shown);
   }
 
   return (
@@ -54,18 +45,14 @@ function Calendar({ label, value, min, max, onChange, onClose }) {
       size="small"
       onClose={onClose}
       footer={
-        <Button
-          label={t('Done', { context: 'button' })}
-          onPress={() => finish(shown)}
-        />
+        <Button label={t('Done', { context: 'button' })} onPress={finish} />
       }
     >
       <DateTimePicker
-        {...dates}
+        {...pickerProps(choice)}
         display="inline"
         accentColor={colors.brand}
         themeVariant={isDark ? 'dark' : 'light'}
-        onValueChange={(_, day) => onChange(fromLocalDay(day))}
       />
     </Sheet>
   );
@@ -87,6 +74,15 @@ export const DateField = formField(function DateField({
   const { t, i18n } = useTranslation();
   const calendar = useDisclosure();
 
+  const shown = value || nearestAllowed(min, max);
+  const choice = { shown, min, max, onChange };
+
+  // Android's dialog, drawn as a component, loses the tapped day at each render.
+  const open = () =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open(pickerProps(choice))
+      : calendar.open();
+
   return (
     <Field
       label={label}
@@ -107,7 +103,7 @@ export const DateField = formField(function DateField({
           placeholder={t('Choose a date')}
           isOpen={calendar.visible}
           disabled={disabled}
-          onPress={calendar.open}
+          onPress={open}
         />
 
         {clearable && !!value && !disabled && (
@@ -120,14 +116,7 @@ export const DateField = formField(function DateField({
       </InputBox>
 
       {calendar.visible && (
-        <Calendar
-          label={label}
-          value={value}
-          min={min}
-          max={max}
-          onChange={onChange}
-          onClose={calendar.close}
-        />
+        <CalendarSheet {...choice} label={label} onClose={calendar.close} />
       )}
     </Field>
   );

@@ -45,7 +45,10 @@ export const SelectField = formField(function SelectField({
 
   const picker = (
     <Picker
-      aria-label={label}
+      {...Platform.select({
+        web: { 'aria-label': label },
+        default: { accessibilityLabel: label },
+      })}
       aria-invalid={Boolean(error)}
       enabled={!disabled}
       selectedValue={keyOf(chosen?.value)}

@@ -38,6 +38,7 @@ export function ModalLayer({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       visible={visible}
       aria-label={label}
       aria-hidden={Platform.OS === 'web' && isCovered}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, useLayout } from '../../../hooks/ui';
@@ -10,6 +9,7 @@ import { Scroller } from '../layout/Scroller';
 import { Row, Stack } from '../layout/Stack';
 import { Backdrop } from './Backdrop';
 import { Entrance } from './Entrance';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ModalLayer } from './ModalLayer';
 import { useGuardedClose } from './useGuardedClose';
 
@@ -34,7 +34,7 @@ function Panel({
     : [styles.drawer, { paddingBottom: insets.bottom }];
 
   return (
-    <KeyboardAvoidingView
+    <KeyboardAvoider
       behavior="padding"
       style={[
         styles.stage,
@@ -73,7 +73,7 @@ function Panel({
           </Stack>
         )}
       </Entrance>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
