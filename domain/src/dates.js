@@ -3,9 +3,8 @@
  * compare with `<`. An instant is a Date. These convert between the two.
  */
 import { TZDate } from '@date-fns/tz';
-import { addDays as plusDays } from 'date-fns/addDays';
 import { addMonths as plusMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 const partsOf = (date) => date.split('-').map(Number);
@@ -19,18 +18,21 @@ export function toLocalNoon(date) {
 
 export const fromLocalDay = (day) => lightFormat(day, 'yyyy-MM-dd');
 
+// A date alone parses as midnight UTC, where every day has the same length.
 export const addDays = (date, days) =>
-  fromLocalDay(plusDays(toLocalNoon(date), days));
+  new Date(Date.parse(date) + days * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
 
 /** Clamped to the month's end: January 31 plus one month is February 28. */
 export const addMonths = (date, months) =>
   fromLocalDay(plusMonths(toLocalNoon(date), months));
 
 export const daysBetween = (from, to) =>
-  differenceInCalendarDays(toLocalNoon(to), toLocalNoon(from));
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** 0 is Sunday. */
-export const weekdayOf = (date) => toLocalNoon(date).getDay();
+export const weekdayOf = (date) => new Date(date).getUTCDay();
 
 const wallClock = (instant, timeZone) =>
   new TZDate(new Date(instant).getTime(), timeZone);

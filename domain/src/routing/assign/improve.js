@@ -59,50 +59,58 @@ function ruin(fleet, random) {
   return lifted;
 }
 
-/** Beside a neighbour or at either end of a route, on a truck with room. */
-function cheapestPlace(fleet, stop, limits) {
+/**
+ * Lists in `places` those beside a neighbour or at either end of a route, on a
+ * truck with room, and gives their number.
+ */
+function listPlaces(fleet, stop, limits, places) {
   const { counts, truckOf, previous } = fleet;
   const neighbours = fleet.day.neighbours[stop];
-  let best = UNASSIGNED;
-  let lowest = Infinity;
-
-  const consider = (after) => {
-    const price = fleet.price(stop, after);
-
-    if (price < lowest) {
-      best = after;
-      lowest = price;
-    }
-  };
-
-  let tried = 0;
+  let count = 0;
 
   for (
     let rank = 0;
-    rank < neighbours.length && tried < NEIGHBOURS_TRIED;
+    rank < neighbours.length && count < 2 * NEIGHBOURS_TRIED;
     rank++
   ) {
     const neighbour = neighbours[rank];
     const truck = truckOf[neighbour];
 
     if (truck !== UNASSIGNED && counts[truck] < limits[truck]) {
-      consider(neighbour);
-      consider(previous[neighbour]);
-      tried++;
+      places[count++] = neighbour;
+      places[count++] = previous[neighbour];
     }
   }
 
   for (let truck = 0; truck < counts.length; truck++) {
     if (counts[truck] < limits[truck]) {
-      consider(fleet.head(truck));
-      consider(fleet.last(truck));
+      places[count++] = fleet.head(truck);
+      places[count++] = fleet.last(truck);
+    }
+  }
+
+  return count;
+}
+
+// This is where the search spends its time, so it allocates nothing.
+function cheapestPlace(fleet, stop, limits, places) {
+  const count = listPlaces(fleet, stop, limits, places);
+  let best = UNASSIGNED;
+  let lowest = Infinity;
+
+  for (let index = 0; index < count; index++) {
+    const price = fleet.price(stop, places[index]);
+
+    if (price < lowest) {
+      best = places[index];
+      lowest = price;
     }
   }
 
   return best;
 }
 
-function recreate(fleet, lifted, random) {
+function recreate(fleet, lifted, random, places) {
   const stops = lifted.map(({ stop }) => stop);
   const { counts } = fleet;
   const { fewest, most } = fleet.day.shares;
@@ -121,7 +129,7 @@ function recreate(fleet, lifted, random) {
 
     stops[pick] = stops.at(-1);
     stops.pop();
-    fleet.insert(stop, cheapestPlace(fleet, stop, limits));
+    fleet.insert(stop, cheapestPlace(fleet, stop, limits, places));
   }
 }
 
@@ -134,8 +142,9 @@ function undo(fleet, lifted) {
 }
 
 export function improve(fleet, random) {
-  const { freeCount, hopM } = fleet.day;
+  const { freeCount, hopM, trucks } = fleet.day;
   const rounds = BASE_ROUNDS + ROUNDS_PER_STOP * freeCount;
+  const places = new Int32Array(2 * (NEIGHBOURS_TRIED + trucks.length));
 
   for (let round = 0; round < rounds; round++) {
     const progress = round / rounds / (1 - POLISH);
@@ -143,7 +152,7 @@ export function improve(fleet, random) {
     const allowed = fleet.cost - heat * hopM * Math.log(1 - random());
     const lifted = ruin(fleet, random);
 
-    recreate(fleet, lifted, random);
+    recreate(fleet, lifted, random, places);
 
     if (fleet.cost > allowed) undo(fleet, lifted);
   }

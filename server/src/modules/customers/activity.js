@@ -23,6 +23,7 @@ export async function recordActivity(ctx, entries) {
       actorRole: ctx.actor?.role ?? null,
       createdAt: at,
     })),
+    { raw: true },
   );
 }
 

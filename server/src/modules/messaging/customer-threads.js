@@ -60,6 +60,7 @@ export async function postToCustomers(ctx, drafts, { emailAt = null } = {}) {
         revision: thread.revision,
       };
     }),
+    { raw: true },
   );
 
   await announceThreads(ctx, reserved);

@@ -95,6 +95,7 @@ export async function notifyCustomers(ctx, definition, recipients) {
   return ctx.transaction(async () => {
     const notices = await Notice.of(ctx).createManyOnce(
       drafts.map(({ notice }) => notice),
+      { raw: true },
     );
 
     if (notices.length === 0) return [];

@@ -50,7 +50,7 @@ export async function queueDeliveries(ctx, drafts) {
     };
   });
 
-  const deliveries = await Delivery.of(ctx).createManyOnce(rows);
+  const deliveries = await Delivery.of(ctx).createManyOnce(rows, { raw: true });
 
   await wakeLanesOf(ctx, deliveries);
 

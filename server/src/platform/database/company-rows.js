@@ -80,14 +80,17 @@ export class CompanyRows {
     return this.#model.create(this.#stamped(values));
   }
 
-  /** Any number of rows in one query. Give every row the same attributes. */
-  createMany(rows) {
-    return this.#insert(rows, '');
+  /**
+   * Any number of rows in one query. Give every row the same attributes.
+   * `{ raw: true }` gives plain records, which cost far less than models.
+   */
+  createMany(rows, options) {
+    return this.#insert(rows, '', options);
   }
 
   /** Leaves out rows that a unique index already has, and gives the rest. */
-  createManyOnce(rows) {
-    return this.#insert(rows, 'ON CONFLICT DO NOTHING');
+  createManyOnce(rows, options) {
+    return this.#insert(rows, 'ON CONFLICT DO NOTHING', options);
   }
 
   /** The new row, or undefined where a unique index already has it. */
@@ -140,7 +143,7 @@ export class CompanyRows {
   }
 
   // bulkCreate cannot say which rows a conflict left out.
-  async #insert(values, onConflict) {
+  async #insert(values, onConflict, { raw } = {}) {
     if (values.length === 0) return [];
 
     const { sequelize, tableName } = this.#model;
@@ -157,16 +160,16 @@ export class CompanyRows {
     );
     const records = rows.map((row) => toRecord(row, given));
 
-    return sequelize.query(
+    const saved = await sequelize.query(
       `INSERT INTO ${tableName} (${columns})
        SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)
        ${onConflict} RETURNING ${returned}`,
-      {
-        bind: [JSON.stringify(records)],
-        type: QueryTypes.SELECT,
-        model: this.#model,
-      },
+      { bind: [JSON.stringify(records)], type: QueryTypes.SELECT },
     );
+
+    return raw
+      ? saved
+      : this.#model.bulkBuild(saved, { raw: true, isNewRecord: false });
   }
 }
 
