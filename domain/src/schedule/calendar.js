@@ -68,17 +68,19 @@ export function zoneCalendar(zone, allChanges) {
   /** The next service days, from a date on. */
   function serviceDays(from, count) {
     const days = new Set();
+    const movedCount = changes.filter(({ kind }) => kind === 'moved').length;
 
     // The past week's round may be running late.
     let due = weekdayAfter(addDays(from, -8), zone.serviceWeekday);
 
-    for (; days.size < count; due = addDays(due, 7)) {
+    // A moved day may have passed the ones after it.
+    for (; days.size < count + movedCount; due = addDays(due, 7)) {
       const date = serve(due)?.date;
 
       if (date >= from) days.add(date);
     }
 
-    return [...days].sort();
+    return [...days].sort().slice(0, count);
   }
 
   return { weekday: zone.serviceWeekday, serve, isClosed, serviceDays };

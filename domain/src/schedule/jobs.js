@@ -24,6 +24,15 @@ export const CANCEL_CAUSES = {
   replanned: { label: msg('The plan was changed'), returns: true },
 };
 
+/** The cause for which a plan has no visit on a date, or null if it runs. */
+export function stoppedCause({ status, pausedUntil }, date) {
+  if (status === 'cancelled') return 'ended';
+
+  const isInPause = status === 'paused' && (!pausedUntil || date < pausedUntil);
+
+  return isInPause ? 'paused' : null;
+}
+
 export const BINS_NOT_OUT = msg('Bins not out');
 
 export const DEFAULT_SKIP_REASONS = [

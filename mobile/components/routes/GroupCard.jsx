@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { makeStyles } from '../../hooks/ui';
+import { makeStyles, useLayout } from '../../hooks/ui';
 import { ActionMenu, Card, Icon, IconDisc, Row, Text, Touchable } from '../ui';
 
 /** A truck's stops, or the unassigned ones, under a heading that folds them. */
@@ -18,6 +18,7 @@ export function GroupCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const gap = useLayout().isNarrow ? '\n' : '  ';
 
   return (
     <Card
@@ -40,11 +41,9 @@ export function GroupCard({
               <Text variant="heading" numberOfLines={2} flex>
                 {title}
                 {!!aside && (
-                  <Text
-                    variant="body"
-                    tone="muted"
-                    style={styles.aside}
-                  >{`  ${aside}`}</Text>
+                  <Text variant="body" tone="muted" style={styles.aside}>
+                    {gap + aside}
+                  </Text>
                 )}
               </Text>
               <Icon

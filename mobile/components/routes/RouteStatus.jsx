@@ -15,9 +15,11 @@ const STATUSES = {
   done: { label: msg('Finished'), tone: 'success' },
 };
 
+const CHANGED = { label: msg('Changed'), tone: 'warning' };
+
 function orderOf({ needsReoptimize, orderedBy }) {
   if (!orderedBy) return { label: msg('Not optimized'), tone: 'warning' };
-  if (needsReoptimize) return { label: msg('Changed'), tone: 'warning' };
+  if (needsReoptimize) return CHANGED;
 
   return orderedBy === 'hand'
     ? { label: msg('Ordered by hand'), tone: 'muted' }
@@ -30,7 +32,12 @@ export function RouteStatus({ route, onFixPins }) {
 
   const total = route.stops.length;
   const finished = route.stops.filter(isFinished).length;
-  const pills = [STATUSES[route.status], finished < total && orderOf(route)];
+  const wasEmptied = total === 0 && route.needsReoptimize;
+  const pills = [
+    STATUSES[route.status],
+    finished < total && orderOf(route),
+    wasEmptied && CHANGED,
+  ];
   const progress = t('{{finished}} of {{total}} finished', { finished, total });
 
   return (

@@ -87,6 +87,20 @@ test('a moved day stays empty, whoever signs up or resumes afterwards', async ()
   }
 });
 
+test('a day moved past the next round does not make a newcomer wait for it', async () => {
+  const home = await openHome(server);
+
+  await home.owner.post('C/day-moves', {
+    date: '2027-01-12',
+    toDate: '2027-01-21',
+  });
+
+  expect(await (await addHome(server, home)).dates(2)).toEqual([
+    '01-19',
+    '01-26',
+  ]);
+});
+
 describe('a holiday week', () => {
   test('runs a day late, Saturday included, until it is removed', async () => {
     const home = await openHome(server);
@@ -126,7 +140,7 @@ describe('a holiday week', () => {
     );
   });
 
-  test('applies to visits that are made after it was set', async () => {
+  test('applies to visits that are made after it was set, with a notice', async () => {
     const home = await openHome(server);
 
     await home.owner.post('C/closures', {
@@ -137,6 +151,7 @@ describe('a holiday week', () => {
     await server.travelTo('2027-01-27 09:00');
 
     expect((await home.dates()).slice(-3)).toEqual(['03-09', '03-17', '03-23']);
+    expect(await home.mail(/has moved to Wednesday, March 17/)).toHaveLength(1);
   });
 });
 

@@ -117,6 +117,21 @@ describe('work done offline', () => {
     expect(await invoices()).toMatchObject([{ status: 'draft' }]);
   });
 
+  test('as a skip made after an unseen move stays on its day, and spares the next visit', async () => {
+    const { owner, driver, act, dates } = await openStop();
+
+    await act(owner, 'reschedule', { date: '2027-01-19' });
+    await server.travelTo('2027-01-12 11:00');
+
+    const { body } = await act(driver, 'skip', {
+      reason: 'Bins not out',
+      at: at('10:45'),
+    });
+
+    expect(body).toMatchObject({ status: 'skipped', date: '2027-01-12' });
+    expect(await dates(2)).toEqual(['01-19', '01-26']);
+  });
+
   test('gives way, if it is a skip, to a later move', async () => {
     const { owner, driver, act, billed } = await openStop();
 

@@ -172,6 +172,20 @@ test("a neighbour's visits and plan are out of reach", async () => {
   expect(answers.map(({ status }) => status)).toEqual(Array(5).fill(404));
 });
 
+test('monthly billing starts with the first visit, wherever it is moved to', async () => {
+  const home = await openHome(server, {
+    plan: { frequency: 'biweekly', billingMode: 'monthly' },
+  });
+  const { id } = await home.visitOn('01-12');
+
+  await home.self.post(`C/jobs/${id}/reschedule`, { date: '2027-01-19' });
+  await server.travelTo('2027-01-19 07:00');
+  await home.owner.post(`C/jobs/${id}/reschedule`, { date: '2027-01-21' });
+  await server.travelTo('2027-01-21 07:00');
+
+  expect(await home.invoices()).toMatchObject([{ dueDate: '2027-01-19' }]);
+});
+
 describe('an unfinished visit', () => {
   const overdue = async ({ owner }) =>
     (await owner.get('C/jobs', { status: 'overdue' })).items;
@@ -186,6 +200,25 @@ describe('an unfinished visit', () => {
       { date: '2027-01-19' },
     ]);
   });
+
+  test.each(['cancel', 'pause'])(
+    'is not rebooked after a %s',
+    async (action) => {
+      const home = await openHome(server);
+
+      await server.travelTo('2027-01-14 09:00');
+      await home.owner.post(`${home.path}/${action}`);
+
+      const jobIds = (await overdue(home)).map(({ id }) => id);
+
+      expect(jobIds).toHaveLength(1);
+      expect(
+        await home.owner.post('C/overdue-jobs/rebook', { jobIds }),
+      ).toEqual({ visitCount: 0 });
+      expect(await home.dates()).toEqual([]);
+      expect(await home.mail(/has moved/)).toEqual([]);
+    },
+  );
 
   test.each([
     ['rebook', { date: '2027-01-25' }, ['01-25', '01-26']],

@@ -6,8 +6,14 @@ import { refreshWaitingCustomers } from './stop-order.js';
 
 export { stopsAheadOf } from './stop-order.js';
 
-const followJob = (ctx, { job }) => refreshWaitingCustomers(ctx, job.routeId);
-const followRoute = (ctx, { route }) => refreshWaitingCustomers(ctx, route.id);
+const followJobs = (ctx, changes) =>
+  refreshWaitingCustomers(
+    ctx,
+    changes.map(({ job }) => job.routeId),
+  );
+
+const followRoute = (ctx, { route }) =>
+  refreshWaitingCustomers(ctx, [route.id]);
 
 export const fieldworkModule = {
   name: 'fieldwork',
@@ -19,13 +25,13 @@ export const fieldworkModule = {
     'member.removed': (ctx, { member }) => endShift(ctx, member.id),
     'route.published': followRoute,
     'route.changed': followRoute,
-    'job.skipped': followJob,
-    'job.reopened': followJob,
+    'jobs.skipped': (ctx, { skips }) => followJobs(ctx, skips),
+    'job.reopened': (ctx, change) => followJobs(ctx, [change]),
 
     async 'job.completed'(ctx, { job, position }) {
       if (position) await learnPin(ctx, job, position);
 
-      await followJob(ctx, { job });
+      await followJobs(ctx, [{ job }]);
     },
   },
   sweeps: [endForgottenShifts],

@@ -34,8 +34,10 @@ export async function stopsAheadOf(ctx, job) {
 }
 
 /** Has the portals of those still waiting on today's route count again. */
-export async function refreshWaitingCustomers(ctx, routeId) {
-  if (!routeId) return;
+export async function refreshWaitingCustomers(ctx, routeIds) {
+  const routeId = routeIds.filter(Boolean);
+
+  if (routeId.length === 0) return;
 
   const waiting = await Job.of(ctx).findAll({
     attributes: ['customerId'],

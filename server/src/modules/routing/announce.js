@@ -78,7 +78,7 @@ async function announceRoute(ctx, news, driver) {
         driverId: driver.id,
       },
     );
-  } else if (news.hasChanged) {
+  } else if (news.hasChanged && route.date >= ctx.today()) {
     await ctx.emit('route.changed', { route, added, removed });
     await alertDriver(ctx, driver, route, changedAlert(news));
   }

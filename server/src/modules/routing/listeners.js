@@ -90,10 +90,14 @@ async function leaveRoutes(ctx, departures) {
   );
 }
 
-async function followProgress(ctx, { job, fromRouteId }) {
-  if (fromRouteId || !job.routeId)
-    await leaveRoutes(ctx, [{ job, fromRouteId }]);
-  if (job.routeId) await editRoutes(ctx, { id: job.routeId });
+async function followProgress(ctx, changes) {
+  const departures = changes.filter(
+    ({ job, fromRouteId }) => fromRouteId || !job.routeId,
+  );
+  const routeIds = changes.flatMap(({ job }) => job.routeId ?? []);
+
+  if (departures.length > 0) await leaveRoutes(ctx, departures);
+  if (routeIds.length > 0) await editRoutes(ctx, { id: routeIds });
 }
 
 async function editRoutesOf(ctx, customerIds, edit) {
@@ -121,12 +125,12 @@ export const listeners = {
     );
   },
 
-  'job.started': followProgress,
-  'job.completed': followProgress,
-  'job.skipped': followProgress,
+  'job.started': (ctx, change) => followProgress(ctx, [change]),
+  'job.completed': (ctx, change) => followProgress(ctx, [change]),
+  'jobs.skipped': (ctx, { skips }) => followProgress(ctx, skips),
 
   'job.reopened': (ctx, { job }) =>
-    job.routeId ? followProgress(ctx, { job }) : joinRoutes(ctx, [job]),
+    job.routeId ? followProgress(ctx, [{ job }]) : joinRoutes(ctx, [job]),
 
   'customers.pins_moved': (ctx, { customerIds }) =>
     editRoutesOf(ctx, customerIds, flag),

@@ -32,7 +32,7 @@ export { notInFuture } from './visits/field-edits.js';
 export { moveJobs } from './visits/move.js';
 export { placeJobs } from './visits/place.js';
 export { skipJob } from './visits/skip.js';
-export { skipReasons } from './visits/skip-reasons.js';
+export { binsNotOutLabels, skipReasons } from './visits/skip-reasons.js';
 export { completeJob, startJob, unstartJob } from './visits/work.js';
 
 export const scheduleModule = {
@@ -47,13 +47,14 @@ export const scheduleModule = {
   emits: [
     'subscriptions.started',
     'subscriptions.repricing',
+    'subscriptions.reanchored',
     'subscription.changed',
     'jobs.created',
     'jobs.moved',
     'jobs.cancelled',
     'job.started',
     'job.completed',
-    'job.skipped',
+    'jobs.skipped',
     'job.reopened',
   ],
   listeners: {

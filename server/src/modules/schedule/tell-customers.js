@@ -1,5 +1,9 @@
+import { addDays } from '@curbloop/domain/dates';
+import { msg } from '@curbloop/domain/language';
+
 import { Customer } from '../customers/index.js';
 import { notifyCustomers } from '../notifications/index.js';
+import { Closure } from './models.js';
 import { movedNotice } from './notices.js';
 
 async function notYetLive(ctx, customerIds) {
@@ -30,7 +34,9 @@ export async function tellCustomers(ctx, notice, letters) {
     letterTo.delete(id);
   }
 
-  const customers = await Customer.of(ctx).byIds(letterTo.keys());
+  const customers = await Customer.of(ctx).byIds(letterTo.keys(), {
+    raw: true,
+  });
 
   await notifyCustomers(
     ctx,
@@ -56,3 +62,26 @@ export const tellOfMoves = (ctx, moves, reason) =>
       }),
     })),
   );
+
+/** Tells of visits that a holiday week has made late, once for each holiday. */
+export async function tellOfDelays(ctx, visits) {
+  const closures = await Closure.of(ctx).byIds(
+    visits.map(({ closureId }) => closureId),
+  );
+
+  await tellCustomers(
+    ctx,
+    movedNotice,
+    visits.map(({ customerId, closureId, date }) => ({
+      customerId,
+      key: closureId,
+      values: ({ format, t }) => ({
+        oldDate: format.date(addDays(date, -1)),
+        date: format.date(date),
+        reason: t(msg('We are running a day late for {{name}}.'), {
+          name: closures.get(closureId).name,
+        }),
+      }),
+    })),
+  );
+}

@@ -1,5 +1,4 @@
 import { addDays } from '@curbloop/domain/dates';
-import { msg } from '@curbloop/domain/language';
 import { cadenceDates } from '@curbloop/domain/schedule/cadence';
 import { closuresOverlap } from '@curbloop/domain/schedule/calendar';
 import { Op } from 'sequelize';
@@ -8,7 +7,7 @@ import { conflict, fieldError, t } from '#platform';
 
 import { Closure, Job } from '../models.js';
 import { closureNotice, reopenedNotice } from '../notices.js';
-import { tellCustomers, tellOfMoves } from '../tell-customers.js';
+import { tellCustomers, tellOfDelays, tellOfMoves } from '../tell-customers.js';
 import { settle, settleAfter } from '../subscriptions/settle.js';
 import { lockJobs } from '../visits/access.js';
 import { withdrawJobs } from '../visits/cancel.js';
@@ -88,10 +87,9 @@ export async function previewClosure(ctx, input) {
 async function runLate(ctx, closure, jobs) {
   const moves = await moveJobs(ctx, changesBy(closure, jobs));
 
-  await tellOfMoves(ctx, moves, (reader) =>
-    reader.t(msg('We are running a day late for {{name}}.'), {
-      name: closure.name,
-    }),
+  await tellOfDelays(
+    ctx,
+    moves.map(({ job }) => job),
   );
 }
 

@@ -3,7 +3,7 @@ import { OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
 import { DayMove, Job } from '../models.js';
 import { tellOfMoves } from '../tell-customers.js';
 import { lockJobs } from '../visits/access.js';
-import { moveJobs } from '../visits/move.js';
+import { moveMany, respectStoppedPlans } from '../visits/move-many.js';
 import { previewChanges } from './preview.js';
 import { lockCalendar, requireOpenDay } from './service-days.js';
 
@@ -27,8 +27,9 @@ async function movesOf(ctx, jobs, toDate) {
 export async function previewDayMove(ctx, input) {
   const where = stopsLeft(input);
   const jobs = await Job.of(ctx).findAll({ where, order: ['id'], raw: true });
+  const moves = await movesOf(ctx, jobs, input.toDate);
 
-  return previewChanges(ctx, await movesOf(ctx, jobs, input.toDate));
+  return previewChanges(ctx, await respectStoppedPlans(ctx, moves));
 }
 
 /** Moves what is left of a day. Later visits keep their dates. */
@@ -43,7 +44,7 @@ export async function moveDay(ctx, input) {
     await DayMove.of(ctx).create({ ...input, zoneIds });
   }
 
-  const moves = await moveJobs(ctx, await movesOf(ctx, jobs, input.toDate));
+  const moves = await moveMany(ctx, await movesOf(ctx, jobs, input.toDate));
 
   await tellOfMoves(ctx, moves, () => input.reason);
 

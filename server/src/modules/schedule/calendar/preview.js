@@ -9,8 +9,9 @@ export async function previewChanges(ctx, changes, alsoTold = []) {
     ctx,
     changes.filter(({ date }) => date),
   );
+  const told = changes.filter(({ cancelCause }) => !cancelCause);
   const customerIds = [
-    ...new Set([...changes.map(({ job }) => job.customerId), ...alsoTold]),
+    ...new Set([...told.map(({ job }) => job.customerId), ...alsoTold]),
   ];
   const shown = changes.slice(0, PREVIEW_ROWS);
 

@@ -74,9 +74,7 @@ const overdueRoute = (action, { act, ...declaration }) =>
         ...overdueVisits(ctx),
       });
 
-      await act(ctx, jobs, body);
-
-      return { visitCount: jobs.length };
+      return { visitCount: (await act(ctx, jobs, body)).length };
     },
   });
 

@@ -11,6 +11,7 @@ import { Customer } from '../../customers/index.js';
 import { announce } from '../announce.js';
 import { loadCalendars, tomorrow } from '../calendar/service-days.js';
 import { Job } from '../models.js';
+import { tellOfDelays } from '../tell-customers.js';
 import { updateEach } from '../update-each.js';
 import { lockSubscriptions } from './find.js';
 
@@ -43,6 +44,13 @@ async function loadVisits(ctx, ids, today) {
 
   return visits;
 }
+
+/** Monthly billing starts with the first visit, wherever that is moved to. */
+const followsFirstVisit = (subscription, today) =>
+  subscription.billingMode === 'monthly' &&
+  subscription.awaitsFirstVisit &&
+  subscription.anchorDate > today &&
+  !subscription.prepaidUntil;
 
 /** Adds to `writes` all that one subscription needs. */
 function review(writes, customer, input) {
@@ -79,6 +87,25 @@ function review(writes, customer, input) {
 
   writes.returned.push(...bookings.filter(({ id }) => id));
 
+  // A newcomer was shown their dates. Others hear of a holiday as it nears.
+  if (subscription.nextVisit) {
+    writes.delayed.push(
+      ...bookings
+        .filter(({ id, closureId }) => !id && closureId)
+        .map((booking) => ({ ...booking, customerId: customer.id })),
+    );
+  }
+
+  const anchorDate = coming.find(({ madeFor }) => madeFor)?.date;
+
+  if (
+    anchorDate &&
+    anchorDate !== subscription.anchorDate &&
+    followsFirstVisit(subscription, today)
+  ) {
+    writes.reanchored.push({ ...subscription, anchorDate });
+  }
+
   const nextVisit = coming[0]?.date ?? null;
   const reviewOn =
     [extendOn, nextVisit && addDays(nextVisit, 1)].filter(Boolean).sort()[0] ??
@@ -87,6 +114,17 @@ function review(writes, customer, input) {
   if (differs(subscription, { nextVisit, reviewOn })) {
     writes.subscriptions.push({ id: subscription.id, nextVisit, reviewOn });
   }
+}
+
+async function saveAnchors(ctx, subscriptions) {
+  if (subscriptions.length === 0) return;
+
+  await updateEach(
+    ctx,
+    'subscriptions',
+    subscriptions.map(({ id, anchorDate }) => ({ id, anchorDate })),
+  );
+  await ctx.emit('subscriptions.reanchored', { subscriptions });
 }
 
 async function save(ctx, { created, returned, revised, subscriptions }) {
@@ -127,7 +165,14 @@ async function settleBatch(ctx, ids, from) {
     { attributes: ['id', 'zoneId', 'bins'], raw: true },
   );
 
-  const writes = { created: [], returned: [], revised: [], subscriptions: [] };
+  const writes = {
+    created: [],
+    returned: [],
+    revised: [],
+    delayed: [],
+    subscriptions: [],
+    reanchored: [],
+  };
 
   for (const subscription of subscriptions) {
     const customer = customers.get(subscription.customerId);
@@ -141,6 +186,8 @@ async function settleBatch(ctx, ids, from) {
     });
   }
 
+  await saveAnchors(ctx, writes.reanchored);
+  await tellOfDelays(ctx, writes.delayed);
   await announce(ctx, subscriptions);
 
   return save(ctx, writes);

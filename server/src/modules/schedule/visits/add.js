@@ -2,7 +2,7 @@
 import { msg } from '@curbloop/domain/language';
 import { countBins } from '@curbloop/domain/plans';
 import { dueDate } from '@curbloop/domain/schedule/cadence';
-import { isOpen } from '@curbloop/domain/schedule/jobs';
+import { isOpen, stoppedCause } from '@curbloop/domain/schedule/jobs';
 import { extraVisitPrice } from '@curbloop/domain/schedule/prices';
 
 import { conflict, fieldError, forbidden, t } from '#platform';
@@ -76,19 +76,16 @@ export async function addExtraVisit(ctx, customer, input) {
 /** The day that a cancelled visit returns to. The zone's may have changed since. */
 async function dayToRestore(ctx, job) {
   const subscription = await Subscription.of(ctx).find(job.subscriptionId);
-  const { status, pausedUntil, frequency } = subscription;
   const { zoneId } = await Customer.of(ctx).find(job.customerId);
-  const isInPause =
-    status === 'paused' && (!pausedUntil || job.date < pausedUntil);
 
-  if (status === 'cancelled' || isInPause) {
+  if (stoppedCause(subscription, job.date)) {
     throw conflict('plan_stopped', t('The plan is not running on that day'));
   }
 
   if (job.date < ctx.today()) return {};
 
   const calendar = (await loadCalendars(ctx))(zoneId, job.date);
-  const followsZone = !job.datedByHand && frequency !== 'one_time';
+  const followsZone = !job.datedByHand && subscription.frequency !== 'one_time';
   const usual =
     followsZone &&
     calendar.serve(dueDate(subscription, job.madeFor, calendar.weekday));

@@ -90,7 +90,10 @@ export async function moveJobs(ctx, asked) {
     kept.map((move) => movedRow(move, ctx.now())),
   );
 
-  const after = await Job.of(ctx).byIds(before.map(({ id }) => id));
+  const after = await Job.of(ctx).byIds(
+    before.map(({ id }) => id),
+    { raw: true },
+  );
   const moves = before.map(({ id, date }) => ({
     job: after.get(id),
     fromDate: date,

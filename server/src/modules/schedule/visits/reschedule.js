@@ -13,6 +13,7 @@ import { Job } from '../models.js';
 import { tellOfMoves } from '../tell-customers.js';
 import { requireBeforeCutoff, requireOpen } from './access.js';
 import { moveJobs } from './move.js';
+import { moveMany } from './move-many.js';
 
 async function otherServiceDays(ctx, { zoneId, date }) {
   const calendarOf = await loadCalendars(ctx);
@@ -78,7 +79,7 @@ export async function rebookJobs(ctx, jobs, date) {
   const calendarOf = await loadCalendars(ctx);
   const from = tomorrow(ctx);
 
-  const moves = await moveJobs(
+  const moves = await moveMany(
     ctx,
     jobs.map((job) => ({
       job,
@@ -87,4 +88,6 @@ export async function rebookJobs(ctx, jobs, date) {
   );
 
   await tellOfMoves(ctx, moves);
+
+  return moves;
 }

@@ -7,7 +7,12 @@ import { Job } from '../models.js';
 import { skippedNotice } from '../notices.js';
 import { settleAfter } from '../subscriptions/settle.js';
 import { tellCustomers } from '../tell-customers.js';
-import { addAPhoto, notInFuture, saveEdit } from './field-edits.js';
+import {
+  addAPhoto,
+  notInFuture,
+  saveEdit,
+  undoLateMove,
+} from './field-edits.js';
 import { recordForJobs } from './history.js';
 import { findSkipReason } from './skip-reasons.js';
 
@@ -25,7 +30,9 @@ const skipLetter = (job) => ({
   }),
 });
 
-async function reportSkips(ctx, jobs) {
+async function reportSkips(ctx, skips) {
+  const jobs = skips.map(({ job }) => job);
+
   await recordForJobs(
     ctx,
     jobs,
@@ -33,11 +40,7 @@ async function reportSkips(ctx, jobs) {
     ({ skipReason }) => ({ skipReason }),
   );
   await settleAfter(ctx, jobs);
-
-  for (const job of jobs) {
-    await ctx.emit('job.skipped', { job, feeCents: job.skipFeeCents });
-  }
-
+  await ctx.emit('jobs.skipped', { skips });
   await tellCustomers(ctx, skippedNotice, jobs.map(skipLetter));
 }
 
@@ -61,12 +64,15 @@ export async function skipJob(ctx, job, { photoPaths = [], note, ...input }) {
   }
 
   await requirePhotos(ctx, photoPaths);
+
+  const fromRouteId = await undoLateMove(ctx, job, changes.editedAt);
+
   await saveEdit(ctx, job, {
     ...changes,
     skipFeeCents: reason.feeCents,
     completedBy: ctx.actor?.memberId,
   });
-  await reportSkips(ctx, [job]);
+  await reportSkips(ctx, [{ job, fromRouteId }]);
 
   return job;
 }
@@ -86,5 +92,10 @@ export async function skipJobs(ctx, jobs, label) {
     { where: { id: jobs.map(({ id }) => id) } },
   );
 
-  await reportSkips(ctx, skipped);
+  await reportSkips(
+    ctx,
+    skipped.map((job) => ({ job })),
+  );
+
+  return skipped;
 }

@@ -13,10 +13,9 @@ import {
   hasLostStop,
   notInFuture,
   saveEdit,
+  undoLateMove,
 } from './field-edits.js';
 import { recordForJobs } from './history.js';
-import { unrouteJobs } from './place.js';
-import { withdrawReminders } from './reminders.js';
 
 export async function startJob(ctx, job, { at } = {}) {
   const changes = changesFrom(job, {
@@ -41,21 +40,6 @@ export async function unstartJob(ctx, job) {
   }
 
   return job;
-}
-
-/** Work done before a move reached the driver stays on the day it was done. */
-async function undoLateMove(ctx, job, at) {
-  const day = dateIn(at, ctx.company.timeZone);
-
-  if (job.date <= day || !job.movedFrom || !hasLostStop(ctx, job)) return null;
-
-  const oldRoutes = await unrouteJobs(ctx, [job]);
-
-  await withdrawReminders(ctx, [job]);
-  await job.reload();
-  await job.update({ date: day, movedFrom: null });
-
-  return oldRoutes.get(job.id) ?? null;
 }
 
 /** Whether this is the first visit that the customer has had done. */
