@@ -129,6 +129,7 @@ export const skipReasonInput = z.object({
   label: requiredText(60, msg('Enter a reason')),
   feeCents: cents.nullish().transform((fee) => fee ?? 0),
   photoRequired: z.boolean().default(false),
+  isBinsNotOut: z.boolean().optional(),
 });
 
 export const skipReasonsInput = z.object({

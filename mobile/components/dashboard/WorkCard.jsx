@@ -42,7 +42,7 @@ function describeWork(work, { t, format }) {
         total: format.number(work.done + work.skipped),
       }),
       method: t(
-        'Of the stops completed or skipped in the last 30 days, the share skipped with the reason "Bins not out".',
+        'Of the stops completed or skipped in the last 30 days, the share skipped because the bins were not out. Skip reasons, in Settings, says which reasons count.',
       ),
     },
   ];

@@ -1,3 +1,4 @@
+import { meansBinsNotOut } from '@curbloop/domain/schedule/skip-reasons';
 import { skipReasonInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ export function SkipReasonSheet({ reason, onSubmit, onClose }) {
     label: reason.label ?? '',
     feeCents: reason.feeCents || null,
     photoRequired: reason.photoRequired ?? false,
+    isBinsNotOut: meansBinsNotOut(reason),
   });
 
   return (
@@ -36,6 +38,12 @@ export function SkipReasonSheet({ reason, onSubmit, onClose }) {
         name="photoRequired"
         icon="camera-outline"
         label={t('Driver must take a photo')}
+      />
+      <SwitchField
+        control={form.control}
+        name="isBinsNotOut"
+        icon="delete-off-outline"
+        label={t('Count as "Bins not out" on the Dashboard')}
       />
     </FormSheet>
   );

@@ -113,7 +113,13 @@ describe('the list', () => {
     expect(
       await owner.get('C/customers', { status: 'waitlist' }),
     ).toMatchObject({
-      items: [{ name: 'Di' }],
+      items: [
+        {
+          name: 'Di',
+          onboarding: { card: false, firstVisit: false },
+          paymentCustomerRef: null,
+        },
+      ],
       total: 1,
       statusCounts: { active: 3, waitlist: 1 },
     });

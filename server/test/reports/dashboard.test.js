@@ -223,6 +223,22 @@ describe('later that day', () => {
     });
   });
 
+  it('counts that stop by what its reason means, whatever it is called', async () => {
+    const { owner } = company;
+
+    async function countWith(reason) {
+      await owner.put('C/skip-reasons', { items: [reason] });
+
+      return (await owner.get('C/dashboard')).work30d.binsNotOut;
+    }
+
+    expect(await countWith({ label: 'No cans', isBinsNotOut: true })).toBe(1);
+    expect(
+      await countWith({ label: 'Bins not out', isBinsNotOut: false }),
+    ).toBe(0);
+    expect(await countWith({ label: 'Bins not out' })).toBe(1);
+  });
+
   it('still counts as churn someone who then deletes their account', async () => {
     const ctx = await server.contextOf(company.owner);
     const gus = await Customer.of(ctx).find(company.homes.Gus.id);

@@ -3,7 +3,9 @@ import { SERVED_STATUSES } from '@curbloop/domain/customers';
 import { decodeCursor, toPage } from '#platform';
 
 import { countByStatus, customerFilterSql } from '../audiences/index.js';
+import { cardsOf } from '../billing/index.js';
 import { Customer, presentCustomer } from '../customers/index.js';
+import { checklistsOf } from '../onboarding/index.js';
 import { presentSubscription, subscriptionsOf } from '../schedule/index.js';
 
 const SORTS = {
@@ -48,15 +50,19 @@ async function presentPage(ctx, query) {
   const page = await findPage(ctx, query);
   const ids = page.items.map(({ id }) => id);
 
-  const [customers, subscriptions] = await Promise.all([
+  const [customers, subscriptions, checklists, cards] = await Promise.all([
     Customer.of(ctx).byIds(ids, { raw: true }),
     subscriptionsOf(ctx, ids),
+    checklistsOf(ctx, page.items),
+    cardsOf(ctx, ids),
   ]);
 
   const items = ids
     .filter((id) => customers.has(id))
     .map((id) => ({
       ...presentCustomer(ctx, customers.get(id)),
+      onboarding: checklists.get(id),
+      paymentCustomerRef: cards.get(id)?.customerRef ?? null,
       subscription: presentSubscription(subscriptions.get(id)),
     }));
 

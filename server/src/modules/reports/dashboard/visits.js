@@ -1,6 +1,8 @@
 import { addDays, instantAt } from '@curbloop/domain/dates';
 import { rateOf } from '@curbloop/domain/figures';
-import { BINS_NOT_OUT, OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
+import { OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
+
+import { binsNotOutLabels } from '../../schedule/index.js';
 
 const DAYS = 30;
 const SECONDS_AN_HOUR = 3600;
@@ -30,7 +32,7 @@ const DONE = `
 
 const SKIPPED = `
   SELECT count(*) AS skipped,
-    count(*) FILTER (WHERE lower(skip_reason) = lower($reason)) AS "binsNotOut"
+    count(*) FILTER (WHERE skip_reason = ANY($reasons)) AS "binsNotOut"
   FROM jobs
   WHERE company_id = $companyId AND status = 'skipped' AND date >= $from`;
 
@@ -44,7 +46,7 @@ async function recentWork(ctx) {
   });
   const [{ skipped, binsNotOut }] = await ctx.sql(SKIPPED, {
     from,
-    reason: BINS_NOT_OUT,
+    reasons: await binsNotOutLabels(ctx),
   });
 
   const hours = seconds / SECONDS_AN_HOUR;

@@ -1,4 +1,8 @@
-import { DEFAULT_SKIP_REASONS } from '@curbloop/domain/schedule/jobs';
+import {
+  BINS_NOT_OUT,
+  DEFAULT_SKIP_REASONS,
+} from '@curbloop/domain/schedule/jobs';
+import { meansBinsNotOut } from '@curbloop/domain/schedule/skip-reasons';
 
 import { defineSettings } from '#platform';
 
@@ -8,12 +12,30 @@ const settings = defineSettings('skip-reasons', {
     feeCents: 0,
     photoRequired: false,
   })),
+  binsNotOutLabels: [BINS_NOT_OUT],
 });
 
 /** The company's `{label, feeCents, photoRequired}` reasons. */
 export const skipReasons = async (ctx) => (await settings.read(ctx)).items;
 
-export const saveSkipReasons = (ctx, items) => settings.change(ctx, { items });
+/** Former names too, since a visit keeps the one that it was skipped with. */
+export const binsNotOutLabels = async (ctx) =>
+  (await settings.read(ctx)).binsNotOutLabels;
+
+export async function saveSkipReasons(ctx, items) {
+  const isFormer = (name) => items.every(({ label }) => label !== name);
+
+  const former = (await binsNotOutLabels(ctx)).filter(isFormer);
+  const current = items.filter(meansBinsNotOut).map(({ label }) => label);
+
+  await settings.change(ctx, {
+    items,
+    binsNotOutLabels: [...former, ...current],
+  });
+  await ctx.changed(['dashboard']);
+
+  return { items };
+}
 
 /** A reason that was renamed while the driver was offline stands, for free. */
 export async function findSkipReason(ctx, label) {
