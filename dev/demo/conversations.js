@@ -91,13 +91,13 @@ export const DIRECT = {
 export const CUSTOMER_TALK = [
   [
     [
-      DAY + 65,
+      65,
       'customer',
       'Can you do the recycling bin too next time?',
       { photo: 'before' },
     ],
     [
-      DAY + 50,
+      50,
       'Priya',
       "Happy to! Add it under Account, or say the word and I'll do it.",
       { like: ['customer'] },

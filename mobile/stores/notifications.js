@@ -11,6 +11,7 @@ import { restoreSession, useSession } from './session';
 
 const LIST = '/notifications';
 const MOST_AT_ONCE = 5;
+const MOST_TOASTS = 2;
 
 export const UNREAD_QUERY = {
   queryKey: ['notifications', 'unread'],
@@ -41,13 +42,17 @@ const showOnDevice = ({ id, topic, title, body, path }) =>
     channelName: i18n.t('Updates'),
   });
 
-function showInApp([newest, ...others]) {
-  const [text, onPress] =
-    others.length === 0
-      ? [newest.title, () => openNotification(newest)]
-      : [i18n.t('You have new notifications'), () => openPath(LIST)];
-
+const offer = (text, onPress) =>
   toast.info(text, { action: { label: i18n.t('Open'), onPress } });
+
+function showInApp(fresh) {
+  if (fresh.length > MOST_TOASTS) {
+    return offer(i18n.t('You have new notifications'), () => openPath(LIST));
+  }
+
+  for (const notice of [...fresh].reverse()) {
+    offer(notice.title, () => openNotification(notice));
+  }
 }
 
 async function announceOnce(unread) {

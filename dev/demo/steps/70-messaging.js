@@ -2,6 +2,7 @@ import { REACTIONS } from '@curbloop/domain/messaging/messages';
 import { activeMembers } from '@curbloop/server/modules/accounts';
 import { Customer } from '@curbloop/server/modules/customers';
 import { storePhoto } from '@curbloop/server/modules/media';
+import { notifyCustomers } from '@curbloop/server/modules/notifications';
 import { Route } from '@curbloop/server/modules/routing';
 import { Job } from '@curbloop/server/modules/schedule';
 
@@ -23,6 +24,7 @@ import { advanceMarks } from '../../../server/src/modules/messaging/reading.js';
 import { sendMessage } from '../../../server/src/modules/messaging/sending.js';
 import { openDirectThread } from '../../../server/src/modules/messaging/team-threads.js';
 import { postFromCustomer } from '../../../server/src/modules/messaging/texting.js';
+import { doneNotice } from '../../../server/src/modules/schedule/notices.js';
 import { storeBinPhotos } from '../bin-photos.js';
 import { CUSTOMER_TALK, DIRECT, GROUP, TEAM_TALK } from '../conversations.js';
 import { DEMO } from '../logins.js';
@@ -102,9 +104,29 @@ async function talkAmongTeam(demo) {
   await play(demo, await openDirectThread(cast[one], idOf(other)), DIRECT.talk);
 }
 
+async function tellOfLastClean({ ctx, at }, email) {
+  const customer = await Customer.of(ctx).findOne({ where: { email } });
+  const job = await Job.of(ctx).findOne({
+    where: { customerId: customer.id, status: 'done' },
+    order: [['date', 'DESC']],
+  });
+
+  if (!job) return;
+
+  const values = ({ format }) => ({ date: format.date(job.date) });
+
+  await at(job.completedAt, () =>
+    notifyCustomers(ctx, doneNotice, [
+      { customer, values, path: '/visits', photoPaths: job.photoPaths },
+    ]),
+  );
+}
+
 async function talkWithCustomers(demo) {
   const { ctx, cast, as } = demo;
   const { email } = DEMO.logins.find(({ role }) => role === 'customer');
+
+  await tellOfLastClean(demo, email);
 
   const chosen = await ctx.sql(
     `SELECT threads.id FROM customers JOIN threads ON customer_id = customers.id

@@ -5,7 +5,6 @@ import { Customer } from '@curbloop/server/modules/customers';
 import {
   Delivery,
   Notice,
-  notifyCustomers,
   recordConsents,
 } from '@curbloop/server/modules/notifications';
 import { Job } from '@curbloop/server/modules/schedule';
@@ -13,7 +12,6 @@ import { Job } from '@curbloop/server/modules/schedule';
 import { rateFirstClean } from '../../../server/src/modules/onboarding/first-clean.js';
 import { Onboarding } from '../../../server/src/modules/onboarding/models.js';
 import { progressUnderWay } from '../../../server/src/modules/onboarding/progress.js';
-import { doneNotice } from '../../../server/src/modules/schedule/notices.js';
 import { DEMO } from '../logins.js';
 import { addNewcomers } from '../newcomers.js';
 
@@ -131,19 +129,6 @@ async function fillTheBells({ ctx, at, as }) {
 
     await at(job.completedAt, () =>
       rateFirstClean(as(critic), critic, { rating: 3, comment }),
-    );
-  }
-
-  const email = DEMO.logins.map((login) => login.email);
-  const customer = await Customer.of(ctx).findOne({ where: { email } });
-
-  for (const job of await latestCleans(ctx, { customerId: customer.id }, 1)) {
-    const values = ({ format }) => ({ date: format.date(job.date) });
-
-    await at(job.completedAt, () =>
-      notifyCustomers(ctx, doneNotice, [
-        { customer, values, path: '/visits', photoPaths: job.photoPaths },
-      ]),
     );
   }
 }

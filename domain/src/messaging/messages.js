@@ -62,3 +62,6 @@ export const NAME_FIELD = '{{firstName}}';
 /** Fills in the one field that saved replies and bulk messages have. */
 export const addressTo = (text, name) =>
   text.replace(/\{\{?\s*first[ _]?name\s*\}\}?/gi, () => name.split(/\s+/)[0]);
+
+/** A field that nothing fills in would reach customers with its braces. */
+export const hasStrayField = (text) => /\{\{|\}\}/.test(addressTo(text, ''));

@@ -82,5 +82,6 @@ export const REPORT_STEPS = {
   set_gate_code: msg('Put the gate code on the stop'),
   close: msg('Marked the report as handled'),
   complete: msg('Completed the stop'),
+  finish_route: msg('Finished the route'),
   leave_day: msg('Took the visit off this day'),
 };

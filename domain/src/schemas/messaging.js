@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { msg } from '../language.js';
 import {
+  hasStrayField,
   MAX_MESSAGE_LENGTH,
   MAX_TEXTED_LENGTH,
   REACTIONS,
@@ -85,12 +86,17 @@ export const reactionInput = switchInput.extend({
   reaction: z.enum(Object.keys(REACTIONS)),
 });
 
+const addressedText = requiredText(MAX_TEXTED_LENGTH, NO_TEXT).refine(
+  (text) => !hasStrayField(text),
+  msg('Only the first name can be filled in. Remove the other braces.'),
+);
+
 export const bulkMessage = z.object({
-  text: requiredText(MAX_TEXTED_LENGTH, NO_TEXT),
+  text: addressedText,
   channel,
 });
 
 export const savedReplyInput = z.object({
   title: requiredText(60, msg('Enter a name')),
-  text: requiredText(MAX_TEXTED_LENGTH, NO_TEXT),
+  text: addressedText,
 });

@@ -34,11 +34,15 @@ const LABELS = {
 function CustomerTools({ thread, composer }) {
   const { t } = useTranslation();
   const { services } = useMe();
+  const { isNarrow } = useLayout();
   const replies = useDisclosure();
 
   const modes = [
     { value: 'app', label: t('In app') },
-    services.sms && { value: 'sms', label: t('Also by text') },
+    services.sms && {
+      value: 'sms',
+      label: isNarrow ? t('By text') : t('Also by text'),
+    },
     { value: 'note', label: t('Note') },
   ];
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Stack, Text } from '../../components/ui';
+import { Button, IconButton, Row, Stack, Text } from '../../components/ui';
 import { useCustomer } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 import { useSetNeedsReply } from '../../hooks/messages';
+import { useLayout } from '../../hooks/ui';
 
 const UNKNOWN = '–';
 
@@ -26,6 +27,13 @@ export function CustomerFacts({ thread }) {
   const format = useFormat();
   const customer = useCustomer(thread.customerId).data;
   const setNeedsReply = useSetNeedsReply();
+  const { isNarrow } = useLayout();
+
+  const dismissal = {
+    label: t('No reply needed'),
+    disabled: setNeedsReply.isPending,
+    onPress: () => setNeedsReply.mutate({ id: thread.id, on: false }),
+  };
 
   function nextVisit({ subscription }) {
     return subscription?.nextVisit
@@ -55,15 +63,12 @@ export function CustomerFacts({ thread }) {
         />
       </Row>
 
-      {thread.needsReply && (
-        <Button
-          size="small"
-          variant="outline"
-          label={t('No reply needed')}
-          disabled={setNeedsReply.isPending}
-          onPress={() => setNeedsReply.mutate({ id: thread.id, on: false })}
-        />
-      )}
+      {thread.needsReply &&
+        (isNarrow ? (
+          <IconButton icon="message-check-outline" {...dismissal} />
+        ) : (
+          <Button size="small" variant="outline" {...dismissal} />
+        ))}
     </Row>
   );
 }

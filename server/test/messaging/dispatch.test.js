@@ -118,6 +118,11 @@ it('lets one of two people claim a report, until they let go or leave', async ()
   await owner.delete(`C/members/${loser.memberId}`);
 
   expect((await cardOf(filed)).status).toBe('open');
+
+  await winner.post(`${path}/claim`);
+  await owner.patch(`C/members/${winner.memberId}`, { role: 'driver' });
+
+  expect((await cardOf(filed)).status).toBe('open');
 });
 
 it('messages the customer and sends the stop to the end, for all to see', async () => {
@@ -192,8 +197,9 @@ it('moves a stop, skips one, corrects bins and sets a gate code', async () => {
   ).not.toContain('sesame');
 });
 
-it('settles what held up a stop once it is done, and nothing else', async () => {
-  const { report, act, cardOf, complete } = await openDay();
+it('settles what held up a stop or a route once it is done, and nothing else', async () => {
+  const { route, report, act, cardOf, complete } = await openDay();
+  const late = await report('running_late');
   const blocked = await report('bins_not_out');
   const damaged = await report('damaged_bin');
 
@@ -204,6 +210,11 @@ it('settles what held up a stop once it is done, and nothing else', async () => 
     status: 'resolved',
     steps: [{ action: 'complete' }],
   });
+  expect((await cardOf(late)).status).toBe('open');
+
+  for (const jobId of route.stopIds.slice(1)) await complete(jobId);
+
+  expect((await cardOf(late)).status).toBe('resolved');
   expect((await cardOf(damaged)).status).toBe('open');
 });
 

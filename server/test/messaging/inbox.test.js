@@ -248,6 +248,12 @@ it('messages many customers, each by name, texting only those who agreed', async
   });
 
   await say(casey, thread, 'A question');
+  await expect(
+    owner.post('C/customer-messages', {
+      customerIds: [customer.id],
+      text: 'Late today, {{name}}',
+    }),
+  ).rejects.toThrow('Only the first name can be filled in');
 
   expect(
     await owner.post('C/customer-messages', {

@@ -3,6 +3,7 @@ import { bulkMessage } from '@curbloop/domain/schemas/messaging';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   FormSheet,
   Row,
@@ -55,18 +56,26 @@ export function WriteSheet({ name, suggestion = '', textBarrier, ...sheet }) {
         />
       </Row>
 
-      {services.sms && (
+      {services.sms && !!textBarrier && (
+        <Banner
+          tone="muted"
+          icon="cellphone-message"
+          title={t("This won't go by text")}
+          message={textBarrier}
+        />
+      )}
+
+      {services.sms && !textBarrier && (
         <SwitchField
           icon="cellphone-message"
           label={t('Also send by text')}
           hint={
             name
-              ? textBarrier
+              ? undefined
               : t(
                   'Only to those who agreed to texts. Anyone else who leaves it unread gets an email.',
                 )
           }
-          disabled={Boolean(textBarrier)}
           value={channel.value === 'sms'}
           onChange={(on) => channel.onChange(on ? 'sms' : 'app')}
         />

@@ -1,4 +1,5 @@
 import { REPORT_REASONS } from '@curbloop/domain/messaging/reports';
+import { isOffice } from '@curbloop/domain/roles';
 
 import { lockMessage, reviseMessage } from '../messaging/index.js';
 import { markResolved, showStep } from './actions.js';
@@ -13,18 +14,30 @@ const BLOCKING = Object.keys(REPORT_REASONS).filter(
 const lockReports = (ctx, where) =>
   StopReport.of(ctx).findAll({ where, order: ['id'], lock: true });
 
+async function settleReports(ctx, action, where) {
+  for (const report of await lockReports(ctx, { ...UNRESOLVED, ...where })) {
+    await markResolved(ctx, report);
+    await showStep(ctx, report, { action });
+  }
+}
+
 /** What held up a stop needs no answer once the stop has been dealt with. */
-async function settleBlockers(ctx, action, changes) {
-  const reports = await lockReports(ctx, {
-    ...UNRESOLVED,
+const settleBlockers = (ctx, action, changes) =>
+  settleReports(ctx, action, {
     reason: BLOCKING,
     jobId: changes.map(({ job }) => job.id),
   });
 
-  for (const report of reports) {
-    await markResolved(ctx, report);
-    await showStep(ctx, report, { action });
-  }
+export const settleDelays = (ctx, route) =>
+  settleReports(ctx, 'finish_route', {
+    reason: 'running_late',
+    routeId: route.id,
+  });
+
+async function releaseClaims(ctx, { member }) {
+  const held = await lockReports(ctx, { ...UNRESOLVED, claimedBy: member.id });
+
+  for (const report of held) await reopenReport(ctx, report);
 }
 
 async function forgetCustomer(ctx, { customer }) {
@@ -49,18 +62,14 @@ async function forgetCustomer(ctx, { customer }) {
 
 export const reportListeners = {
   'job.completed': (ctx, change) => settleBlockers(ctx, 'complete', [change]),
-  'job.skipped': (ctx, change) => settleBlockers(ctx, 'skip', [change]),
+  'jobs.skipped': (ctx, { skips }) => settleBlockers(ctx, 'skip', skips),
   'jobs.moved': (ctx, { moves }) => settleBlockers(ctx, 'leave_day', moves),
   'jobs.cancelled': (ctx, { cancellations }) =>
     settleBlockers(ctx, 'leave_day', cancellations),
+  'member.removed': releaseClaims,
 
-  async 'member.removed'(ctx, { member }) {
-    const held = await lockReports(ctx, {
-      ...UNRESOLVED,
-      claimedBy: member.id,
-    });
-
-    for (const report of held) await reopenReport(ctx, report);
+  async 'member.updated'(ctx, change) {
+    if (!isOffice(change.member.role)) await releaseClaims(ctx, change);
   },
 
   'customer.erased': forgetCustomer,

@@ -8,6 +8,7 @@ import {
   reviseMessage,
 } from '../messaging/index.js';
 import { progressOf } from '../routing/index.js';
+import { settleDelays } from './follow-reports.js';
 
 const SAME_EDIT_MINUTES = 10;
 
@@ -54,6 +55,9 @@ export const routePosts = {
   'route.published': (ctx, { route }) =>
     postProgress(ctx, 'route_published', route),
   'route.changed': postChange,
-  'route.finished': (ctx, { route }) =>
-    postProgress(ctx, 'route_finished', route),
+
+  async 'route.finished'(ctx, { route }) {
+    await settleDelays(ctx, route);
+    await postProgress(ctx, 'route_finished', route);
+  },
 };
