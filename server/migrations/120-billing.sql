@@ -113,10 +113,10 @@ CREATE TABLE invoices (
     REFERENCES customers (company_id, id) ON DELETE CASCADE
 );
 
-CREATE INDEX ON invoices (company_id, issued_at, id)
-  INCLUDE (status, amount_cents, paid_cents);
+CREATE INDEX ON invoices (company_id, issued_at, id) INCLUDE (customer_id);
 CREATE INDEX ON invoices (company_id, status, issued_at, id);
-CREATE INDEX ON invoices (company_id, customer_id, issued_at, id);
+CREATE INDEX ON invoices (company_id, customer_id, issued_at, id)
+  INCLUDE (status, amount_cents, paid_cents);
 CREATE INDEX ON invoices (company_id, charge_at) WHERE charge_at IS NOT NULL;
 CREATE INDEX ON invoices (company_id, job_id) WHERE job_reopened;
 
@@ -240,3 +240,40 @@ CREATE FUNCTION add_daily_revenue() RETURNS trigger LANGUAGE plpgsql AS
 CREATE TRIGGER keeps_daily_revenue AFTER INSERT ON ledger_entries
   REFERENCING NEW TABLE AS added
   FOR EACH STATEMENT EXECUTE FUNCTION add_daily_revenue();
+
+-- The invoices' sums, kept in the same way, by status and by the quarter of an
+-- hour in which they were issued. Every time zone's days begin on a quarter.
+CREATE TABLE invoice_totals (
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  issued_at timestamptz NOT NULL,
+  status text NOT NULL,
+  count integer NOT NULL,
+  amount_cents bigint NOT NULL,
+  paid_cents bigint NOT NULL,
+  folded boolean NOT NULL DEFAULT false
+);
+
+CREATE INDEX ON invoice_totals (company_id, status, issued_at);
+CREATE INDEX ON invoice_totals (company_id) WHERE NOT folded;
+
+-- The argument is 1 or -1. The join leaves out a company that is being deleted.
+CREATE FUNCTION add_invoice_totals() RETURNS trigger LANGUAGE plpgsql AS
+  'DECLARE sign integer := TG_ARGV[0];
+  BEGIN
+    INSERT INTO invoice_totals
+      (company_id, issued_at, status, count, amount_cents, paid_cents)
+    SELECT company_id, date_bin(''15 min'', issued_at, ''epoch''), changed.status,
+      sign * count(*), sign * sum(amount_cents), sign * sum(paid_cents)
+    FROM changed JOIN companies ON companies.id = company_id GROUP BY 1, 2, 3;
+
+    RETURN NULL;
+  END';
+
+CREATE TRIGGER counts_added AFTER INSERT ON invoices
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION add_invoice_totals('1');
+CREATE TRIGGER counts_changed AFTER UPDATE ON invoices
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION add_invoice_totals('1');
+CREATE TRIGGER uncounts_changed AFTER UPDATE ON invoices
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION add_invoice_totals('-1');
+CREATE TRIGGER uncounts_deleted AFTER DELETE ON invoices
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION add_invoice_totals('-1');

@@ -4,6 +4,8 @@ import {
   revenueByMonth,
   revenueByZone,
 } from '@curbloop/server/modules/billing';
+import { createCustomers } from '@curbloop/server/modules/customers';
+import { geocode } from '@curbloop/server/modules/places';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
 
@@ -78,6 +80,52 @@ describe('the invoice list', () => {
       billedCents: 4000,
       dueCents: 2000,
     });
+  });
+
+  it('keeps its totals as invoices change, before and after a sweep', async () => {
+    const story = await startStory(server);
+    const totals = (query) => story.owner.get('C/invoices/totals', query);
+
+    for (let visits = 0; visits < 3; visits += 1) await story.visit();
+
+    await server.runDueWork();
+
+    const [first, second, third] = await story.invoices();
+
+    await story.act(first, 'payments', { method: 'cash', cents: 2000 });
+    await story.act(second, 'payments', { method: 'cash', cents: 500 });
+    await story.act(third, 'void', {});
+
+    async function expectTotals() {
+      const all = { count: 3, billedCents: 4000, dueCents: 1500 };
+
+      expect(await totals()).toEqual(all);
+      expect(await totals({ q: story.customer.name })).toEqual(all);
+      expect(await totals({ status: 'unpaid' })).toEqual({
+        count: 1,
+        billedCents: 2000,
+        dueCents: 1500,
+      });
+    }
+
+    await expectTotals();
+    await server.runDueWork();
+    await expectTotals();
+  });
+
+  it('lists a search that fits over 300 customers, without adding it up', async () => {
+    const story = await startStory(server, { details: { name: 'Ana Díaz' } });
+    const ctx = await server.contextOf(story.owner);
+    const place = await geocode(ctx, story.customer.address);
+    const search = (path, q) => story.owner.get(path, { q });
+
+    await story.visit();
+    await createCustomers(ctx, Array(300).fill({ name: 'Leo Díaz', place }));
+
+    expect((await search('C/invoices', 'diaz')).items).toHaveLength(1);
+    expect((await search('C/invoices/totals', 'diaz')).count).toBeNull();
+    expect((await search('C/invoices/totals', 'ana diaz')).count).toBe(1);
+    expect((await search('C/invoices/totals', 'nobody')).count).toBe(0);
   });
 });
 

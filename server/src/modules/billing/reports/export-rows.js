@@ -1,6 +1,6 @@
 import { NIL } from 'uuid';
 
-import { issuedBetween } from './invoice-list.js';
+import { issuedBetween } from './invoice-filter.js';
 
 const BATCH = 2000;
 

@@ -14,11 +14,8 @@ import { lockCustomer, lockInvoice } from '../customers.js';
 import { issueInvoices, openDrafts } from '../invoicing/issue.js';
 import { voidInvoice } from '../invoicing/void.js';
 import { describeInvoice } from '../reports/invoice-detail.js';
-import {
-  listInvoices,
-  summarizeBilling,
-  totalInvoices,
-} from '../reports/invoice-list.js';
+import { listInvoices } from '../reports/invoice-list.js';
+import { summarizeBilling, totalInvoices } from '../reports/invoice-totals.js';
 
 export const invoiceRoutes = [
   route('GET /companies/:companyId/invoices', {

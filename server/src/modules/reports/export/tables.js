@@ -11,6 +11,7 @@ const WORKING_TABLES = [
   'card_setups',
   'daily_revenue',
   'devices',
+  'invoice_totals',
   'sign_in_links',
   'ticket_links',
 ];
