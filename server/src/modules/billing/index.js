@@ -66,7 +66,7 @@ export const billingModule = {
     ...earlyVisitRoutes,
   ],
   emits: [
-    'invoice.paid',
+    'invoices.paid',
     'invoice.failed',
     'card.changed',
     'gift_money.changed',

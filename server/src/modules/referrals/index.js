@@ -1,5 +1,5 @@
 import { forgetReferrals } from './record.js';
-import { qualifyReferral } from './reward.js';
+import { qualifyReferrals } from './reward.js';
 import { referralRoutes } from './routes.js';
 
 export { referralRewards } from './models.js';
@@ -9,7 +9,7 @@ export const referralsModule = {
   name: 'referrals',
   routes: referralRoutes,
   listeners: {
-    'invoice.paid': qualifyReferral,
+    'invoices.paid': qualifyReferrals,
     'customer.erased': forgetReferrals,
   },
 };

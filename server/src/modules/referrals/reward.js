@@ -80,18 +80,19 @@ async function payOut(ctx, referral) {
 }
 
 /** The first invoice that a referred customer pays earns both sides' credit. */
-export async function qualifyReferral(ctx, { invoice }) {
-  const [referral] = await Referral.of(ctx).update(
+export async function qualifyReferrals(ctx, { invoices }) {
+  const refereeId = invoices.map(({ customerId }) => customerId);
+  const referrals = await Referral.of(ctx).update(
     { status: 'qualified', qualifiedAt: ctx.now() },
-    { where: { refereeId: invoice.customerId, status: 'pending' } },
+    { where: { refereeId, status: 'pending' } },
   );
 
-  if (!referral) return;
+  for (const referral of referrals) {
+    // The credit is the company's doing, whoever recorded the payment.
+    if (referral.rewardCents + referral.refereeRewardCents > 0) {
+      await payOut(ctx.for(ctx.company), referral);
+    }
 
-  // The credit is the company's doing, whoever recorded the payment.
-  if (referral.rewardCents + referral.refereeRewardCents > 0) {
-    await payOut(ctx.for(ctx.company), referral);
+    await announce(ctx, referral);
   }
-
-  await announce(ctx, referral);
 }

@@ -64,6 +64,6 @@ export async function withdraw(ctx, { customer, invoice }) {
   const parts = await returnableParts(ctx, invoice);
 
   await beginRefund(ctx, { customer, invoice }, parts, { keepsCash: true });
-  await ctx.enqueue('refund', { invoiceId: invoice.id });
+  await ctx.enqueue('refund', { invoiceIds: [invoice.id] });
   await announce(ctx, [customer.id]);
 }

@@ -3,18 +3,21 @@ import { applyMovements } from '@curbloop/domain/billing/ledger';
 import { actorName } from '../customers.js';
 import { LedgerEntry } from '../models.js';
 
-async function reportGiftMoney(ctx, customerId, entries) {
-  const ids = entries.map(({ giftCardId }) => giftCardId).filter(Boolean);
+async function reportGiftMoney(ctx, entries) {
+  const gifts = entries.filter(({ giftCardId }) => giftCardId);
 
-  if (ids.length === 0) return;
+  if (gifts.length === 0) return;
 
   const balances = await ctx.sql(
     `SELECT gift_card_id AS "giftCardId", sum(cents) AS "balanceCents"
      FROM balance_changes
-     WHERE company_id = $companyId AND customer_id = $customerId
+     WHERE company_id = $companyId AND customer_id = ANY($customerIds)
        AND gift_card_id = ANY($ids)
      GROUP BY gift_card_id`,
-    { customerId, ids },
+    {
+      customerIds: gifts.map(({ customerId }) => customerId),
+      ids: gifts.map(({ giftCardId }) => giftCardId),
+    },
   );
 
   for (const balance of balances) await ctx.emit('gift_money.changed', balance);
@@ -27,30 +30,36 @@ export const toEntry = (ctx, movement) => ({
   ...movement,
 });
 
-/** Adds one customer's movements to the ledger. A `key` makes one happen once. */
-export async function append(ctx, customerId, movements) {
+/** Adds movements to the ledger. A `key` makes one happen once per customer. */
+export async function appendAll(ctx, movements) {
   const entries = await LedgerEntry.of(ctx).createManyOnce(
-    movements.map((movement) => toEntry(ctx, { ...movement, customerId })),
+    movements.map((movement) => toEntry(ctx, movement)),
   );
 
-  await reportGiftMoney(ctx, customerId, entries);
+  await reportGiftMoney(ctx, entries);
 
   return entries;
 }
 
-/** Appends movements on an invoice and sets its sums. The caller saves it. */
-export function post(ctx, invoice, movements) {
+export const append = (ctx, customerId, movements) =>
+  appendAll(
+    ctx,
+    movements.map((movement) => ({ ...movement, customerId })),
+  );
+
+/** Sets an invoice's sums after some movements, and gives them to append. */
+export function applyTo(invoice, movements) {
   const { sums, entries } = applyMovements(invoice, movements);
   const { id: invoiceId, customerId, zoneId } = invoice;
 
   invoice.set(sums);
 
-  return append(
-    ctx,
-    customerId,
-    entries.map((entry) => ({ ...entry, invoiceId, zoneId })),
-  );
+  return entries.map((entry) => ({ ...entry, invoiceId, customerId, zoneId }));
 }
+
+/** Appends movements on an invoice and sets its sums. The caller saves it. */
+export const post = (ctx, invoice, movements) =>
+  appendAll(ctx, applyTo(invoice, movements));
 
 /** The movement that takes part of a payment back to where it came from. */
 export const returnOf = (kind, { payment, cents }) => ({

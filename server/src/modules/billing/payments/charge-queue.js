@@ -4,6 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { actorName } from '../customers.js';
 import { Invoice } from '../models.js';
 
+const INVOICES_A_JOB = 30;
 const LOST_JOB_MINUTES = 30;
 
 /** Has the card tried soon for these unpaid invoices. Gives how many. */
@@ -13,15 +14,23 @@ export async function queueCharges(ctx, where) {
     { where: { status: UNPAID, ...where } },
   );
 
-  await ctx.enqueue(
-    'charge',
-    invoices.map(({ id }) => ({ invoiceId: id, askedBy: actorName(ctx) })),
-  );
+  const ids = invoices.map(({ id }) => id);
+  const askedBy = actorName(ctx);
+  const jobs = [];
+
+  while (ids.length > 0) {
+    jobs.push({ invoiceIds: ids.splice(0, INVOICES_A_JOB), askedBy });
+  }
+
+  await ctx.enqueue('charge', jobs);
 
   return invoices.length;
 }
 
-/** Sweep: queues the retries that have come due, and any whose job was lost. */
+/**
+ * Sweep: queues the retries that have come due, and any whose job was lost.
+ * Each has a job of its own, so one that keeps failing holds up no other.
+ */
 export async function queueDueCharges(ctx) {
   const due = await ctx.sql(
     `UPDATE invoices SET queued_at = $now
@@ -32,7 +41,7 @@ export async function queueDueCharges(ctx) {
          AND (queued_at IS NULL OR queued_at <= $lostBefore)
        FOR NO KEY UPDATE SKIP LOCKED
      )
-     RETURNING id AS "invoiceId"`,
+     RETURNING ARRAY[id::text] AS "invoiceIds"`,
     { now: ctx.now(), lostBefore: subMinutes(ctx.now(), LOST_JOB_MINUTES) },
   );
 

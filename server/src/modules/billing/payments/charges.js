@@ -1,22 +1,44 @@
-import { afterOutage } from '@curbloop/domain/billing/dunning';
-import { dueOn } from '@curbloop/domain/billing/ledger';
+import { dueOn, UNPAID } from '@curbloop/domain/billing/ledger';
 
 import { conflict, t } from '#platform';
 
-import { actorName, announce, lockInvoice } from '../customers.js';
-import { withdraw } from '../invoicing/void.js';
+import {
+  actorName,
+  announce,
+  lockCustomers,
+  lockInvoice,
+} from '../customers.js';
+import { potsOf } from '../ledger/balances.js';
 import { Invoice, PaymentAttempt } from '../models.js';
 import { INVOICE, notifyOfInvoices } from '../notices.js';
-import { cardOf } from './cards.js';
+import { cardOf, cardsOf } from './cards.js';
+import { settleCharges } from './charge-outcomes.js';
 import { recordDecline } from './declines.js';
-import { carryOut, createAttempt } from './processor.js';
+import { carryOut, draftAttempt } from './processor.js';
 import {
   isBelowMinimum,
-  pay,
   payFromBalances,
   requireSettleable,
-  settleableInvoices,
 } from './settle.js';
+
+/** Each locked customer with their card, and their unpaid invoices in order. */
+async function accountsOf(ctx, customers) {
+  const ids = customers.map(({ id }) => id);
+
+  const cards = await cardsOf(ctx, ids);
+  const pots = await potsOf(ctx, ids);
+  const unpaid = await Invoice.of(ctx).findAll({
+    where: { customerId: ids, status: UNPAID },
+    order: ['number'],
+  });
+
+  return customers.map((customer) => ({
+    customer,
+    card: cards.get(customer.id),
+    hasBalance: pots.get(customer.id).length > 0,
+    unpaid: unpaid.filter(({ customerId }) => customerId === customer.id),
+  }));
+}
 
 async function leaveUncharged(ctx, { customer, invoice }, card) {
   await invoice.update({ chargeAt: null, queuedAt: null, outages: 0 });
@@ -32,17 +54,22 @@ async function leaveUncharged(ctx, { customer, invoice }, card) {
 }
 
 /**
- * Commits to charging what balances leave of an invoice, along with the small
- * remainders of others. Gives the attempt, unless there is nothing to send.
+ * Drafts an attempt for what balances leave of an invoice, along with the small
+ * remainders of others, unless there is nothing to send.
  */
-async function beginCharge(ctx, { customer, invoice }, card, askedBy) {
-  await payFromBalances(ctx, { customer, invoice });
+async function planCharge(ctx, account, invoice, askedBy) {
+  const { customer, card, hasBalance, unpaid } = account;
+
+  if (hasBalance) await payFromBalances(ctx, { customer, invoice });
 
   if (dueOn(invoice) === 0) return null;
 
-  const covered = (await settleableInvoices(ctx, customer.id)).filter(
-    (each) => each.id === invoice.id || isBelowMinimum(ctx, dueOn(each)),
-  );
+  const canRide = (other) =>
+    !other.pendingAttemptId &&
+    dueOn(other) > 0 &&
+    isBelowMinimum(ctx, dueOn(other));
+
+  const covered = unpaid.filter((each) => each === invoice || canRide(each));
   const cents = covered.reduce((total, each) => total + dueOn(each), 0);
 
   if (!card || isBelowMinimum(ctx, cents)) {
@@ -51,115 +78,119 @@ async function beginCharge(ctx, { customer, invoice }, card, askedBy) {
     return null;
   }
 
-  const attempt = await createAttempt(ctx, invoice, {
+  const attempt = draftAttempt(ctx, invoice, {
     kind: 'charge',
     cents,
     customerRef: card.customerRef,
     actorName: askedBy,
   });
 
-  await Invoice.of(ctx).update(
-    { pendingAttemptId: attempt.id, chargeAt: null, queuedAt: null },
-    { where: { id: covered.map(({ id }) => id) } },
+  for (const each of covered) each.set({ pendingAttemptId: attempt.id });
+
+  return { attempt, covered };
+}
+
+async function savePlans(ctx, plans) {
+  if (plans.length === 0) return [];
+
+  const covered = plans.flatMap((plan) => plan.covered);
+  const attempts = await PaymentAttempt.of(ctx).createMany(
+    plans.map(({ attempt }) => attempt),
   );
 
-  return attempt;
+  await ctx.sql(
+    `UPDATE invoices
+     SET pending_attempt_id = attempt_id, charge_at = NULL, queued_at = NULL
+     FROM unnest($ids::uuid[], $attemptIds::uuid[]) AS covered (id, attempt_id)
+     WHERE company_id = $companyId AND invoices.id = covered.id`,
+    {
+      ids: covered.map(({ id }) => id),
+      attemptIds: covered.map(({ pendingAttemptId }) => pendingAttemptId),
+    },
+  );
+
+  return attempts;
 }
 
-async function settleInvoice(ctx, { customer, invoice }, attempt, result) {
-  const { status, paymentRef, reason } = result;
+/**
+ * Gives the attempts to carry out for some invoices of locked customers: the
+ * pending one where there is one, and otherwise a new one if `isDue(invoice)`.
+ */
+async function beginCharges(ctx, customers, { invoiceIds, askedBy, isDue }) {
+  const accounts = await accountsOf(ctx, customers);
+  const isAsked = ({ id }) => invoiceIds.includes(id);
 
-  invoice.set({
-    pendingAttemptId: null,
-    attempts: invoice.attempts + (status === 'unavailable' ? 0 : 1),
-  });
+  const pending = await PaymentAttempt.of(ctx).byIds(
+    accounts
+      .flatMap(({ unpaid }) => unpaid.filter(isAsked))
+      .map(({ pendingAttemptId }) => pendingAttemptId),
+  );
 
-  if (status === 'succeeded') {
-    invoice.set({ paymentRef });
+  const plans = [];
 
-    return pay(ctx, { customer, invoice }, [
-      {
-        kind: 'payment',
-        source: 'card',
-        target: 'invoice',
-        cents: dueOn(invoice),
-        reference: paymentRef,
-        actorName: attempt.actorName,
-      },
-    ]);
-  }
+  for (const account of accounts) {
+    for (const invoice of account.unpaid.filter(isAsked)) {
+      if (invoice.pendingAttemptId || !isDue(invoice)) continue;
 
-  // Money that arrived during the attempt could not be spent until now.
-  await invoice.save();
-  await payFromBalances(ctx, { customer, invoice });
+      const plan = await planCharge(ctx, account, invoice, askedBy);
 
-  if (dueOn(invoice) === 0 || invoice.withdrawn) return;
-
-  if (invoice.chargeAt) await ctx.enqueue('charge', { invoiceId: invoice.id });
-
-  const onlyRode =
-    invoice.id !== attempt.invoiceId && invoice.status === 'open';
-
-  if (onlyRode) return;
-
-  if (status === 'declined') {
-    return recordDecline(ctx, { customer, invoice }, reason);
-  }
-
-  await invoice.update({
-    chargeAt: invoice.chargeAt ?? afterOutage(ctx.now(), invoice.outages),
-    outages: invoice.outages + 1,
-  });
-}
-
-async function onSettled(ctx, { customer, attempt, result }) {
-  const covered = await Invoice.of(ctx).findAll({
-    where: { customerId: customer.id, pendingAttemptId: attempt.id },
-    order: ['number'],
-  });
-
-  for (const invoice of covered) {
-    await settleInvoice(ctx, { customer, invoice }, attempt, result);
-
-    if (invoice.withdrawn) await withdraw(ctx, { customer, invoice });
-  }
-}
-
-/** Decides the invoice's pending attempt, or else makes one by `begin`. */
-async function collect(ctx, invoiceId, begin) {
-  const { attempt, isUnsent } = await ctx.transaction(async () => {
-    const { customer, invoice } = await lockInvoice(ctx, invoiceId);
-    const { pendingAttemptId } = invoice;
-
-    if (pendingAttemptId) {
-      return { attempt: await PaymentAttempt.of(ctx).find(pendingAttemptId) };
+      if (plan) plans.push(plan);
+      else await announce(ctx, [invoice.customerId]);
     }
+  }
 
-    const card = await cardOf(ctx, customer.id);
-    const begun = await begin({ customer, invoice }, card);
+  const begun = await savePlans(ctx, plans);
 
-    if (!begun) await announce(ctx, [customer.id]);
-
-    return { attempt: begun, isUnsent: true };
-  });
-
-  if (attempt) await carryOut(ctx, attempt, { isUnsent, onSettled });
+  return [
+    ...[...pending.values()].map((attempt) => ({ attempt })),
+    ...begun.map((attempt) => ({ attempt, isUnsent: true })),
+  ];
 }
 
-/** Job: it acts only on an invoice that is still queued, so repeats are idle. */
-export const chargeQueued = (ctx, { invoiceId, askedBy }) =>
-  collect(ctx, invoiceId, (locked, card) =>
-    locked.invoice.queuedAt ? beginCharge(ctx, locked, card, askedBy) : null,
-  );
+/** Job: it begins only invoices that are still queued, so repeats are idle. */
+export async function chargeQueued(ctx, { invoiceIds, askedBy }) {
+  const invoices = await Invoice.of(ctx).findAll({
+    where: { id: invoiceIds },
+    attributes: ['customerId'],
+    raw: true,
+  });
+  const customerIds = invoices.map(({ customerId }) => customerId);
+
+  const tasks = await ctx.transaction(async () => {
+    const customers = await lockCustomers(ctx, customerIds);
+
+    return beginCharges(ctx, [...customers.values()], {
+      invoiceIds,
+      askedBy,
+      isDue: ({ queuedAt }) => queuedAt !== null,
+    });
+  });
+
+  await carryOut(ctx, tasks, settleCharges);
+}
+
+async function requireChargeable(ctx, invoice) {
+  requireSettleable(invoice);
+
+  if (!(await cardOf(ctx, invoice.customerId))) {
+    throw conflict('no_card', t('There is no card on file'));
+  }
+}
 
 /** Tries the card while a person waits. An invoice that is paid stays so. */
-export const chargeNow = (ctx, invoiceId) =>
-  collect(ctx, invoiceId, (locked, card) => {
-    if (locked.invoice.status === 'paid') return null;
+export async function chargeNow(ctx, invoiceId) {
+  const tasks = await ctx.transaction(async () => {
+    const { customer, invoice } = await lockInvoice(ctx, invoiceId);
 
-    requireSettleable(locked.invoice);
+    if (invoice.status === 'paid') return [];
+    if (!invoice.pendingAttemptId) await requireChargeable(ctx, invoice);
 
-    if (!card) throw conflict('no_card', t('There is no card on file'));
-
-    return beginCharge(ctx, locked, card, actorName(ctx));
+    return beginCharges(ctx, [customer], {
+      invoiceIds: [invoice.id],
+      askedBy: actorName(ctx),
+      isDue: () => true,
+    });
   });
+
+  await carryOut(ctx, tasks, settleCharges);
+}

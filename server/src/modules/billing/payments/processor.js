@@ -5,16 +5,23 @@
 import { randomBytes } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
+import pMap from 'p-map';
 import pTimeout from 'p-timeout';
 import { Op } from 'sequelize';
+import { v7 as newId } from 'uuid';
 
-import { actorName, announce, lockCustomer } from '../customers.js';
+import { actorName, announce, lockCustomers } from '../customers.js';
 import { PaymentAttempt } from '../models.js';
 
 const ANSWER_SECONDS = 15;
+const CALLS_AT_ONCE = 8;
 
 /** A job that outlives this is run again, which the protocol makes harmless. */
-export const PROCESSOR_JOB = { concurrency: 6, expireInSeconds: 10 };
+export const PROCESSOR_JOB = {
+  concurrency: 4,
+  expireInSeconds: 10,
+  retryDelay: 1,
+};
 
 const isDecided = ({ status }) => ['succeeded', 'declined'].includes(status);
 
@@ -60,7 +67,7 @@ async function inquire(ctx, attempt) {
  * The result to settle on, or null. "Unavailable" speaks for one call alone, so
  * it ends only a charge that was sent once. A refund waits the outage out.
  */
-async function learnResult(ctx, attempt, isUnsent) {
+async function learnResult(ctx, { attempt, isUnsent }) {
   if (isUnsent) {
     const answer = await send(ctx, attempt);
 
@@ -76,43 +83,76 @@ async function learnResult(ctx, attempt, isUnsent) {
   return isDecided(answer) ? answer : null;
 }
 
+export const draftAttempt = (ctx, invoice, details) => ({
+  id: newId(),
+  customerId: invoice.customerId,
+  invoiceId: invoice.id,
+  key: randomBytes(10).toString('hex'),
+  checkAt: nextCheck(ctx),
+  actorName: actorName(ctx),
+  ...details,
+});
+
 export const createAttempt = (ctx, invoice, details) =>
-  PaymentAttempt.of(ctx).create({
-    customerId: invoice.customerId,
-    invoiceId: invoice.id,
-    key: randomBytes(10).toString('hex'),
-    checkAt: nextCheck(ctx),
-    actorName: actorName(ctx),
-    ...details,
-  });
+  PaymentAttempt.of(ctx).create(draftAttempt(ctx, invoice, details));
+
+/** Ends the attempts that are still pending, and gives their outcomes. */
+async function claimOutcomes(ctx, outcomes) {
+  const results = outcomes.map(({ attempt, result: { status, reason } }) => ({
+    id: attempt.id,
+    status,
+    reason,
+  }));
+
+  const claimed = await ctx.sql(
+    `UPDATE payment_attempts AS attempts
+     SET status = results.status, reason = results.reason, check_at = NULL
+     FROM json_to_recordset($results)
+       AS results (id uuid, status text, reason text)
+     WHERE company_id = $companyId AND attempts.id = results.id
+       AND attempts.status = 'pending'
+       AND NOT (resent AND results.status = 'unavailable')
+     RETURNING attempts.id`,
+    { results: JSON.stringify(results) },
+  );
+
+  return outcomes.filter(({ attempt }) =>
+    claimed.some(({ id }) => id === attempt.id),
+  );
+}
 
 /**
- * Takes a committed attempt as far as the processor allows. However many
- * callers race, `onSettled` runs once, with the customer locked.
+ * Takes committed `[{attempt, isUnsent}]` as far as the processor allows.
+ * However many callers race, `onSettled` gets each `{customer, attempt,
+ * result}` once, with the customer locked.
  */
-export async function carryOut(ctx, attempt, { isUnsent, onSettled }) {
-  const result = await learnResult(ctx, attempt, isUnsent);
+export async function carryOut(ctx, tasks, onSettled) {
+  if (tasks.length === 0) return;
+
+  const customerIds = tasks.map(({ attempt }) => attempt.customerId);
+  const outcomes = await pMap(
+    tasks,
+    async (task) => ({ ...task, result: await learnResult(ctx, task) }),
+    { concurrency: CALLS_AT_ONCE },
+  );
+  const known = outcomes.filter(({ result }) => result);
 
   await ctx.transaction(async () => {
-    await announce(ctx, [attempt.customerId]);
+    await announce(ctx, customerIds);
 
-    if (!result) return;
+    if (known.length === 0) return;
 
-    const { status, reason } = result;
-    const customer = await lockCustomer(ctx, attempt.customerId);
+    const customers = await lockCustomers(ctx, customerIds);
+    const settled = await claimOutcomes(ctx, known);
 
-    const [settled] = await PaymentAttempt.of(ctx).update(
-      { status, reason, checkAt: null },
-      {
-        where: {
-          id: attempt.id,
-          status: 'pending',
-          ...(status === 'unavailable' && { resent: false }),
-        },
-      },
+    await onSettled(
+      ctx,
+      settled.map(({ attempt, result }) => ({
+        customer: customers.get(attempt.customerId),
+        attempt,
+        result,
+      })),
     );
-
-    if (settled) await onSettled(ctx, { customer, attempt: settled, result });
   });
 }
 
@@ -128,7 +168,7 @@ export async function chaseAttempts(ctx) {
   for (const kind of ['charge', 'refund']) {
     const jobs = attempts
       .filter((attempt) => attempt.kind === kind)
-      .map(({ invoiceId }) => ({ invoiceId }));
+      .map(({ invoiceId }) => ({ invoiceIds: [invoiceId] }));
 
     await ctx.enqueue(kind, jobs, { priority: 1 });
   }

@@ -82,7 +82,7 @@ export async function beginRefund(ctx, locked, parts, options) {
   return attempts;
 }
 
-const alertOfRefusal = (ctx, { customer, attempt }) =>
+const alertOfRefusal = (ctx, { customer, attempt, result }) =>
   alertUsers(
     ctx,
     { roles: OWNER },
@@ -94,14 +94,14 @@ const alertOfRefusal = (ctx, { customer, attempt }) =>
           amount: reader.format.money(attempt.cents),
           name: customer.name,
         }),
-      body: attempt.reason,
+      body: result.reason,
       path: `/invoices/${attempt.invoiceId}`,
     },
   );
 
-async function onSettled(ctx, { customer, attempt, result }) {
+async function settleRefund(ctx, { customer, attempt, result }) {
   if (result.status !== 'succeeded') {
-    return alertOfRefusal(ctx, { customer, attempt });
+    return alertOfRefusal(ctx, { customer, attempt, result });
   }
 
   const invoice = await Invoice.of(ctx).find(attempt.invoiceId);
@@ -117,10 +117,14 @@ async function onSettled(ctx, { customer, attempt, result }) {
   ]);
 }
 
-/** Job: sends or decides an invoice's unfinished refunds. */
-export async function finishRefunds(ctx, { invoiceId }) {
-  for (const attempt of await pendingRefunds(ctx, invoiceId)) {
-    await carryOut(ctx, attempt, { onSettled });
+async function settleRefunds(ctx, outcomes) {
+  for (const outcome of outcomes) await settleRefund(ctx, outcome);
+}
+
+/** Job: sends or decides some invoices' unfinished refunds. */
+export async function finishRefunds(ctx, { invoiceIds }) {
+  for (const attempt of await pendingRefunds(ctx, invoiceIds)) {
+    await carryOut(ctx, [{ attempt }], settleRefunds);
   }
 }
 
@@ -179,7 +183,7 @@ export async function refundNow(ctx, invoiceId, { cents, reason, requestKey }) {
   });
 
   for (const attempt of attempts) {
-    await carryOut(ctx, attempt, { isUnsent: true, onSettled });
+    await carryOut(ctx, [{ attempt, isUnsent: true }], settleRefunds);
     await attempt.reload();
   }
 

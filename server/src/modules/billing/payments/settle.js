@@ -3,7 +3,7 @@ import { dueOn, spendBalances, UNPAID } from '@curbloop/domain/billing/ledger';
 import { conflict, t } from '#platform';
 
 import { potsOf } from '../ledger/balances.js';
-import { post } from '../ledger/entries.js';
+import { appendAll, applyTo } from '../ledger/entries.js';
 import { Invoice } from '../models.js';
 import { notifyOfInvoices, RECEIPT } from '../notices.js';
 import { reviewStanding } from './standing.js';
@@ -36,18 +36,14 @@ export function requireSettleable(invoice) {
 }
 
 /** A customer's unpaid invoices that no charge is under way for, oldest first. */
-export const settleableInvoices = (ctx, customerId) =>
+const settleableInvoices = (ctx, customerId) =>
   Invoice.of(ctx).findAll({
     where: { customerId, status: UNPAID, pendingAttemptId: null },
     order: ['number'],
   });
 
-/** Records payments on an unpaid invoice, and all that follows from them. */
-export async function pay(ctx, { customer, invoice }, payments) {
-  if (payments.length === 0) return [];
-
+async function savePayments(ctx, invoice) {
   const hadFailed = invoice.status === 'failed';
-  const entries = await post(ctx, invoice, payments);
   const dueCents = dueOn(invoice);
 
   if (dueCents === 0) {
@@ -59,17 +55,42 @@ export async function pay(ctx, { customer, invoice }, payments) {
 
   await invoice.save();
 
-  if (hadFailed) await reviewStanding(ctx, customer.id);
+  if (hadFailed) await reviewStanding(ctx, invoice.customerId);
+}
 
-  if (dueCents === 0) {
-    await ctx.emit('invoice.paid', { invoice });
-    await notifyOfInvoices(ctx, RECEIPT, [
-      { customer, invoice, cents: invoice.amountCents, key: entries[0].id },
-    ]);
+/**
+ * Records `[{customer, invoice, payments}]` on unpaid invoices, and all that
+ * follows from them. Gives the ledger's new entries.
+ */
+export async function payAll(ctx, items) {
+  const entries = await appendAll(
+    ctx,
+    items.flatMap(({ invoice, payments }) => applyTo(invoice, payments)),
+  );
+
+  for (const { invoice } of items) await savePayments(ctx, invoice);
+
+  const receipts = items
+    .filter(({ invoice }) => invoice.status === 'paid')
+    .map(({ customer, invoice }) => ({
+      customer,
+      invoice,
+      cents: invoice.amountCents,
+      key: entries.find(({ invoiceId }) => invoiceId === invoice.id).id,
+    }));
+
+  if (receipts.length > 0) {
+    const invoices = receipts.map(({ invoice }) => invoice);
+
+    await ctx.emit('invoices.paid', { invoices });
+    await notifyOfInvoices(ctx, RECEIPT, receipts);
   }
 
   return entries;
 }
+
+export const pay = (ctx, locked, payments) =>
+  payments.length > 0 ? payAll(ctx, [{ ...locked, payments }]) : [];
 
 /** Puts the customer's gift money and credit toward an invoice. */
 export async function payFromBalances(ctx, { customer, invoice }) {
