@@ -1,12 +1,8 @@
 import { oneOffChargeInput } from '@curbloop/domain/schemas/billing';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CheckboxField,
-  FormSheet,
-  MoneyField,
-  TextField,
-} from '../../components/ui';
+import { MoneyField } from '../../components/money';
+import { CheckboxField, FormSheet, TextField } from '../../components/ui';
 import { useOneOffCharge, useSalesTax } from '../../hooks/billing';
 import { useZodForm } from '../../hooks/ui';
 import { CustomerPicker } from '../customers/CustomerPicker';

@@ -4,6 +4,7 @@ import { subscriptionInput } from '@curbloop/domain/schemas/schedule';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MoneyField } from '../../components/money';
 import {
   Banner,
   ChipsField,
@@ -11,7 +12,6 @@ import {
   EmptyState,
   Field,
   FormSheet,
-  MoneyField,
   QueryState,
   Sheet,
   Stack,

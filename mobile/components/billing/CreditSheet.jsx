@@ -2,7 +2,8 @@ import { creditInput } from '@curbloop/domain/schemas/billing';
 import { useTranslation } from 'react-i18next';
 
 import { useZodForm } from '../../hooks/ui';
-import { FormSheet, MoneyField, TextField } from '../ui';
+import { MoneyField } from '../money';
+import { FormSheet, TextField } from '../ui';
 
 export function CreditSheet(sheet) {
   const { t } = useTranslation();

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
 import { useZodForm } from '../../hooks/ui';
-import { ChipsField, FormSheet, MoneyField, TextField } from '../ui';
+import { MoneyField } from '../money';
+import { ChipsField, FormSheet, TextField } from '../ui';
 import { METHOD_ICONS } from './looks';
 
 export function PaymentSheet({ invoice: { dueCents }, ...sheet }) {

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
 import { useZodForm } from '../../hooks/ui';
-import { Card, FormSheet, KeyValue, MoneyField, TextField } from '../ui';
+import { MoneyField } from '../money';
+import { Card, FormSheet, KeyValue, TextField } from '../ui';
 
 const DESTINATIONS = {
   card: msg('Back to the card'),

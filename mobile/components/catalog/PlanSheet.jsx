@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/data';
 import { useZodForm } from '../../hooks/ui';
 import { optionsOf } from '../../utils/optionsOf';
+import { MoneyField } from '../money';
 import {
   Banner,
   ChipsField,
   FormSheet,
-  MoneyField,
   Row,
   SelectField,
   Stepper,

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
 import { useFormField } from '../../hooks/ui';
-import { Chips, MoneyField, Stack } from '../ui';
+import { MoneyField } from '../money';
+import { Chips, Stack } from '../ui';
 
 const USUAL_CENTS = [2500, 5000, 7500, 10_000];
 

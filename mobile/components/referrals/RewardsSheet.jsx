@@ -2,7 +2,8 @@ import { rewardsInput } from '@curbloop/domain/schemas/rewards';
 import { useTranslation } from 'react-i18next';
 
 import { useZodForm } from '../../hooks/ui';
-import { FormSheet, MoneyField, Text } from '../ui';
+import { MoneyField } from '../money';
+import { FormSheet, Text } from '../ui';
 
 export function RewardsSheet({ rewards, ...sheet }) {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import { skipReasonInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
 import { useZodForm } from '../../hooks/ui';
-import { FormSheet, MoneyField, SwitchField, TextField } from '../ui';
+import { MoneyField } from '../money';
+import { FormSheet, SwitchField, TextField } from '../ui';
 
 export function SkipReasonSheet({ reason, onSubmit, onClose }) {
   const { t } = useTranslation();

@@ -36,7 +36,7 @@ export { ChipsField } from './fields/ChipsField';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export { Form } from './fields/Form';
-export { MoneyField, NumberField } from './fields/NumberField';
+export { NumberField } from './fields/NumberField';
 export { PasswordField } from './fields/PasswordField';
 export { SelectField } from './fields/SelectField';
 export { Stepper } from './fields/Stepper';

@@ -3,12 +3,8 @@ import { JOB_KINDS } from '@curbloop/domain/schedule/jobs';
 import { extraVisitInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ChoiceCard,
-  DateField,
-  FormSheet,
-  MoneyField,
-} from '../../../components/ui';
+import { MoneyField } from '../../../components/money';
+import { ChoiceCard, DateField, FormSheet } from '../../../components/ui';
 import { useFormat, useMe, useToday } from '../../../hooks/data';
 import { useAddVisit, useSubscription } from '../../../hooks/schedule';
 import { useFormField, useZodForm } from '../../../hooks/ui';

@@ -3,13 +3,13 @@ import { PRICE_NOTICE_DAYS } from '@curbloop/domain/schedule/calendar';
 import { priceChangeInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
+import { MoneyField } from '../../../components/money';
 import { Preview } from '../../../components/schedule';
 import {
   CheckboxField,
   DateField,
   FormSheet,
   Grid,
-  MoneyField,
   SelectField,
 } from '../../../components/ui';
 import { useFormat, useToday } from '../../../hooks/data';

@@ -3,24 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../../hooks/ui';
 import { IconButton } from '../controls/IconButton';
+import { browserInputStyle } from './browserInputStyle';
 import { Field, InputBox } from './Field';
 import { formField } from './formField';
 
 // While a year is being typed, the browser reports it as 0002, 0020 and 0202.
 const isWhole = (date) => date >= '1000';
-
-const inputStyle = ({ colors, isDark, space, size, type }, hasValue) => ({
-  flex: 1,
-  minWidth: 0,
-  height: size.control - 2,
-  padding: `0 ${space.md}px`,
-  border: 0,
-  outline: 0,
-  background: 'none',
-  color: hasValue ? colors.text : colors.muted,
-  colorScheme: isDark ? 'dark' : 'light',
-  font: `${type.lead.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
-});
 
 export const DateField = formField(function DateField({
   label,
@@ -81,7 +69,7 @@ export const DateField = formField(function DateField({
           onChange={change}
           onFocus={() => setFocused(true)}
           onBlur={blur}
-          style={inputStyle(theme, Boolean(value))}
+          style={browserInputStyle(theme, Boolean(value))}
         />
 
         {clearable && !!value && !disabled && (

@@ -1,4 +1,3 @@
-import { parseDollars, toDollars } from '@curbloop/domain/money';
 import { useState } from 'react';
 
 import { formField } from './formField';
@@ -54,22 +53,8 @@ export function NumberField({ decimal, ...field }) {
   return (
     <ParsedField
       inputMode={decimal ? 'decimal' : 'numeric'}
-      parse={parseNumber}
+      parse={(text) => parseNumber(text.replace(field.suffix ?? '', '').trim())}
       print={String}
-      {...field}
-    />
-  );
-}
-
-/** Dollars are typed, and cents are held. */
-export function MoneyField(field) {
-  return (
-    <ParsedField
-      inputMode="decimal"
-      prefix="$"
-      placeholder="0.00"
-      parse={parseDollars}
-      print={toDollars}
       {...field}
     />
   );

@@ -1,16 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { makeStyles, useTheme } from '../../../hooks/ui';
-import { Icon } from '../display/Icon';
 import { Field, InputBox } from './Field';
 import { formField } from './formField';
 import { PickerButton } from './PickerButton';
-
-// Browsers give every value back as text, so options are matched by their text.
-const keyOf = (value) => String(value ?? '');
+import { useChoice } from './useChoice';
 
 export const SelectField = formField(function SelectField({
   label,
@@ -18,63 +14,33 @@ export const SelectField = formField(function SelectField({
   hint,
   error,
   flex,
-  value,
-  onChange,
-  options,
-  placeholder,
   icon,
   disabled,
+  ...choice
 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [isActive, setActive] = useState(false);
+  const { rows, chosen, prompt, choose } = useChoice(choice);
 
   // On iOS the picker is a wheel, which unfolds under the field.
   const isWheel = Platform.OS === 'ios';
-  const optionFor = (key) =>
-    options.find((option) => keyOf(option.value) === key);
-  const chosen = optionFor(keyOf(value));
-  const prompt = placeholder ?? t('Choose one');
-
-  function choose(key) {
-    const option = optionFor(key);
-
-    if (option) onChange(option.value);
-  }
 
   const picker = (
     <Picker
-      {...Platform.select({
-        web: { 'aria-label': label },
-        default: { accessibilityLabel: label },
-      })}
+      accessibilityLabel={label}
       aria-invalid={Boolean(error)}
       enabled={!disabled}
-      selectedValue={keyOf(chosen?.value)}
+      selectedValue={chosen?.key ?? ''}
       onValueChange={choose}
       onFocus={() => setActive(true)}
       onBlur={() => setActive(false)}
       dropdownIconColor={colors.muted}
       itemStyle={styles.wheelItem}
-      style={
-        isWheel
-          ? undefined
-          : [
-              styles.picker,
-              !chosen && styles.empty,
-              disabled && styles.disabled,
-            ]
-      }
+      style={isWheel ? undefined : [styles.picker, !chosen && styles.empty]}
     >
-      {!chosen && <Picker.Item label={prompt} value="" />}
-
-      {options.map((option) => (
-        <Picker.Item
-          key={keyOf(option.value)}
-          label={option.label}
-          value={keyOf(option.value)}
-        />
+      {rows.map((row) => (
+        <Picker.Item key={row.key} label={row.label} value={row.key} />
       ))}
     </Picker>
   );
@@ -105,10 +71,6 @@ export const SelectField = formField(function SelectField({
         ) : (
           picker
         )}
-
-        {Platform.OS === 'web' && (
-          <Icon name="chevron-down" tone="muted" style={styles.arrow} />
-        )}
       </InputBox>
 
       {isWheel && isActive && picker}
@@ -116,31 +78,8 @@ export const SelectField = formField(function SelectField({
   );
 });
 
-const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
-  picker: {
-    flex: 1,
-    color: colors.text,
-    ...Platform.select({
-      web: {
-        appearance: 'none',
-        width: '100%',
-        minWidth: 0,
-        height: size.control - 2,
-        paddingLeft: space.md,
-        paddingRight: 36,
-        borderWidth: 0,
-        borderRadius: radius.sm,
-        outlineStyle: 'none',
-        backgroundColor: colors.card,
-        fontFamily: 'System',
-        fontSize: type.lead.fontSize,
-        textOverflow: 'ellipsis',
-        cursor: 'pointer',
-      },
-    }),
-  },
+const useStyles = makeStyles(({ colors, type }) => ({
+  picker: { flex: 1, color: colors.text },
   empty: { color: colors.muted },
-  disabled: { backgroundColor: 'transparent' },
   wheelItem: { color: colors.text, fontSize: type.heading.fontSize },
-  arrow: { position: 'absolute', right: space.md, pointerEvents: 'none' },
 }));
