@@ -8,6 +8,25 @@ import { useLayout } from '../hooks/ui';
 import { isInSidebar } from './registry';
 import { TABS_BY_ROLE } from './tabs';
 
+const PINNED = ['Settings', 'Help'];
+
+/** A rule stands above each: the office's people, and then its growth. */
+const GROUP_STARTS = ['Customers', 'Enrollment'];
+
+const isPinned = ({ name }) => PINNED.includes(name);
+
+function inGroups(items) {
+  const groups = [[]];
+
+  for (const item of items) {
+    if (GROUP_STARTS.includes(item.name)) groups.push([]);
+
+    groups.at(-1).push(item);
+  }
+
+  return groups;
+}
+
 /** The office's list follows the areas. Other roles get their tabs first. */
 function itemsFor(role, screens) {
   const items = screens.filter(isInSidebar);
@@ -30,8 +49,8 @@ const itemAbove = (screen, items) =>
     screen.menu ? name === 'Settings' : area === screen.area,
   );
 
-function ScreenItem({ screen, active, navigation }) {
-  return <SidebarItem {...useScreenLink(screen, navigation)} active={active} />;
+function ScreenItem({ screen, navigation, ...look }) {
+  return <SidebarItem {...useScreenLink(screen, navigation)} {...look} />;
 }
 
 export function RoleSidebar({ screenName, navigation }) {
@@ -47,16 +66,25 @@ export function RoleSidebar({ screenName, navigation }) {
   const items = itemsFor(me.role, screens);
   const active = itemAbove(current, items);
 
+  const renderItem = (item) => (
+    <ScreenItem
+      key={item.name}
+      screen={item}
+      active={item === active}
+      compact={isPinned(item)}
+      navigation={navigation}
+    />
+  );
+
+  const groups = inGroups(items.filter((item) => !isPinned(item)));
+
   return (
-    <Sidebar name={me.name} companyName={me.company.name} onSignOut={signOut}>
-      {items.map((item) => (
-        <ScreenItem
-          key={item.name}
-          screen={item}
-          active={item === active}
-          navigation={navigation}
-        />
-      ))}
-    </Sidebar>
+    <Sidebar
+      name={me.name}
+      companyName={me.company.name}
+      groups={groups.map((group) => group.map(renderItem))}
+      pinned={items.filter(isPinned).map(renderItem)}
+      onSignOut={signOut}
+    />
   );
 }

@@ -1,8 +1,6 @@
 import { areas } from './areas';
 import { TAB_LOOKS, TABS_BY_ROLE } from './tabs';
 
-const SETTINGS_GROUPS = ['companySettings', 'ownSettings'];
-
 const allScreens = Object.entries(areas).flatMap(([area, { screens }]) =>
   screens.map((screen) => ({ ...screen, area })),
 );
@@ -14,9 +12,11 @@ function placeFor(role, { menu, ...screen }) {
 
   const isListed = menu && (menu.roles ?? screen.roles).includes(role);
 
-  return isListed
-    ? { ...screen, menu: { label: screen.title, ...menu } }
-    : screen;
+  if (!isListed) return screen;
+
+  const hint = menu.hintFor?.[role] ?? menu.hint;
+
+  return { ...screen, menu: { label: screen.title, ...menu, hint } };
 }
 
 /** A role's screens. Each has a `tab`, a `menu`, or neither. */
@@ -32,6 +32,4 @@ export const extensions = (name) =>
     .filter(Boolean);
 
 export const isInSidebar = ({ name, tab, menu }) =>
-  tab
-    ? name !== 'More'
-    : Boolean(menu) && !SETTINGS_GROUPS.includes(menu.group);
+  tab ? name !== 'More' : Boolean(menu) && !menu.group.endsWith('Settings');

@@ -38,7 +38,7 @@ export const screens = [
     roles: OWNER,
     title: msg('Sales tax'),
     menu: {
-      group: 'companySettings',
+      group: 'priceSettings',
       icon: 'percent-outline',
       tone: 'warning',
       hint: msg('Your rate, and rates by zone'),

@@ -11,8 +11,7 @@ export const screens = [
     roles: OFFICE,
     title: msg('Plans & Zones'),
     menu: {
-      group: 'general',
-      order: -1,
+      group: 'money',
       icon: 'tag-outline',
       hint: msg('Prices, service days and the depot'),
     },

@@ -7,7 +7,6 @@ import {
   Avatar,
   Banner,
   Card,
-  Chips,
   QueryState,
   Screen,
   Segmented,
@@ -35,6 +34,8 @@ const TABS = {
   history: { label: msg('History'), Panel: HistoryPanel },
 };
 
+const ROOMY_TABS_FROM = 1100;
+
 const SHEETS = {
   contact: ContactSheet,
   bins: BinsSheet,
@@ -45,9 +46,8 @@ const SHEETS = {
 
 function Sections({ tab, onTab, ...panel }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { width } = useLayout();
 
-  const Switcher = isWide ? Segmented : Chips;
   const options = optionsOf(TABS, t).filter(
     ({ value }) => !(panel.customer.erasedAt && TABS[value].isPersonal),
   );
@@ -57,7 +57,8 @@ function Sections({ tab, onTab, ...panel }) {
 
   return (
     <>
-      <Switcher
+      <Segmented
+        dense={width < ROOMY_TABS_FROM}
         label={t('Section')}
         options={options}
         value={shown}

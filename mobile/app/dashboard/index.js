@@ -19,7 +19,7 @@ export const screens = [
     roles: OWNER,
     title: msg('Export your data'),
     menu: {
-      group: 'companySettings',
+      group: 'dataSettings',
       order: 1,
       icon: 'folder-download-outline',
       tone: 'info',

@@ -1,4 +1,4 @@
-import { searchWords } from '@curbloop/domain/search';
+import { bestAnswers } from '@curbloop/domain/help';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,18 +12,18 @@ import { TOPICS_BY_ROLE } from './answers';
 function useTopics(search) {
   const { t } = useTranslation();
   const { role, services } = useMe();
-  const sought = searchWords(search);
+  const topics = TOPICS_BY_ROLE[role];
 
-  function fits({ question, answer, needs }) {
-    const words = searchWords(`${t(question)} ${t(answer)}`).join(' ');
+  const found = bestAnswers(
+    topics
+      .flatMap(({ answers }) => answers)
+      .filter(({ needs }) => !needs || services[needs]),
+    ({ question, answer }) => `${t(question)} ${t(answer)}`,
+    search,
+  );
+  const fits = (entry) => found.includes(entry);
 
-    return (
-      (!needs || services[needs]) &&
-      sought.every((word) => words.includes(word))
-    );
-  }
-
-  return TOPICS_BY_ROLE[role]
+  return topics
     .map((topic) => ({ ...topic, answers: topic.answers.filter(fits) }))
     .filter(({ answers }) => answers.length > 0);
 }

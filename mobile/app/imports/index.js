@@ -12,7 +12,7 @@ export const screens = [
     roles: OFFICE,
     title: msg('Import customers'),
     menu: {
-      group: 'companySettings',
+      group: 'dataSettings',
       icon: 'account-arrow-right-outline',
       tone: 'violet',
       hint: msg('From another system or a spreadsheet'),

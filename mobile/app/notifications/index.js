@@ -30,7 +30,7 @@ export const screens = [
     roles: OWNER,
     title: msg('Automatic messages'),
     menu: {
-      group: 'companySettings',
+      group: 'messageSettings',
       icon: 'email-fast-outline',
       hint: msg('Welcome, reminders and receipts'),
     },
@@ -49,7 +49,7 @@ export const screens = [
     roles: OFFICE,
     title: msg('Undelivered messages'),
     menu: {
-      group: 'companySettings',
+      group: 'messageSettings',
       icon: 'email-alert-outline',
       tone: 'warning',
       hint: msg('Emails and texts that failed or are waiting'),

@@ -11,7 +11,7 @@ export const screens = [
     roles: OFFICE,
     title: msg('Addresses'),
     menu: {
-      group: 'companySettings',
+      group: 'dataSettings',
       icon: 'map-marker-multiple-outline',
       tone: 'info',
       hint: msg('Your county address file, and pins to fix'),

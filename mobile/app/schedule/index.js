@@ -71,7 +71,7 @@ export const screens = [
     roles: OWNER,
     title: msg('Skip reasons'),
     menu: {
-      group: 'companySettings',
+      group: 'priceSettings',
       icon: 'debug-step-over',
       tone: 'warning',
       hint: msg('With their fees and photos'),
@@ -84,7 +84,7 @@ export const screens = [
     roles: OWNER,
     title: msg('Price changes'),
     menu: {
-      group: 'companySettings',
+      group: 'priceSettings',
       icon: 'tag-arrow-up-outline',
       tone: 'violet',
       hint: msg('A new price for existing customers'),

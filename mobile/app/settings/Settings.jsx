@@ -62,7 +62,12 @@ export function Settings() {
     >
       {isOffice(role) ? (
         <Columns>
-          <ScreenMenu group="companySettings" title={t('Company')} />
+          <Stack gap="lg">
+            <ScreenMenu group="companySettings" title={t('Company')} />
+            <ScreenMenu group="priceSettings" title={t('Prices and fees')} />
+            <ScreenMenu group="messageSettings" title={t('Messages')} />
+            <ScreenMenu group="dataSettings" title={t('Your data')} />
+          </Stack>
           {own}
         </Columns>
       ) : (

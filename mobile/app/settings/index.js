@@ -30,6 +30,7 @@ export const screens = [
       icon: 'cog-outline',
       tone: 'muted',
       hint: msg('Account, theme and language'),
+      hintFor: { owner: msg('Company, staff and your account') },
     },
   },
   {

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { makeStyles } from '../../hooks/ui';
 import {
   Avatar,
   Badge,
+  Divider,
   Icon,
   IconButton,
   Logo,
@@ -22,6 +24,7 @@ export function SidebarItem({
   activeIcon,
   badge,
   active,
+  compact,
   onPress,
 }) {
   const styles = useStyles();
@@ -32,10 +35,14 @@ export function SidebarItem({
       {...useItemLabel({ label, badge, active })}
       feedback={active ? 'dim' : 'fill'}
       onPress={onPress}
-      style={[styles.item, active && styles.activeItem]}
+      style={[
+        styles.item,
+        compact && styles.compactItem,
+        active && styles.activeItem,
+      ]}
     >
       <Icon name={active ? activeIcon : icon} size={22} tone={tone} />
-      <Text variant="label" tone={tone} numberOfLines={1} flex>
+      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       <Badge count={badge} />
@@ -43,7 +50,8 @@ export function SidebarItem({
   );
 }
 
-export function Sidebar({ name, companyName, onSignOut, children }) {
+/** Its `groups` of items scroll in a low window. Those `pinned` stay in view. */
+export function Sidebar({ name, companyName, groups, pinned, onSignOut }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -55,10 +63,19 @@ export function Sidebar({ name, companyName, onSignOut, children }) {
       style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom }]}
     >
       <Row style={styles.logo}>
-        <Logo size={40} withName />
+        <Logo size={36} withName />
       </Row>
 
-      <ScrollView contentContainerStyle={styles.items}>{children}</ScrollView>
+      <ScrollView contentContainerStyle={styles.items}>
+        {groups.map((items, index) => (
+          <Fragment key={items[0].key}>
+            {index > 0 && <Divider inset={12} />}
+            <View>{items}</View>
+          </Fragment>
+        ))}
+      </ScrollView>
+
+      <View style={styles.pinned}>{pinned}</View>
 
       <Row gap="sm" style={styles.account}>
         <Avatar name={name} size={36} />
@@ -90,8 +107,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  logo: { padding: space.xl, paddingBottom: space.md },
-  items: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  logo: { padding: space.xl, paddingTop: space.lg, paddingBottom: space.sm },
+  items: { paddingHorizontal: space.md, paddingVertical: 2, gap: space.xs },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,11 +117,19 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.sm,
   },
+  compactItem: { flexGrow: 1, flexShrink: 1, paddingRight: space.xs },
   activeItem: { backgroundColor: colors.brandTint },
-  account: {
-    padding: space.sm,
-    paddingLeft: space.lg,
+  label: { flexGrow: 1, flexShrink: 1 },
+  pinned: {
+    flexDirection: 'row',
+    paddingTop: space.xs,
+    paddingHorizontal: space.md,
     borderTopWidth: 1,
     borderColor: colors.border,
+  },
+  account: {
+    paddingVertical: space.xs,
+    paddingRight: space.sm,
+    paddingLeft: space.lg,
   },
 }));

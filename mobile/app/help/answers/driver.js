@@ -12,6 +12,13 @@ export const DRIVER_TOPICS = [
         screen: 'Today',
       },
       {
+        question: msg('How do I work a stop?'),
+        answer: msg(
+          'Navigate opens your maps app. At the curb choose Start, take a before or an after photo, then choose Complete.',
+        ),
+        screen: 'Today',
+      },
+      {
         question: msg("Why won't a stop complete?"),
         answer: msg(
           "It needs at least one photo. If the app can't use the camera, choose one from your library.",
@@ -20,8 +27,15 @@ export const DRIVER_TOPICS = [
       {
         question: msg("What if the bins aren't out?"),
         answer: msg(
-          'From the stop, report it so that the office can reach the customer, come back later, or skip it with a reason.',
+          'Open the stop. Tell the office lets them reach the customer, Come back later makes it your last stop, and Skip leaves it out with a reason.',
         ),
+      },
+      {
+        question: msg('What if I completed or skipped the wrong stop?'),
+        answer: msg(
+          'Choose Undo within 5 seconds. Later, open a skipped stop in Finished and choose Clean it after all. Only the office can reopen a completed one.',
+        ),
+        screen: 'Finished',
       },
       {
         question: msg('What happens with no signal?'),

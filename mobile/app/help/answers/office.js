@@ -37,6 +37,20 @@ export const OFFICE_TOPICS = [
     title: msg('Customers and billing'),
     answers: [
       {
+        question: msg('How do I pause or cancel a customer?'),
+        answer: msg(
+          'Open the customer, and choose Pause or Cancel plan. A pause can end by itself on a day that you pick.',
+        ),
+        screen: 'Customers',
+      },
+      {
+        question: msg('How do I message many customers at once?'),
+        answer: msg(
+          'In Customers, filter the list, choose Select, then Select all and Message. Each gets it in their own thread.',
+        ),
+        screen: 'Customers',
+      },
+      {
         question: msg('What happens when a card is declined?'),
         answer: msg(
           'The plan goes past due, and the card is tried again after 1, 3 and 7 days. If the last try fails, the plan pauses until the invoice is paid.',
@@ -80,6 +94,27 @@ export const OWNER_TOPICS = [
           'Editing a plan affects only new sign-ups. For existing customers, add a price change, which tells them 7 to 30 days ahead.',
         ),
         screen: 'PriceChanges',
+      },
+      {
+        question: msg('How do I refund someone or give credit?'),
+        answer: msg(
+          "Open the paid invoice and choose Refund. Give credit is on the customer's Billing tab.",
+        ),
+        screen: 'Billing',
+      },
+      {
+        question: msg('How do I get more customers on the same streets?'),
+        answer: msg(
+          'In Campaigns, design a postcard and make a batch for Neighbors. It needs your county address file, and its QR code shows which sign-ups it brought.',
+        ),
+        screen: 'Campaigns',
+      },
+      {
+        question: msg('How do I add a driver or office staff?'),
+        answer: msg(
+          'In Staff, choose Invite. They get an email with a link to choose a password.',
+        ),
+        screen: 'Staff',
       },
       {
         question: msg('What can staff and drivers do?'),

@@ -6,7 +6,7 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
-export function Segmented({ label, options, value, onChange }) {
+export function Segmented({ label, options, value, onChange, dense }) {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -22,10 +22,14 @@ export function Segmented({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[
+              styles.segment,
+              dense && styles.dense,
+              isChosen && styles.chosen,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={ink} />}
-            <Text variant="label" color={ink} align="center">
+            <Text variant={dense ? 'tag' : 'label'} color={ink} align="center">
               {option.label}
             </Text>
             <Badge count={option.badge} />
@@ -56,5 +60,6 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.md - 3,
   },
+  dense: { paddingHorizontal: 2 },
   chosen: { backgroundColor: colors.brand },
 }));

@@ -23,7 +23,8 @@ export function StatTile({
 }) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
-  const isTight = isNarrow || String(value).length > LONGEST_LARGE_VALUE;
+  const isLong = String(value).length > LONGEST_LARGE_VALUE;
+  const isTight = isNarrow || (isLong && !stacked);
   const Line = stacked ? Stack : Row;
 
   const content = (
