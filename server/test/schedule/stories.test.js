@@ -60,11 +60,29 @@ const STEPS = {
   callOff: (story, pick) => story.onVisit(pick, 'cancel'),
 
   async moveDay(story, days) {
-    const date = story.jobs.find(isOpen)?.date;
+    const open = story.jobs.filter(isOpen);
+    const move = { date: open[0]?.date, toDate: story.after(days) };
 
-    await story.post('C/day-moves', { date, toDate: story.after(days) });
+    if (!(await story.post('C/day-moves', move))) return;
 
-    story.movedDays.push(date);
+    const { status } = (await story.read()).subscription;
+    const now = new Map((await story.visits()).map((job) => [job.id, job]));
+
+    if (status !== 'paused') {
+      expect(now.get(open[0].id)).toMatchObject({
+        date: move.toDate,
+        status: 'scheduled',
+      });
+    }
+
+    for (const { id, date } of open.slice(1)) {
+      expect(now.get(id)).toMatchObject({
+        date,
+        cancelCause: date === move.toDate ? 'merged' : null,
+      });
+    }
+
+    if (move.date > story.today) story.movedDays.push(move);
   },
 
   pause: (story, days) =>
@@ -106,8 +124,13 @@ async function beginStory({ timeZone, today, frequency, serviceWeekday }) {
     photo: await uploadPhoto(home.owner),
     after: (days) => addDays(story.today, days),
 
+    /** Says whether the server agreed. */
     async post(path, body) {
-      expect((await home.owner.try.post(path, body)).status).toBeLessThan(500);
+      const { status } = await home.owner.try.post(path, body);
+
+      expect(status).toBeLessThan(500);
+
+      return status < 400;
     },
 
     async onVisit(pick, action, body) {
@@ -160,25 +183,31 @@ async function expectNoneLost({
   const closureOn = (day) =>
     closures.find(({ fromDate, toDate }) => fromDate <= day && day <= toDate)
       ?.kind;
+  const usualDayOf = (day) =>
+    closureOn(day) === 'late' ? addDays(day, 1) : day;
   const holdsItsDay = (job) =>
     job.status !== 'cancelled' || job.cancelCause === 'office';
 
-  const isExcused = (day) =>
+  // A moved day is no excuse by itself: the day that it went to needs one.
+  const isExcused = (day, moves = movedDays) =>
     day <= today ||
-    movedDays.includes(day) ||
+    moves.some(
+      ({ date, toDate }, index) =>
+        date === day && isExcused(usualDayOf(toDate), moves.slice(index + 1)),
+    ) ||
     closureOn(day) === 'dropped' ||
     (status === 'paused' && (!pausedUntil || day < pausedUntil)) ||
     jobs.some((job) => job.date === day && holdsItsDay(job));
 
   for (let day = first; day <= addDays(today, 56); day = addDays(day, 7)) {
     const job = jobs.find(({ madeFor }) => madeFor === day);
-    const usualDay = closureOn(day) === 'late' ? addDays(day, 1) : day;
 
     if (!IS_OWED[frequency](first, day)) {
       expect(job, `no visit is owed on ${day}`).toBeUndefined();
     } else if (!job || !holdsItsDay(job)) {
       const hasReason =
-        isExcused(usualDay) || Boolean(job?.movedFrom && isExcused(job.date));
+        isExcused(usualDayOf(day)) ||
+        Boolean(job?.movedFrom && isExcused(job.date));
 
       expect(hasReason, `the visit for ${day} has a reason to be missing`).toBe(
         true,
