@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ThreadAvatar, useWords } from '../../components/messages';
 import { Screen, Text } from '../../components/ui';
-import { useMe } from '../../hooks/data';
+import { useMe, useOnline } from '../../hooks/data';
 import { useTeam, useTranscript } from '../../hooks/messages';
 import { useLayout } from '../../hooks/ui';
 import { space } from '../../styles';
@@ -57,6 +57,7 @@ export function ThreadView({ thread, seq, isPane, onLeft }) {
   const words = useWords();
   const me = useMe();
   const { gutter } = useLayout();
+  const isOnline = useOnline();
   const team = useTeam();
   const transcript = useTranscript(thread, seq);
   const composer = useRef(null);
@@ -73,7 +74,7 @@ export function ThreadView({ thread, seq, isPane, onLeft }) {
   // The list runs under the header, and out to where its rows' own margins are.
   const reach = {
     flex: 1,
-    marginTop: isPane ? -space.md : -gutter,
+    marginTop: isPane || !isOnline ? -space.md : -gutter,
     marginHorizontal: -space.md,
   };
 
