@@ -19,10 +19,21 @@ CREATE TABLE address_points (
   postcode text COLLATE "C" NOT NULL,
   number text COLLATE "C" NOT NULL,
   street text NOT NULL,
-  PRIMARY KEY (company_id, street_stem, street_key, postcode, number),
-  FOREIGN KEY (company_id, file_id)
-    REFERENCES address_files (company_id, id) ON DELETE CASCADE
+  PRIMARY KEY (company_id, street_stem, street_key, postcode, number)
 );
+
+-- This stands in for a foreign key, whose checks would be a third of a load.
+CREATE FUNCTION delete_points_of_file() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM address_points
+  WHERE company_id = OLD.company_id AND file_id = OLD.id;
+
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER delete_points AFTER DELETE ON address_files
+  FOR EACH ROW EXECUTE FUNCTION delete_points_of_file();
 
 CREATE INDEX ON address_points (company_id, number);
 

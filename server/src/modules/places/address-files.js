@@ -13,8 +13,32 @@ const COLUMNS = [
 export const listAddressFiles = (ctx) =>
   AddressFile.of(ctx).findAll({ order: [['createdAt', 'DESC']] });
 
-/** A newer file moves a point. Within one file, a building's first row wins. */
-async function savePoints(ctx, fileId, points) {
+/** Gives a filter that passes only the first row of each building. */
+function firstOfBuilding() {
+  const numbersByStreet = new Map();
+
+  return ({ streetKey, postcode, number }) => {
+    const street = `${postcode} ${streetKey}`;
+    const numbers = numbersByStreet.get(street) ?? new Set();
+
+    // A number takes far less memory than its text.
+    const key = String(Number(number)) === number ? Number(number) : number;
+
+    if (numbers.has(key)) return false;
+
+    numbersByStreet.set(street, numbers.add(key));
+
+    return true;
+  };
+}
+
+const REPLACING_OLDER = `
+  ON CONFLICT (company_id, street_stem, street_key, postcode, number)
+  DO UPDATE SET (file_id, street, lat, lng) =
+    (excluded.file_id, excluded.street, excluded.lat, excluded.lng)`;
+
+/** A first file has no points to replace, and loads faster for not looking. */
+async function savePoints(ctx, points, { fileId, isFirstFile }) {
   const columns = COLUMNS.map((column) => [
     column,
     points.map((point) => point[column]),
@@ -23,16 +47,11 @@ async function savePoints(ctx, fileId, points) {
   await ctx.sql(
     `INSERT INTO address_points (company_id, file_id, street_stem, street_key,
        postcode, number, street, lat, lng)
-     SELECT DISTINCT ON (stem, key, postcode, number)
-       $companyId::uuid, $fileId::uuid, stem, key, postcode, number, street, lat, lng
-     FROM unnest($streetStem::text[], $streetKey::text[], $postcode::text[],
-       $number::text[], $street::text[], $lat::float[], $lng::float[])
-       WITH ORDINALITY AS point(stem, key, postcode, number, street, lat, lng, row)
-     ORDER BY stem, key, postcode, number, row
-     ON CONFLICT (company_id, street_stem, street_key, postcode, number)
-     DO UPDATE SET (file_id, street, lat, lng) =
-       (excluded.file_id, excluded.street, excluded.lat, excluded.lng)
-     WHERE address_points.file_id <> excluded.file_id`,
+     SELECT $companyId::uuid, $fileId::uuid, unnest($streetStem::text[]),
+       unnest($streetKey::text[]), unnest($postcode::text[]),
+       unnest($number::text[]), unnest($street::text[]),
+       unnest($lat::float[]), unnest($lng::float[])
+     ${isFirstFile ? '' : REPLACING_OLDER}`,
     { ...Object.fromEntries(columns), fileId },
   );
 }
@@ -62,9 +81,16 @@ async function recount(ctx) {
 export async function storeAddressFile(ctx, name, batches) {
   await ctx.lock('address-files');
 
+  const isFirstFile = (await AddressFile.of(ctx).count()) === 0;
   const { id } = await AddressFile.of(ctx).create({ name });
+  const isFirstRow = firstOfBuilding();
 
-  for await (const points of batches) await savePoints(ctx, id, points);
+  for await (const points of batches) {
+    await savePoints(ctx, points.filter(isFirstRow), {
+      fileId: id,
+      isFirstFile,
+    });
+  }
 
   await recount(ctx);
   await ctx.changed(['address-points']);

@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 
 import { Customer } from '../../customers/index.js';
 
-const SERVED = { status: SERVED_STATUSES };
+const SERVED = { status: SERVED_STATUSES, erasedAt: null };
 
 const APPROXIMATE = {
   ...SERVED,
@@ -19,6 +19,7 @@ export async function servedPostcodes(ctx) {
      UNION
      SELECT postcode FROM customers
      WHERE company_id = $companyId AND status IN ('active', 'paused')
+       AND erased_at IS NULL
      ORDER BY postcode`,
   );
 

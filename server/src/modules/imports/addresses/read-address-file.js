@@ -81,11 +81,23 @@ async function formatOf(path) {
     : csvFormat(sample);
 }
 
+/** Takes all that a stream has ready, since a promise a row costs seconds. */
+async function* inRuns(stream) {
+  for await (const first of stream) {
+    const run = [first];
+
+    while (stream.readableLength > 0 && !stream.destroyed)
+      run.push(stream.read());
+
+    yield run;
+  }
+}
+
 /**
  * Streams a CSV or line-delimited GeoJSON file as `{records, bytesRead}`, a
  * batch at a time, so that its size does not matter.
  */
-export async function* readAddressFile(path, batchSize = 5000) {
+export async function* readAddressFile(path, batchSize = 1000) {
   const format = await formatOf(path);
   const source = createReadStream(path);
 
@@ -96,14 +108,16 @@ export async function* readAddressFile(path, batchSize = 5000) {
   let row = 0;
 
   try {
-    for await (const cells of rows) {
-      row += 1;
+    for await (const run of inRuns(rows)) {
+      for (const cells of run) {
+        row += 1;
 
-      if (row < format.firstRow || !cells.some((cell) => cell.trim())) continue;
+        if (row >= format.firstRow && cells.some((cell) => cell.trim())) {
+          records.push(format.toRecord(cells, row));
+        }
+      }
 
-      records.push(format.toRecord(cells, row));
-
-      if (records.length === batchSize) {
+      if (records.length >= batchSize) {
         yield { records, bytesRead: source.bytesRead };
         records = [];
       }
