@@ -16,22 +16,42 @@ async function followEmail(page, server, { email }, subject) {
   await button(page, 'Continue').click();
 }
 
+async function takePhoneOrder(office) {
+  const field = (name) => office.getByRole('textbox', { name, exact: true });
+
+  await button(office, 'Take a phone order').click();
+  await field('Street address').fill('418 Maple Ave');
+  await field('ZIP code').fill('30301');
+  await button(office, 'Continue').click();
+  await office.getByRole('radio', { name: /^Weekly/ }).click();
+  await button(office, 'Continue').click();
+  await field('Name').fill('Ana Ruiz');
+  await field('Email').fill('ana@example.com');
+  await field('Email').press('Enter');
+  await office.getByRole('checkbox', { name: /these terms/ }).click();
+  await button(office, 'Confirm').click();
+  await office.getByText('Ana Ruiz is booked').waitFor();
+  await office.getByRole('navigation').getByText('Onboarding').click();
+}
+
 test.use({ ...PHONE, permissions: ['geolocation'] });
 
-test('a customer with nothing on file is followed until cleaned and paid', async ({
+test('a phone order with nothing on file is followed until cleaned and paid', async ({
   page,
   context,
   server,
   open,
 }) => {
-  const company = await openCompany(server);
-  const { owner } = company;
-  const ana = await addCustomer(company, { name: 'Ana Ruiz' });
-
+  const { owner } = await openCompany(server);
   const office = await open(owner, '/onboarding', {
     viewport: { width: 1280, height: 800 },
   });
   const queue = office.getByRole('group', { name: 'New customers' });
+
+  await takePhoneOrder(office);
+
+  const [{ id }] = (await owner.get('C/customers')).items;
+  const ana = await owner.get(`C/customers/${id}`);
 
   await test.step('the office sees what is missing, and reminds her', async () => {
     await expect(queue).toContainText('Needs info');

@@ -37,12 +37,17 @@ function statusOf({ state, hasCard, hasFailed, isReachable }, t) {
     : { tone: 'muted', label: t('Not told') };
 }
 
-function TellCard({ counts: { untold, waiting } }) {
+function TellCard({ counts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const tell = useTellImported();
   const Buttons = useLayout().isWide ? Row : Stack;
+
+  const { unreachable } = counts;
+  const untold = counts.untold - unreachable.untold;
+  const waiting = counts.waiting - unreachable.waiting;
+  const toCall = unreachable.untold + unreachable.waiting;
 
   async function send(state, count) {
     const agreed = await confirm({
@@ -67,6 +72,18 @@ function TellCard({ counts: { untold, waiting } }) {
       title={t("We've moved, add your card")}
       subtitle={t('One link signs them in and asks for their card.')}
     >
+      {toCall > 0 && (
+        <Banner
+          tone="warning"
+          icon="phone-outline"
+          message={t('{{count}} have no email or texts, and need a call.', {
+            count: toCall,
+            defaultValue_one:
+              '{{count}} has no email or texts, and needs a call.',
+          })}
+        />
+      )}
+
       <Buttons gap="sm">
         {untold > 0 && (
           <Button
@@ -176,6 +193,12 @@ export function ImportedCustomers({ route, navigation }) {
             message={t(
               'Customers from a file hear nothing from us until you say so.',
             )}
+            action={
+              total === 0 && {
+                label: t('Import customers'),
+                onPress: () => navigation.navigate('Import'),
+              }
+            }
           />
         }
       />

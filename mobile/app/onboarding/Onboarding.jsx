@@ -202,6 +202,12 @@ export function Onboarding({ route, navigation }) {
                 message={t(
                   'New customers stay here until their first visit is done and paid.',
                 )}
+                action={
+                  !stage && {
+                    label: t('Take a phone order'),
+                    onPress: () => navigation.navigate('PhoneOrder'),
+                  }
+                }
               />
             }
           />

@@ -1,4 +1,5 @@
 import { isServed } from '@curbloop/domain/customers';
+import { greetingName } from '@curbloop/domain/names';
 import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
 import { useTranslation } from 'react-i18next';
 
@@ -123,7 +124,7 @@ export function Home({ navigation }) {
       variant="home"
       width="wide"
       eyebrow={company.name}
-      title={t('Hi, {{name}}', { name: name.split(' ')[0] })}
+      title={t('Hi, {{name}}', { name: greetingName(name) })}
       subtitle={home.data?.customer.streetLine}
       onRefresh={home.refetch}
     >

@@ -86,6 +86,17 @@ Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
     });
   });
 
+  it('keeps the current row of someone who is also there as archived', async () => {
+    const company = await openCompany(server);
+    const { problems } = await runImport(
+      company,
+      `Name,Street,ZIP,Archived\n${home(1)},true\n${home(1)},false`,
+    );
+
+    expect(problems).toMatchObject([{ row: 2 }]);
+    expect(await customersOf(company)).toMatchObject([{ status: 'active' }]);
+  });
+
   it('creates each customer once when sent twice at the same time', async () => {
     const company = await openCompany(server);
     const results = await Promise.all(

@@ -76,6 +76,7 @@ describe('imported customers', () => {
       untold: 1,
       waiting: 1,
       done: 1,
+      unreachable: { untold: 1, waiting: 0 },
     });
   });
 });

@@ -25,8 +25,35 @@ const IMPORTED = `(
   LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
   LEFT JOIN cards ON cards.company_id = $companyId AND cards.customer_id = c.id
   WHERE c.company_id = $companyId AND c.origin = 'import'
-    AND c.status IN ('active', 'paused') AND o.started_on IS NULL
+    AND c.status IN ('active', 'paused')
+    AND NOT EXISTS (
+      SELECT FROM onboardings
+      WHERE company_id = $companyId AND customer_id = c.id
+        AND started_on IS NOT NULL
+    )
 ) imported`;
+
+/** The planner can't see into `state`, so the other columns guide it. */
+const IN_STATE = {
+  untold: `NOT "hasCard" AND state NOT IN ('waiting', 'done')`,
+  waiting: `state = 'waiting' AND "noticeId" IS NOT NULL`,
+  done: `("hasCard" OR state = 'done')`,
+};
+
+/** By state, how many of those with no card only a phone call can reach. */
+async function countUnreachable(ctx) {
+  const withoutEmail = await ctx.sql(
+    `SELECT * FROM ${IMPORTED} WHERE email IS NULL AND state <> 'done'`,
+  );
+  const textable = new Set(await reachableAmong(ctx, withoutEmail));
+  const counts = { untold: 0, waiting: 0 };
+
+  for (const row of withoutEmail) {
+    if (!textable.has(row)) counts[row.state] += 1;
+  }
+
+  return counts;
+}
 
 export async function countImported(ctx) {
   const rows = await ctx.sql(
@@ -34,10 +61,16 @@ export async function countImported(ctx) {
   );
   const counts = rows.map(({ state, count }) => [state, count]);
 
-  return { untold: 0, waiting: 0, done: 0, ...Object.fromEntries(counts) };
+  return {
+    untold: 0,
+    waiting: 0,
+    done: 0,
+    ...Object.fromEntries(counts),
+    unreachable: await countUnreachable(ctx),
+  };
 }
 
-export async function listImported(ctx, { state = null, cursor, limit }) {
+export async function listImported(ctx, { state, cursor, limit }) {
   const [name = '', id = ''] = decodeCursor(cursor, 2)?.map(String) ?? [];
 
   const rows = await ctx.sql(
@@ -47,13 +80,13 @@ export async function listImported(ctx, { state = null, cursor, limit }) {
          AS "hasFailed"
      FROM (
        SELECT * FROM ${IMPORTED}
-       WHERE state = coalesce($state, state) AND "sortName" >= $name
+       WHERE ${IN_STATE[state] ?? 'true'} AND "sortName" >= $name
          AND ("sortName", id::text) > ($name, $id)
        ORDER BY "sortName", id LIMIT $limit
      ) page
      LEFT JOIN notices ON notices.id = page."noticeId"
      ORDER BY "sortName", page.id`,
-    { state, name, id, limit: limit + 1 },
+    { name, id, limit: limit + 1 },
   );
 
   const page = toPage(rows, limit, ['sortName', 'id']);

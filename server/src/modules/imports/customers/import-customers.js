@@ -64,13 +64,17 @@ export async function importCustomers(ctx, file, options) {
 
   if (missing) throw refused('missing_column', t(missing), reading);
 
-  const rows = await readRows(sheet, mapping, company);
+  const report = progressReporter(ctx, 'customers');
+  const rows = await readRows(
+    sheet,
+    mapping,
+    company,
+    options.dryRun ? report : null,
+  );
 
   if (options.dryRun) {
     return { ...reading, ...summarize(sheet, await matchRows(ctx, rows)) };
   }
-
-  const report = progressReporter(ctx, 'customers');
 
   return ctx.transaction(async () => {
     await ctx.lock('customer-imports');

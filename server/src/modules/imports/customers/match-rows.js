@@ -30,6 +30,12 @@ async function lastSaid(ctx, customers) {
   );
 }
 
+const isCancelled = ({ service }) => service?.status === 'cancelled';
+
+/** Of someone's two rows, an archived one must not shut out the current one. */
+const currentFirst = (entries) =>
+  entries.toSorted((one, other) => isCancelled(one) - isCancelled(other));
+
 /** Gives each entry its `outcome`: created, updated, unchanged or leftOut. */
 export async function matchRows(ctx, entries) {
   const customers = await Customer.of(ctx).findAll({
@@ -50,7 +56,7 @@ export async function matchRows(ctx, entries) {
   );
   const rowsSeen = new Map();
 
-  return entries.map((read) => {
+  const matched = currentFirst(entries).map((read) => {
     const entry = { ...read, problems: [...read.problems] };
 
     if (entry.outcome) return entry;
@@ -86,4 +92,6 @@ export async function matchRows(ctx, entries) {
 
     return { ...entry, outcome: 'created' };
   });
+
+  return matched.sort((one, other) => one.row - other.row);
 }

@@ -45,7 +45,7 @@ export const leaveOut = (entry, problem) => ({
 });
 
 /** An entry for each row: what it says, or why it is left out. */
-export async function readRows({ headings, rows }, mapping, company) {
+export async function readRows({ headings, rows }, mapping, company, report) {
   const fieldsOf = fieldReader(headings, mapping);
   const records = rows.map((row) => ({ ...row, fields: fieldsOf(row.cells) }));
   const dates = records.flatMap(({ fields }) => fields.nextVisit ?? []);
@@ -55,7 +55,10 @@ export async function readRows({ headings, rows }, mapping, company) {
   for (const record of records) {
     entries.push(readRow(record, headings.length, withDates));
 
-    if (entries.length % ROWS_AT_A_TIME === 0) await letOthersRun();
+    if (entries.length % ROWS_AT_A_TIME === 0) {
+      report?.(entries.length / records.length);
+      await letOthersRun();
+    }
   }
 
   return entries;

@@ -12,7 +12,7 @@ import { startSubscriptions } from '../../schedule/index.js';
 import { ImportedCustomer } from './models.js';
 import { saidBy } from './updates.js';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 /** "vip" and "VIP" become one tag, spelled as the company already has it. */
 async function tagSpeller(ctx, entries) {
