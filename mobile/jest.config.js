@@ -1,39 +1,64 @@
-/** Packages that ship code which Node can't run as it is. */
-const NEEDS_BABEL = [
-  'react-native',
-  '@react-native',
+/** Packages with Flow types, worklets or values that Expo's preset fills in. */
+const NEEDS_BABEL = ['react-native', '@react-native', 'expo', '@expo'];
+
+/** Packages of plain modules. SWC compiles these and our own code far faster. */
+const NEEDS_SWC = [
+  '@notifee/react-native/jest-mock',
   '@react-navigation',
+  'react-native-reanimated',
+  'react-native-worklets',
   'standard-navigation',
-  'expo',
-  '@expo',
-  '@shopify/flash-list',
-  '@notifee',
-  'gifted-charts-core',
   'uuid',
+];
+
+/** The parts of those packages that Node runs as they are. */
+const PRECOMPILED = [
+  '/lib/commonjs/.*\\.js$',
+  '/Renderer/implementations/',
+  '/react-native-gifted-charts/',
+  '/expo/virtual/streams',
+];
+
+const swc = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'ecmascript', jsx: true },
+      transform: { react: { runtime: 'automatic', development: true } },
+    },
+  },
+];
+
+const babel = (platform) => [
+  'babel-jest',
+  {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+  },
 ];
 
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testMatch: ['<rootDir>/test/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.js'],
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
-      },
-    ],
+    '^(?!.*/node_modules/).*\\.jsx?$': swc,
+    [`/node_modules/(${NEEDS_SWC.join('|')}).*\\.js$`]: swc,
+    '\\.[jt]sx?$': babel(platform),
   },
-  transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...NEEDS_BABEL, ...NEEDS_SWC].join('|')})`,
+    ...PRECOMPILED,
+  ],
 });
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -6,7 +6,8 @@ export function createMemoryRealtime() {
   const server = new EventEmitter();
   const sent = [];
 
-  return {
+  const realtime = {
+    isConnected: true,
     sent,
     emit: (event, payload) =>
       act(async () => server.emit('event', event, payload)),
@@ -16,9 +17,12 @@ export function createMemoryRealtime() {
       server.on('connect', onConnect).on('event', onEvent);
 
       return {
-        emit: (event, payload) => sent.push({ event, payload }) > 0,
+        emit: (event, payload) =>
+          realtime.isConnected && sent.push({ event, payload }) > 0,
         close: () => server.removeAllListeners(),
       };
     },
   };
+
+  return realtime;
 }

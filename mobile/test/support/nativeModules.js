@@ -26,7 +26,11 @@ jest.mock('expo-constants', () => ({
     executionEnvironment: 'bare',
     expoConfig: {
       scheme: 'curbloop',
-      extra: { apiUrl: 'https://curbloop.example', mapsKeys: {} },
+      extra: {
+        apiUrl: 'https://curbloop.example',
+        // So Android draws Google's map, and iOS our own.
+        mapsKeys: { android: 'key' },
+      },
     },
   },
 }));
@@ -51,6 +55,18 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-file-system', () => jest.requireActual('./memoryFiles'));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  hasServicesEnabledAsync: async () => true,
+  hasStartedLocationUpdatesAsync: async () => true,
+  startLocationUpdatesAsync: jest.fn(async () => {}),
+  stopLocationUpdatesAsync: jest.fn(async () => {}),
+}));
 
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),

@@ -5,7 +5,6 @@ import {
   cleanupAsync,
   render,
   screen,
-  waitFor,
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -19,6 +18,7 @@ import { useDrafts } from '../../stores/drafts';
 import { useFeedback } from '../../stores/feedback';
 import { usePreferences } from '../../stores/preferences';
 import { startSession, useSession } from '../../stores/session';
+import { useSharing } from '../../stores/shift';
 import { signInOf } from '../fixtures/accounts';
 import { createMemoryRealtime } from './memoryRealtime';
 import { createMemoryServer } from './memoryServer';
@@ -26,11 +26,25 @@ import { createMemoryServer } from './memoryServer';
 // Loaded now, so that no test's time goes on compiling it.
 import '../../navigation/signedIn';
 
+// An answer is drawn a turn after it comes, and its effects may take another.
+const QUIET_TURNS = 3;
+
 /** Waits until nothing is being fetched, and what came has been drawn. */
 export async function settle() {
-  do {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
-  } while (queryClient.isFetching() + queryClient.isMutating() > 0);
+  let quietTurns = 0;
+
+  const stop = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated') quietTurns = 0;
+  });
+
+  while (quietTurns < QUIET_TURNS) {
+    quietTurns += 1;
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+
+    if (queryClient.isFetching() || queryClient.isMutating()) quietTurns = 0;
+  }
+
+  stop();
 }
 
 /**
@@ -54,8 +68,9 @@ export async function renderApp({
 
   render(<App transport={server.transport} realtime={realtime.open} />);
 
-  // A count, because Jest takes seconds to print an element at each failed try.
-  await waitFor(() => expect(screen.queryAllByTestId('splash').length).toBe(0));
+  do await settle();
+  while (screen.queryByTestId('splash'));
+
   await settle();
 
   return { server, realtime };
@@ -76,9 +91,11 @@ export async function killApp() {
   await AsyncStorage.multiSet(saved);
 }
 
-afterEach(async () => {
+/** Leaves the device as if the app had never been installed. */
+export async function wipeApp() {
   await killApp();
   useDrafts.setState({}, true);
   usePreferences.setState(usePreferences.getInitialState());
+  useSharing.setState(useSharing.getInitialState());
   await AsyncStorage.clear();
-});
+}

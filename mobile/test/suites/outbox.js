@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { company } from '../services/api/client';
-import { now } from '../services/clock';
-import { photoStore } from '../services/device/photoStore';
-import { queryClient } from '../services/queryClient';
-import { outbox, useOutbox } from '../stores/outbox';
-import { PASSWORD, TODAY, users } from './fixtures/accounts';
-import { moveDocuments } from './support/memoryFiles';
-import { killApp, renderApp, settle } from './support/renderApp';
+import { company } from '../../services/api/client';
+import { now } from '../../services/clock';
+import { photoStore } from '../../services/device/photoStore';
+import { queryClient } from '../../services/queryClient';
+import { outbox, useOutbox } from '../../stores/outbox';
+import { PASSWORD, TODAY, users } from '../fixtures/accounts';
+import { moveDocuments } from '../support/memoryFiles';
+import { killApp, renderApp, settle } from '../support/renderApp';
 
 const COMPLETE = 'POST /companies/:companyId/jobs/:id/complete';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fixedId } from './fixtures/accounts';
-import { notification } from './fixtures/notifications';
-import { renderApp, settle } from './support/renderApp';
+import { fixedId } from '../fixtures/accounts';
+import { notification } from '../fixtures/notifications';
+import { renderApp, settle } from '../support/renderApp';
 
 const {
   default: notifee,

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PagedList } from '../../components/lists';
 import { EmptyState, ListRow } from '../../components/ui';
-import { press, renderKit } from './renderKit';
+import { press, renderKit } from '../support/renderKit';
 
 function Stops({ fetchPage }) {
   const query = useInfiniteQuery({

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { postcard } from './fixtures/campaigns';
-import { renderApp } from './support/renderApp';
+import { postcard } from '../fixtures/campaigns';
+import { renderApp } from '../support/renderApp';
 
 test('the postcard designer draws both sides, and offers to save a change', async () => {
   await renderApp({ role: 'owner', path: `/campaigns/${postcard.id}` });

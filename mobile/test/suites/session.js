@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { invitesApi } from '../services/api/invites';
-import { meApi } from '../services/api/me';
-import { KEEP_OFFLINE, queryClient } from '../services/queryClient';
-import { members, signInOf } from './fixtures/accounts';
-import { killApp, renderApp } from './support/renderApp';
+import { invitesApi } from '../../services/api/invites';
+import { meApi } from '../../services/api/me';
+import { KEEP_OFFLINE, queryClient } from '../../services/queryClient';
+import { members, signInOf } from '../fixtures/accounts';
+import { killApp, renderApp } from '../support/renderApp';
 
 const REFRESH = 'POST /auth/refresh';
 const INVITE = 'POST /companies/:companyId/invites';

@@ -1,28 +1,10 @@
-import '../app/driver/tasks';
+import '../../app/driver/tasks';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { renderApp, settle } from './support/renderApp';
-
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  getForegroundPermissionsAsync: async () => ({ granted: true }),
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
-  hasServicesEnabledAsync: async () => true,
-  hasStartedLocationUpdatesAsync: async () => true,
-  startLocationUpdatesAsync: jest.fn(async () => {}),
-  stopLocationUpdatesAsync: jest.fn(async () => {}),
-}));
-
-// Behind the maps app, the socket is down.
-jest.mock('../services/realtime', () => ({
-  ...jest.requireActual('../services/realtime'),
-  emitRealtime: () => false,
-}));
+import { renderApp, settle } from '../support/renderApp';
 
 const POSITIONS = 'POST /companies/:companyId/positions';
 
@@ -44,7 +26,7 @@ async function reportEachSecond(from, seconds) {
 }
 
 test('of a position a second for two minutes four are sent, and none after End shift', async () => {
-  const { server } = await renderApp({
+  const { server, realtime } = await renderApp({
     role: 'driver',
     path: '/today',
     routes: {
@@ -61,6 +43,9 @@ test('of a position a second for two minutes four are sent, and none after End s
       'POST /companies/:companyId/shifts/end': () => ({}),
     },
   });
+
+  // Behind the maps app, the socket is down.
+  realtime.isConnected = false;
 
   await press('Start shift');
   await waitFor(() =>

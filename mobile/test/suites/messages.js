@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { users } from './fixtures/accounts';
-import { everyone, messageAt } from './fixtures/messages';
-import { killApp, renderApp, settle } from './support/renderApp';
+import { users } from '../fixtures/accounts';
+import { everyone, messageAt } from '../fixtures/messages';
+import { killApp, renderApp, settle } from '../support/renderApp';
 
 const LIST = 'GET /companies/:companyId/threads/:id/messages';
 const SEND = 'POST /companies/:companyId/threads/:id/messages';

@@ -2,15 +2,10 @@ import { cents, optional, personName } from '@curbloop/domain/schemas/fields';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import {
-  Button,
-  FormSheet,
-  MoneyField,
-  TagsField,
-  TextField,
-} from '../../components/ui';
+import { MoneyField } from '../../components/money';
+import { Button, FormSheet, TagsField, TextField } from '../../components/ui';
 import { useDisclosure, useZodForm } from '../../hooks/ui';
-import { press, renderKit, type } from './renderKit';
+import { press, renderKit, type } from '../support/renderKit';
 
 const schema = z.object({
   name: personName,
