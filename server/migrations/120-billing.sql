@@ -228,18 +228,22 @@ CREATE TABLE daily_revenue (
 CREATE INDEX ON daily_revenue (company_id, date);
 CREATE INDEX ON daily_revenue (company_id, date) WHERE NOT folded;
 
+-- The argument is 1 or -1. The join leaves out a company that is being deleted.
 CREATE FUNCTION add_daily_revenue() RETURNS trigger LANGUAGE plpgsql AS
-  'BEGIN
+  'DECLARE sign integer := TG_ARGV[0];
+  BEGIN
     INSERT INTO daily_revenue (company_id, date, zone_id, cents)
-    SELECT company_id, date, zone_id, sum(revenue_cents) FROM added
+    SELECT company_id, date, zone_id, sign * sum(revenue_cents)
+    FROM changed JOIN companies ON companies.id = company_id
     WHERE revenue_cents <> 0 GROUP BY company_id, date, zone_id;
 
     RETURN NULL;
   END';
 
-CREATE TRIGGER keeps_daily_revenue AFTER INSERT ON ledger_entries
-  REFERENCING NEW TABLE AS added
-  FOR EACH STATEMENT EXECUTE FUNCTION add_daily_revenue();
+CREATE TRIGGER counts_added AFTER INSERT ON ledger_entries
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION add_daily_revenue('1');
+CREATE TRIGGER uncounts_deleted AFTER DELETE ON ledger_entries
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION add_daily_revenue('-1');
 
 -- The invoices' sums, kept in the same way, by status and by the quarter of an
 -- hour in which they were issued. Every time zone's days begin on a quarter.
@@ -256,7 +260,6 @@ CREATE TABLE invoice_totals (
 CREATE INDEX ON invoice_totals (company_id, status, issued_at);
 CREATE INDEX ON invoice_totals (company_id) WHERE NOT folded;
 
--- The argument is 1 or -1. The join leaves out a company that is being deleted.
 CREATE FUNCTION add_invoice_totals() RETURNS trigger LANGUAGE plpgsql AS
   'DECLARE sign integer := TG_ARGV[0];
   BEGIN
