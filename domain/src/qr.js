@@ -1,17 +1,27 @@
-import { encode, renderSVG } from 'uqr';
+import { encode } from 'uqr';
 
 const OPTIONS = { ecc: 'M', border: 4 };
 
-/** A QR code for a printed page. It fills its box, quiet margin included. */
-export const qrSvg = (text) => renderSVG(text, OPTIONS);
+/** A bar for each run of dark squares, which keeps 500 codes on a page light. */
+function barsOf(row, y) {
+  const runs = row.map(Number).join('').matchAll(/1+/g);
 
-/** The same code as one SVG `path`, `size` units square, for a larger drawing. */
+  return Array.from(
+    runs,
+    ({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`,
+  );
+}
+
+/** A QR code as one SVG `path`, `size` units square, quiet margin included. */
 export function qrOutline(text) {
   const { data, size } = encode(text, OPTIONS);
 
-  const squares = data.flatMap((row, y) =>
-    row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
-  );
+  return { path: data.flatMap(barsOf).join(''), size };
+}
 
-  return { path: squares.join(''), size };
+/** The same code for a printed page, where it fills its box. */
+export function qrSvg(text) {
+  const { path, size } = qrOutline(text);
+
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size} ${size}"><rect width="${size}" height="${size}" fill="white"/><path d="${path}"/></svg>`;
 }

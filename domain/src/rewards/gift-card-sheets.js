@@ -60,23 +60,29 @@ const TEMPLATE = `<!doctype html>
 
 export const countSheets = (cardCount) => Math.ceil(cardCount / CARDS_A_SHEET);
 
-/** Letter pages of HTML, from cards that are `{code, link, initialCents}`. */
-export function giftCardSheets(
+/**
+ * Letter pages of HTML, from cards that are `{code, link, initialCents}`. It
+ * awaits `afterSheet()`, since hundreds of QR codes in one go freeze a screen.
+ */
+export async function giftCardSheets(
   { cards, company, logo, appUrl },
   { t, format },
+  afterSheet,
 ) {
-  const faces = cards.map(({ code, link, initialCents }) => ({
+  const faceOf = ({ code, link, initialCents }) => ({
     code: groupCode(code),
     amount: format.price(initialCents),
     qr: qrSvg(link),
-  }));
+  });
 
-  const sheets = Array.from(
-    { length: countSheets(cards.length) },
-    (_, page) => ({
-      cards: faces.slice(page * CARDS_A_SHEET, (page + 1) * CARDS_A_SHEET),
-    }),
-  );
+  const left = [...cards];
+  const sheets = [];
+
+  while (left.length > 0) {
+    sheets.push({ cards: left.splice(0, CARDS_A_SHEET).map(faceOf) });
+
+    await afterSheet?.();
+  }
 
   return Mustache.render(TEMPLATE, {
     sheets,

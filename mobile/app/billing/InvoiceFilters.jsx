@@ -2,19 +2,11 @@ import { INVOICE_STATUSES } from '@curbloop/domain/billing/words';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeFields } from '../../components/billing';
-import {
-  Button,
-  Chip,
-  Chips,
-  IconButton,
-  Row,
-  SearchBar,
-  Sheet,
-  Stack,
-} from '../../components/ui';
+import { AppliedFilter, ListToolbar } from '../../components/lists';
+import { Button, Chips, Row, Sheet } from '../../components/ui';
 import { useCustomer } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
-import { useDisclosure, useLayout } from '../../hooks/ui';
+import { useDisclosure } from '../../hooks/ui';
 
 export const LIST_WIDTH = 340;
 
@@ -47,30 +39,16 @@ function StatusChips({ summary, value, onChange }) {
   );
 }
 
-function AppliedFilter({ label, ...chip }) {
-  const { t } = useTranslation();
-
-  return (
-    <Chip
-      {...chip}
-      selected
-      label={label}
-      aria-label={t('Remove the filter {{label}}', { label })}
-      trailingIcon="close"
-    />
-  );
-}
-
-function CustomerFilter({ id, onPress }) {
+function CustomerFilter({ id, onRemove }) {
   const { t } = useTranslation();
   const name = useCustomer(id).data?.name ?? t('Customer');
 
   return (
-    <AppliedFilter icon="account-outline" label={name} onPress={onPress} />
+    <AppliedFilter icon="account-outline" label={name} onRemove={onRemove} />
   );
 }
 
-function DatesFilter({ filter, onPress }) {
+function DatesFilter({ filter, onRemove }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -85,58 +63,49 @@ function DatesFilter({ filter, onPress }) {
     <AppliedFilter
       icon="calendar-outline"
       label={from && to ? t('{{from}} to {{to}}', { from, to }) : oneEnd}
-      onPress={onPress}
+      onRemove={onRemove}
     />
   );
 }
 
 export function InvoiceFilters({ list, summary }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const dates = useDisclosure();
 
   const { filter, change } = list;
   const hasDates = Boolean(filter.from || filter.to);
-  const Bar = isWide ? Row : Stack;
 
   return (
     <>
-      <Bar gap={isWide ? 'xl' : 'md'}>
-        <Row gap="sm" style={isWide && { width: LIST_WIDTH }}>
-          <Stack flex>
-            <SearchBar
-              value={list.text}
-              onChange={list.setText}
-              placeholder={t('Customer or invoice number')}
-            />
-          </Stack>
-          <IconButton
-            icon="calendar-range-outline"
-            variant="tinted"
-            label={t('Filter by date')}
-            onPress={dates.open}
-          />
-        </Row>
-
+      <ListToolbar
+        list={list}
+        listWidth={LIST_WIDTH}
+        placeholder={t('Customer or invoice number')}
+        action={{
+          icon: 'calendar-range-outline',
+          label: t('Filter by date'),
+          onPress: dates.open,
+        }}
+      >
         <StatusChips
           summary={summary}
           value={filter.status}
           onChange={(status) => change({ status })}
         />
-      </Bar>
+      </ListToolbar>
 
       {(hasDates || !!filter.customerId) && (
         <Row gap="sm" wrap>
           {!!filter.customerId && (
             <CustomerFilter
               id={filter.customerId}
-              onPress={() => change({ customerId: undefined })}
+              onRemove={() => change({ customerId: undefined })}
             />
           )}
           {hasDates && (
             <DatesFilter
               filter={filter}
-              onPress={() => change({ from: undefined, to: undefined })}
+              onRemove={() => change({ from: undefined, to: undefined })}
             />
           )}
         </Row>

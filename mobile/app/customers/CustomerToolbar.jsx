@@ -5,18 +5,11 @@ import {
   FilterFields,
   StatusChips,
 } from '../../components/customers';
-import {
-  Button,
-  ChipsField,
-  IconButton,
-  Row,
-  SearchBar,
-  Sheet,
-  Stack,
-} from '../../components/ui';
+import { ListToolbar } from '../../components/lists';
+import { Button, ChipsField, Row, Sheet } from '../../components/ui';
 import { useFilterFields } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
-import { useDisclosure, useLayout } from '../../hooks/ui';
+import { useDisclosure } from '../../hooks/ui';
 
 export const LIST_WIDTH = 360;
 
@@ -66,40 +59,28 @@ function FilterSheet({ list, fields, total = 0, ...sheet }) {
 /** Search and filters. `summary` is the list's first page, with its counts. */
 export function CustomerToolbar({ list, summary }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const { filter, change } = list;
   const fields = useFilterFields(filter);
   const sheet = useDisclosure();
 
   return (
     <>
-      <Stack
-        gap={isWide ? 'xl' : 'md'}
-        style={isWide && { flexDirection: 'row', alignItems: 'center' }}
+      <ListToolbar
+        list={list}
+        listWidth={LIST_WIDTH}
+        placeholder={t('Name, address, phone, email')}
+        action={{
+          icon: 'tune-variant',
+          label: t('Filter and sort'),
+          onPress: sheet.open,
+        }}
       >
-        <Row gap="sm" style={isWide && { width: LIST_WIDTH, maxWidth: '46%' }}>
-          <Stack flex>
-            <SearchBar
-              value={list.text}
-              onChange={list.setText}
-              placeholder={t('Name, address, phone, email')}
-            />
-          </Stack>
-
-          <IconButton
-            icon="tune-variant"
-            variant="tinted"
-            label={t('Filter and sort')}
-            onPress={sheet.open}
-          />
-        </Row>
-
         <StatusChips
           counts={summary?.statusCounts}
           value={filter.status}
           onChange={(status) => change({ status })}
         />
-      </Stack>
+      </ListToolbar>
 
       <ActiveFilters fields={fields} filter={filter} onChange={change} />
 

@@ -2,24 +2,14 @@ import { GIFT_STAGES } from '@curbloop/domain/rewards/gift-cards';
 import { useTranslation } from 'react-i18next';
 
 import { GiftCardRow } from '../../components/gift-cards';
-import { PagedList } from '../../components/lists';
-import {
-  Chip,
-  Chips,
-  EmptyState,
-  Row,
-  SearchBar,
-  Stack,
-} from '../../components/ui';
+import { AppliedFilter, ListToolbar, PagedList } from '../../components/lists';
+import { Chips, EmptyState, Row } from '../../components/ui';
 import { useMe } from '../../hooks/data';
-import { useLayout } from '../../hooks/ui';
 
 export const LIST_WIDTH = 340;
 
 export function GiftCardFilters({ list, summary }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
-  const Bar = isWide ? Row : Stack;
 
   const { stage, batchId, q } = list.filter;
 
@@ -33,39 +23,18 @@ export function GiftCardFilters({ list, summary }) {
     }));
 
   return (
-    <Bar gap={isWide ? 'xl' : 'md'}>
-      <Stack style={isWide && { width: LIST_WIDTH }}>
-        <SearchBar
-          value={list.text}
-          onChange={list.setText}
-          placeholder={t('Code, name or email')}
-        />
-      </Stack>
+    <ListToolbar
+      list={list}
+      listWidth={LIST_WIDTH}
+      placeholder={t('Code, name or email')}
+    >
       <Chips
         label={t('Status')}
         options={[{ value: undefined, label: t('All') }, ...stages]}
         value={stage}
         onChange={(value) => list.change({ stage: value })}
       />
-    </Bar>
-  );
-}
-
-function BatchFilter({ name, onRemove }) {
-  const { t } = useTranslation();
-  const label = name ?? t('Batch');
-
-  return (
-    <Row>
-      <Chip
-        selected
-        icon="cards-outline"
-        trailingIcon="close"
-        label={label}
-        aria-label={t('Remove the filter {{label}}', { label })}
-        onPress={onRemove}
-      />
-    </Row>
+    </ListToolbar>
   );
 }
 
@@ -80,10 +49,13 @@ export function GiftCardList({ query, list, openId, onOpen }) {
       label={t('Gift cards')}
       header={
         list.filter.batchId && (
-          <BatchFilter
-            name={query.items[0]?.batchName}
-            onRemove={() => list.change({ batchId: undefined })}
-          />
+          <Row>
+            <AppliedFilter
+              icon="cards-outline"
+              label={query.items[0]?.batchName ?? t('Batch')}
+              onRemove={() => list.change({ batchId: undefined })}
+            />
+          </Row>
         )
       }
       renderItem={({ item }) => (

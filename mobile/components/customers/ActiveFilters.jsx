@@ -1,11 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
-import { Chip, Row } from '../ui';
+import { AppliedFilter } from '../lists';
+import { Row } from '../ui';
 
 /** The filters in force, each of which a press removes. */
 export function ActiveFilters({ fields, filter, onChange }) {
-  const { t } = useTranslation();
-
   const active = fields.filter(({ name }) => filter[name]);
 
   if (active.length === 0) return null;
@@ -17,14 +14,11 @@ export function ActiveFilters({ fields, filter, onChange }) {
           options.find(({ value }) => value === filter[name])?.label ?? label;
 
         return (
-          <Chip
+          <AppliedFilter
             key={name}
-            selected
             icon={icon}
             label={chosen}
-            trailingIcon="close"
-            aria-label={t('Remove the filter {{name}}', { name: chosen })}
-            onPress={() => onChange({ [name]: undefined })}
+            onRemove={() => onChange({ [name]: undefined })}
           />
         );
       })}

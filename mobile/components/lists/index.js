@@ -1,1 +1,3 @@
+export { AppliedFilter } from './AppliedFilter';
+export { ListToolbar } from './ListToolbar';
 export { itemsOf, PagedList } from './PagedList';

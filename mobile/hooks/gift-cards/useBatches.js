@@ -1,7 +1,7 @@
 import { msg } from '@curbloop/domain/language';
 import { giftCardSheets } from '@curbloop/domain/rewards/gift-card-sheets';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { giftCardsApi } from '../../services/api/giftCards';
@@ -26,18 +26,32 @@ export const useVoidBatch = (id) =>
     done: msg('The cards are void'),
   });
 
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
 /** Cards as pages to print, once they and the company's logo are there. */
 export function useCardSheets(cards) {
   const { t } = useTranslation();
   const format = useFormat();
   const { company, appUrl } = useMe();
   const { data: logo, isLoading } = useInlineImage(company.logoUrl);
+  const [html, setHtml] = useState(null);
 
-  return useMemo(
-    () =>
-      cards && !isLoading
-        ? giftCardSheets({ cards, company, logo, appUrl }, { t, format })
-        : null,
-    [cards, isLoading, company, logo, appUrl, t, format],
-  );
+  useEffect(() => {
+    let isCurrent = true;
+
+    if (cards && !isLoading) {
+      const batch = { cards, company, logo, appUrl };
+
+      giftCardSheets(batch, { t, format }, nextTurn).then(
+        (pages) => isCurrent && setHtml(pages),
+      );
+    }
+
+    return () => {
+      isCurrent = false;
+      setHtml(null);
+    };
+  }, [cards, isLoading, company, logo, appUrl, t, format]);
+
+  return html;
 }
