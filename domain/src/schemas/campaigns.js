@@ -105,5 +105,6 @@ export const batchInput = z.object({
   audience: oneOf(Object.keys(BATCH_AUDIENCES)),
   filter: audienceFilter.optional(),
   metres: wholeNumber(15, 1610).default(76),
+  skipMailed: z.boolean().default(false),
   maxCards: optional(wholeNumber(1, MAX_CARDS)),
 });

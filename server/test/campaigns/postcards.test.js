@@ -54,6 +54,10 @@ it('finds the neighbors in reach who could sign up, nearest first', async () => 
   expect(streetsIn(await makeBatch({ ...nearby, maxCards: 1 }))).toEqual([
     '6 Oak St',
   ]);
+
+  const next = { ...nearby, metres: 152, maxCards: 1, skipMailed: true };
+
+  expect(streetsIn(await makeBatch(next))).toEqual(['12 Oak St']);
 });
 
 it('addresses one card to each home of a filtered audience', async () => {

@@ -15,6 +15,7 @@ import {
   NumberField,
   QueryState,
   Skeleton,
+  SwitchField,
   Text,
 } from '../../../components/ui';
 import { useBatchPreview, useCreateBatch } from '../../../hooks/campaigns';
@@ -98,6 +99,12 @@ function BatchFields({ form, onAddAddresses }) {
         name="maxCards"
         label={t('Most cards to print')}
         hint={t('Up to 10,000 a batch.')}
+      />
+
+      <SwitchField
+        control={control}
+        name="skipMailed"
+        label={t('Leave out homes mailed in the last 90 days')}
       />
 
       {preview && (

@@ -1,9 +1,15 @@
 import { MAX_CARDS, statusOf } from '@curbloop/domain/campaigns/postcards';
+import { subDays } from 'date-fns/subDays';
 
 import { customerFilterSql } from '../../audiences/index.js';
 import { openZones } from '../../catalog/index.js';
 import { homesNear } from '../../places/index.js';
 import { requireFilterRecords } from '../checks.js';
+
+const MAILED_DAYS = 90;
+
+export const townLineOf = ({ city, state, postcode }) =>
+  [city, state, postcode].filter(Boolean).join(' ');
 
 /** One card for each home, to whoever there was added last. */
 function customersIn(ctx, filter, limit) {
@@ -46,17 +52,37 @@ async function neighborsOf(ctx, filter, metres, limit) {
   return homes.filter(({ key }) => !taken.has(buildingOf(key)));
 }
 
+async function recentlyMailed(ctx) {
+  const rows = await ctx.sql(
+    `SELECT DISTINCT street_line || ', ' || town_line AS address
+     FROM postcard_recipients
+     WHERE company_id = $companyId AND batch_id IN (
+       SELECT id FROM postcard_batches
+       WHERE company_id = $companyId AND created_at > $since)`,
+    { since: subDays(ctx.now(), MAILED_DAYS) },
+  );
+
+  return rows.map(({ address }) => address);
+}
+
 /** The `homes` that a `batchInput` reaches, and whether its limit left any out. */
-export async function findHomes(ctx, { audience, filter, metres, maxCards }) {
+export async function findHomes(ctx, input) {
+  const { audience, filter, metres, maxCards, skipMailed } = input;
   const most = maxCards ?? MAX_CARDS;
   const chosen = { ...filter, status: statusOf(audience) };
 
   await requireFilterRecords(ctx, filter);
 
-  const homes =
+  const mailed = new Set(skipMailed ? await recentlyMailed(ctx) : []);
+  const limit = most + 1 + mailed.size;
+
+  const found =
     audience === 'neighbors'
-      ? await neighborsOf(ctx, chosen, metres, most + 1)
-      : await customersIn(ctx, chosen, most + 1);
+      ? await neighborsOf(ctx, chosen, metres, limit)
+      : await customersIn(ctx, chosen, limit);
+  const homes = found.filter(
+    (home) => !mailed.has(`${home.streetLine}, ${townLineOf(home)}`),
+  );
 
   return { homes: homes.slice(0, most), hasMore: homes.length > most };
 }

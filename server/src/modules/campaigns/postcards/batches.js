@@ -1,7 +1,7 @@
 import { conflict, defineSettings, refused, t } from '#platform';
 
 import { Batch, Recipient } from '../models.js';
-import { findHomes } from './audiences.js';
+import { findHomes, townLineOf } from './audiences.js';
 
 // Cards outlive a deleted batch, so its number is never used again.
 const numbering = defineSettings('postcards', { lastBatch: 0 });
@@ -17,9 +17,6 @@ async function nextNumber(ctx) {
 
   return lastBatch;
 }
-
-const townLineOf = ({ city, state, postcode }) =>
-  [city, state, postcode].filter(Boolean).join(' ');
 
 /** Fixes who gets a card, in order of ZIP code, street and house number. */
 export async function createBatch(ctx, campaign, input) {
