@@ -20,8 +20,9 @@ const TEMPLATE = `<!doctype html>
   h1 { margin: 22pt 0 10pt; font-size: 46pt; line-height: 1.05; letter-spacing: -1pt }
   header p { font-size: 17pt }
   .plans { display: flex; gap: 12pt }
-  .plans div { flex: 1; padding: 16pt 10pt; border-radius: 18pt; background: #E1F3ED; text-align: center }
-  .plans strong { display: block; color: #0B7954; font-size: 32pt }
+  .plans div { display: flex; flex: 1; flex-direction: column; padding: 16pt 10pt; border-radius: 18pt; background: #E1F3ED; text-align: center }
+  .plans b { margin: auto 0 }
+  .plans strong { color: #0B7954; font-size: 32pt }
   .join { display: flex; align-items: center; gap: 26pt }
   .code { flex: none; width: 214pt; height: 214pt; padding: 6pt; border: 3pt solid #0B7954; border-radius: 24pt }
   h2 { margin-bottom: 14pt; font-size: 25pt; line-height: 1.1 }

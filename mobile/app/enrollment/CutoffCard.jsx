@@ -12,11 +12,14 @@ const PLAIN_DAY = '2025-01-15';
 
 const upTo = (length) => [...Array(length).keys()];
 
-export function CutoffCard({ cutoff }) {
+export function CutoffCard({ cutoff: saved }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = useMe().company;
   const change = useChangeEnrollment();
+
+  // A second change builds on the first, even while that is being saved.
+  const cutoff = change.isPending ? change.variables.cutoff : saved;
 
   const adjust = (changes) =>
     change.mutate({ cutoff: { ...cutoff, ...changes } });

@@ -1,19 +1,16 @@
 import { SMS_CONSENT } from '@curbloop/domain/notices/consent';
-import spellChecker from '@zootools/email-spell-checker';
 import { useTranslation } from 'react-i18next';
 
 import { useDebounced } from '../../hooks/ui';
 import { LANGUAGE_OPTIONS } from '../../localization';
+import { likelyEmail } from '../../utils/likelyEmail';
 import { Banner, Card, CheckboxField, ChipsField, TextField } from '../ui';
 
 const PAUSE_MS = 700;
 
 function EmailHint({ email, onAccept }) {
   const { t } = useTranslation();
-  const settled = useDebounced(email.trim(), PAUSE_MS);
-
-  const looksWhole = /^[\w.+-]+@[\w-]+\.[\w.-]{2,}$/.test(settled);
-  const likely = looksWhole && spellChecker.run({ email: settled })?.full;
+  const likely = likelyEmail(useDebounced(email.trim(), PAUSE_MS));
 
   if (!likely || likely === email) return null;
 

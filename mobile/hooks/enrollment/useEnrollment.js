@@ -17,6 +17,7 @@ export const useChangeEnrollment = () =>
   useAction(enrollmentApi.change, {
     refetch: ['enrollment'],
     done: msg('Saved'),
+    scope: { id: 'enrollment' },
   });
 
 export const useFunnel = (days) =>

@@ -281,6 +281,7 @@ describe('codes', () => {
       giftCode: gift.code,
     });
 
+    expect(customer.referredBy).toBe(friend.id);
     expect(await form.owner.get(`C/customers/${customer.id}`)).toMatchObject({
       referredBy: friend.id,
       giftBalanceCents: 2500,
