@@ -1,4 +1,5 @@
 import { msg } from '../language.js';
+import { greetingName } from '../names.js';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_TEXTED_LENGTH = 1000;
@@ -61,7 +62,7 @@ export const NAME_FIELD = '{{firstName}}';
 
 /** Fills in the one field that saved replies and bulk messages have. */
 export const addressTo = (text, name) =>
-  text.replace(/\{\{?\s*first[ _]?name\s*\}\}?/gi, () => name.split(/\s+/)[0]);
+  text.replace(/\{\{?\s*first[ _]?name\s*\}\}?/gi, () => greetingName(name));
 
 /** A field that nothing fills in would reach customers with its braces. */
 export const hasStrayField = (text) => /\{\{|\}\}/.test(addressTo(text, ''));
