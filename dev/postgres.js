@@ -61,7 +61,15 @@ function explain(error, { user, host, port }) {
     );
   }
 
-  if (/^28/.test(error.code) || /password/.test(error.message)) {
+  if (/password/.test(error.message)) {
+    return say(
+      `PostgreSQL refused the user "${user}": the password in DATABASE_URL is missing or wrong.`,
+      'Correct it there, or create the user with one:',
+      `  sudo -u postgres createuser --createdb --pwprompt ${user}`,
+    );
+  }
+
+  if (/^28/.test(error.code)) {
     return say(
       `PostgreSQL refused the user "${user}": ${error.message}. Create it:`,
       `  sudo -u postgres createuser --createdb ${user}`,

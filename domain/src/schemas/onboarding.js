@@ -76,6 +76,7 @@ export const moveNoticesInput = z.object({
 
 export const guideChanges = z
   .object({
+    skipsAddressFile: z.boolean(),
     drivesAlone: z.boolean(),
     sharedLink: z.boolean(),
     dismissed: z.boolean(),

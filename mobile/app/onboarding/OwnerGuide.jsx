@@ -23,23 +23,33 @@ const STEPS = {
     icon: 'warehouse',
     path: '/plans',
   },
+  addressFile: {
+    title: msg('Upload an address file'),
+    hint: msg('Exact pins make short routes'),
+    icon: 'map-marker-multiple-outline',
+    path: '/addresses',
+    otherWay: { label: msg('Not now'), choice: { skipsAddressFile: true } },
+  },
   customers: {
     title: msg('Bring in your customers'),
     hint: msg('From a spreadsheet or another app'),
     icon: 'account-multiple-plus-outline',
     path: '/import',
+    otherWay: { label: msg('Add one'), path: '/customers' },
   },
   driver: {
     title: msg('Invite a driver'),
     hint: msg('They get the route on their phone'),
     icon: 'truck-outline',
     path: '/settings/staff',
+    otherWay: { label: msg('I drive'), choice: { drivesAlone: true } },
   },
   signUpLink: {
     title: msg('Share your sign-up link'),
     hint: msg('New customers book themselves'),
     icon: 'link-variant',
     path: '/enrollment',
+    choice: { sharedLink: true },
   },
 };
 
@@ -52,10 +62,9 @@ function Steps({ steps }) {
   const done = Object.values(steps).filter(Boolean).length;
   const progress = t('{{done}} of {{total}} done', { done, total });
 
-  function go(step) {
-    if (step === 'signUpLink') change.mutate({ sharedLink: true });
-
-    openPath(STEPS[step].path);
+  function take({ choice, path }) {
+    if (choice) change.mutate(choice);
+    if (path) openPath(path);
   }
 
   function hide() {
@@ -81,26 +90,28 @@ function Steps({ steps }) {
       <ProgressBar value={done} max={total} label={progress} />
 
       <Menu plain>
-        {Object.entries(STEPS).map(([step, { title, hint, icon }]) => (
-          <TaskRow
-            key={step}
-            isDone={steps[step]}
-            icon={icon}
-            title={t(title)}
-            hint={hint && t(hint)}
-            onPress={() => go(step)}
-            action={
-              step === 'driver' && (
-                <Button
-                  variant="tinted"
-                  size="small"
-                  label={t('I drive')}
-                  onPress={() => change.mutate({ drivesAlone: true })}
-                />
-              )
-            }
-          />
-        ))}
+        {Object.entries(STEPS).map(
+          ([step, { title, hint, icon, otherWay }]) => (
+            <TaskRow
+              key={step}
+              isDone={steps[step]}
+              icon={icon}
+              title={t(title)}
+              hint={hint && t(hint)}
+              onPress={() => take(STEPS[step])}
+              action={
+                otherWay && (
+                  <Button
+                    variant="tinted"
+                    size="small"
+                    label={t(otherWay.label)}
+                    onPress={() => take(otherWay)}
+                  />
+                )
+              }
+            />
+          ),
+        )}
       </Menu>
     </Card>
   );

@@ -77,6 +77,23 @@ describe('geocoding', () => {
 });
 
 describe('an address file', () => {
+  it.each([
+    [{}, { lat: 33.84, lng: -84.47, pinSource: 'address_point' }],
+    [
+      { lat: 33.9, lng: -84.5 },
+      { lat: 33.9, lng: -84.5, pinSource: 'manual' },
+    ],
+  ])('places the depot, unless a person has: %j', async (pin, expected) => {
+    const { owner } = await openCompany(server);
+
+    await owner.patch('C', {
+      depot: { address: '100 Maple Ave 30301', ...pin },
+    });
+    await upload(owner);
+
+    expect((await owner.get('C')).depot).toMatchObject(expected);
+  });
+
   it("is kept to the company's ZIPs, a point for each building", async () => {
     const { owner } = await openCompany(server);
 

@@ -90,6 +90,7 @@ describe("the owner's guide", () => {
       plan: true,
       zone: true,
       depot: false,
+      addressFile: false,
       customers: false,
       driver: false,
       signUpLink: false,
@@ -101,6 +102,7 @@ describe("the owner's guide", () => {
     });
 
     const { steps } = await owner.patch('C/onboarding/guide', {
+      skipsAddressFile: true,
       drivesAlone: true,
       sharedLink: true,
     });

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { isApproximate, mayReplace } from '@curbloop/domain/places/pins';
 import { TEAM } from '@curbloop/domain/roles';
 
 import { fieldError, t } from '#platform';
@@ -97,4 +98,18 @@ export async function changeCompany(ctx, { depot, ...changes }) {
   await ctx.changed(['me'], { roles: TEAM });
 
   return company;
+}
+
+/** After an address file, moves the depot's pin to a better one. */
+export async function placeDepotAgain(ctx) {
+  const { depot } = ctx.company;
+
+  if (!depot || !isApproximate(depot.pinSource)) return;
+
+  const { address } = depot;
+  const { pinSource } = await geocode(ctx, address);
+
+  if (pinSource && mayReplace(depot.pinSource, pinSource)) {
+    await changeCompany(ctx, { depot: { address } });
+  }
 }

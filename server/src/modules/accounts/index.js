@@ -6,7 +6,7 @@ import { signInRoutes } from './routes/sign-in.js';
 import { teamRoutes } from './routes/team.js';
 
 export { access } from './access.js';
-export { createCompany } from './companies.js';
+export { createCompany, placeDepotAgain } from './companies.js';
 export {
   closeLogin,
   createCustomerLogins,

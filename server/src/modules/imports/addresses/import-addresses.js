@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { msg } from '@curbloop/domain/language';
 import { ADDRESS_FILE_LIMITS as LIMITS } from '@curbloop/domain/schemas/places';
 
+import { placeDepotAgain } from '../../accounts/index.js';
 import { placeCustomersAgain } from '../../customers/index.js';
 import { storeAddressFile } from '../../places/index.js';
 import { Problem } from '../files/problem.js';
@@ -72,6 +73,8 @@ export function importAddresses(ctx, file) {
 
       throw new Problem(WHY_NOTHING[commonest]);
     }
+
+    await placeDepotAgain(ctx);
 
     const moved = await placeCustomersAgain(ctx);
     const unusable = reasons.incomplete + reasons.projected + reasons.misplaced;
