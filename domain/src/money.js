@@ -15,7 +15,7 @@ export function parseDollars(text) {
 }
 
 /** Cents as plain dollars, for a field or a spreadsheet: "1200.50". */
-export const toDollars = (cents) => new BigNumber(cents).div(100).toFixed(2);
+export const toDollars = (cents) => (cents / 100).toFixed(2);
 
 /** A fraction of an amount, to the nearest cent, with halves going up. */
 export const shareOf = (cents, numerator, denominator) =>

@@ -46,16 +46,18 @@ CREATE TABLE customers (
   FOREIGN KEY (company_id, referred_by) REFERENCES customers (company_id, id)
 );
 
-CREATE INDEX ON customers (company_id, sort_name, id);
+CREATE INDEX ON customers (company_id, sort_name, id) INCLUDE (status, origin);
 CREATE INDEX ON customers (company_id, created_at, id);
 CREATE INDEX ON customers (company_id, status, zone_id)
-  INCLUDE (id, pin_source) WHERE erased_at IS NULL;
+  INCLUDE (id, postcode) WHERE erased_at IS NULL;
 CREATE INDEX ON customers (company_id, zone_id);
 CREATE INDEX ON customers (company_id, postcode);
 CREATE INDEX ON customers (company_id, address_key);
 CREATE INDEX ON customers (company_id, email);
 CREATE INDEX ON customers (company_id, phone);
 CREATE INDEX ON customers (company_id, referred_by) WHERE referred_by IS NOT NULL;
+CREATE INDEX ON customers (company_id, name, id) WHERE pin_source IS NULL
+  OR pin_source NOT IN ('manual', 'address_point', 'driver_gps', 'customer_gps');
 CREATE INDEX ON customers USING gin (tags);
 CREATE INDEX ON customers
   USING gin (search_text gin_trgm_ops, email gin_trgm_ops, phone gin_trgm_ops);

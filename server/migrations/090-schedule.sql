@@ -86,6 +86,8 @@ CREATE UNIQUE INDEX subscriptions_one_live ON subscriptions (customer_id)
   WHERE status <> 'cancelled';
 CREATE INDEX ON subscriptions (company_id, customer_id);
 CREATE INDEX ON subscriptions (company_id, plan_id);
+CREATE INDEX ON subscriptions (company_id, status, id)
+  INCLUDE (customer_id, plan_id, frequency);
 CREATE INDEX ON subscriptions (company_id, review_on);
 CREATE INDEX ON subscriptions (company_id, cancelled_at)
   WHERE cancelled_at IS NOT NULL;
@@ -144,7 +146,12 @@ CREATE TABLE jobs (
 );
 
 CREATE INDEX ON jobs (company_id, date, id);
-CREATE INDEX ON jobs (company_id, customer_id, date, id);
+-- So that a list of coming visits never walks through the past, or the reverse.
+CREATE INDEX ON jobs (company_id, date, id)
+  WHERE status IN ('scheduled', 'in_progress', 'cancelled');
+CREATE INDEX ON jobs (company_id, date, id)
+  WHERE status IN ('done', 'skipped', 'cancelled');
+CREATE INDEX ON jobs (company_id, customer_id, date, id) INCLUDE (status);
 CREATE INDEX ON jobs (company_id, status, date, id)
   INCLUDE (zone_id, bin_count, driver_id, completed_by, completed_at, skip_reason);
 CREATE INDEX ON jobs (route_id, sequence) WHERE route_id IS NOT NULL;

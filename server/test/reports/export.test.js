@@ -63,7 +63,7 @@ it("gives the owner their company's records, and nobody else's", async () => {
         notes: `'${notes}`,
         lng: '-84.39',
         has_dog: 'false',
-        bins: '[{"type":"trash","count":2}]',
+        bins: '[{"type": "trash", "count": 2}]',
       },
     ],
     'subscriptions.csv': [{ anchor_date: '2027-01-12' }],

@@ -1,3 +1,4 @@
+import { isOffice } from '@curbloop/domain/roles';
 import { searchWords } from '@curbloop/domain/search';
 import { literal, Op } from 'sequelize';
 
@@ -55,8 +56,10 @@ export async function listMessages(ctx, thread, query) {
 async function searchedThreads(ctx, threadId) {
   if (threadId) return (await loadThread(ctx, threadId)).id;
 
-  if (ctx.actor.customerId) {
-    return (await Thread.of(ctx).findOne({ where: myThreads(ctx) })).id;
+  if (!isOffice(ctx.actor.role)) {
+    const threads = await Thread.of(ctx).findAll({ where: myThreads(ctx) });
+
+    return threads.map(({ id }) => id);
   }
 
   const quote = (value) => ctx.database.sequelize.escape(value);

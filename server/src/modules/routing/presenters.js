@@ -2,13 +2,13 @@ import { isApproximate } from '@curbloop/domain/places/pins';
 import { idsOf } from '@curbloop/domain/routing/stops';
 
 import { Member } from '../accounts/index.js';
-import { itinerariesOf } from './itineraries.js';
 import { routeSettings } from './models.js';
 import { measureProgress } from './progress.js';
+import { stopOutlines } from './stops.js';
 
 export async function presentItineraries(ctx, itineraries) {
   const drivers = await Member.of(ctx).byIds(
-    itineraries.map(({ driverId }) => driverId),
+    itineraries.map(({ route }) => route.driverId),
   );
 
   return itineraries.map(({ route, stops }) => ({
@@ -35,7 +35,12 @@ export async function presentItinerary(ctx, itinerary) {
 }
 
 export async function presentRoutes(ctx, routes) {
-  return presentItineraries(ctx, await itinerariesOf(ctx, routes));
+  const stops = await stopOutlines(ctx, idsOf(routes));
+
+  return presentItineraries(
+    ctx,
+    routes.map((route) => ({ route, stops: stops.get(route.id) ?? [] })),
+  );
 }
 
 const presentStop = (stop, arrivesAt = null) => ({

@@ -29,6 +29,22 @@ export const stopsById = (ctx, ids) =>
 export const stopsOnRoutes = (ctx, routeIds) =>
   selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds });
 
+/** Only the `{id, pinSource}` of each route's stops, by route id, for lists. */
+export async function stopOutlines(ctx, routeIds) {
+  const rows = await ctx.sql(
+    `SELECT j.route_id AS id, json_agg(
+         json_build_object('id', j.id, 'pinSource', c.pin_source)
+         ORDER BY j.sequence, j.id
+       ) AS stops
+     FROM jobs j JOIN customers c ON c.id = j.customer_id
+     WHERE j.company_id = $companyId AND j.route_id = ANY($routeIds)
+     GROUP BY j.route_id`,
+    { routeIds },
+  );
+
+  return new Map(rows.map(({ id, stops }) => [id, stops]));
+}
+
 /** The visits still to be made on a date that no route has. */
 export const unroutedStops = (ctx, date) =>
   selectStops(

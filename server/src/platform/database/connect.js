@@ -12,6 +12,8 @@ const TRANSACTION_TRIES = 3;
 const SESSION_OPTIONS = [
   // Compiling a query just in time costs more than any of ours takes to run.
   '-c jit=off',
+  // The default suits spinning disks, and reads every customer to join a few.
+  '-c random_page_cost=1.1',
   // A machine that dies frees its locks in a minute, and not in two hours.
   '-c tcp_keepalives_idle=30',
   '-c tcp_keepalives_interval=10',

@@ -2,7 +2,7 @@ import { NIL } from 'uuid';
 
 import { issuedBetween } from './invoice-filter.js';
 
-const BATCH = 2000;
+const BATCH = 500;
 
 export function boundsOf(ctx, { from, to }) {
   const dates = { from: from ?? '2000-01-01', to: to ?? '2099-12-31' };
@@ -19,7 +19,7 @@ async function* inBatches(ctx, text, values, firstKey) {
 
     rows = await ctx.sql(`${text} LIMIT ${BATCH}`, { ...values, sortKey, id });
 
-    yield* rows;
+    yield rows;
   } while (rows.length === BATCH);
 }
 
@@ -29,7 +29,8 @@ export function invoiceRows(ctx, range) {
 
   return inBatches(
     ctx,
-    `SELECT invoices.id, issued_at::text AS "sortKey", issued_at AS "issuedAt",
+    `SELECT invoices.id, issued_at::text AS "sortKey",
+       timezone($timeZone, issued_at)::date::text AS date,
        number, invoices.status, lines, customers.name, zones.name AS "zoneName",
        tax_cents * (invoices.status <> 'void')::int AS "taxCents",
        amount_cents * (invoices.status <> 'void')::int AS "amountCents",
@@ -41,7 +42,7 @@ export function invoiceRows(ctx, range) {
      WHERE invoices.company_id = $companyId AND number IS NOT NULL
        AND (issued_at, invoices.id) > ($sortKey, $id) AND issued_at < $before
      ORDER BY issued_at, invoices.id`,
-    { before },
+    { before, timeZone: ctx.company.timeZone },
     since,
   );
 }

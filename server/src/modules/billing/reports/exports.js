@@ -7,9 +7,8 @@ import {
   INVOICE_STATUSES,
   METHODS,
 } from '@curbloop/domain/billing/words';
-import { dateIn } from '@curbloop/domain/dates';
 import { toDollars } from '@curbloop/domain/money';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 
 import { currentLanguage, download, translatorFor } from '#platform';
 
@@ -42,7 +41,7 @@ const REPORTS = {
     rows: invoiceRows(ctx, range),
     columns: [
       [t('Invoice'), numberOf],
-      [t('Date'), (row) => dateIn(row.issuedAt, ctx.company.timeZone)],
+      [t('Date'), (row) => row.date],
       [t('Customer'), (row) => row.name],
       [t('Zone'), (row) => row.zoneName],
       [t('Description'), (row) => describeLine(row.lines[0], t)],
@@ -99,24 +98,36 @@ const REPORTS = {
 export const REPORT_NAMES = Object.keys(REPORTS);
 
 /** Every cell that is a number is cents, and is written as dollars. */
-function toSpreadsheet(name, { rows, columns }) {
-  async function* records() {
-    yield columns.map(([heading]) => heading);
+const CSV = { escape_formulas: true, cast: { number: toDollars } };
 
-    for await (const row of rows) yield columns.map(([, cell]) => cell(row));
+/** `rows` is an array or, for a long report, a generator of batches. */
+function toSpreadsheet(name, { rows, columns }) {
+  const cellsOf = (row) => columns.map(([, cell]) => cell(row));
+
+  async function* pieces() {
+    yield stringify([columns.map(([heading]) => heading)], { bom: true });
+
+    for await (const batch of Array.isArray(rows) ? [rows] : rows) {
+      yield stringify(batch.map(cellsOf), CSV);
+    }
   }
 
-  const csv = stringify({
-    bom: true,
-    escape_formulas: true,
-    cast: { number: toDollars },
-  });
+  return download(
+    `${name}.csv`,
+    Readable.from(pieces(), { objectMode: false }),
+  );
+}
 
-  return download(`${name}.csv`, Readable.from(records()).compose(csv));
+/** Every row asks for the same few phrases, and translating is its main cost. */
+function rememberingTranslator() {
+  const t = translatorFor(currentLanguage());
+  const known = {};
+
+  return (...phrase) => (known[JSON.stringify(phrase)] ??= t(...phrase));
 }
 
 export async function exportReport(ctx, name, range) {
-  const t = translatorFor(currentLanguage());
+  const t = rememberingTranslator();
 
   return toSpreadsheet(name, await REPORTS[name](ctx, range, t));
 }

@@ -1,37 +1,23 @@
 import { Readable } from 'node:stream';
 
-import { stringify } from 'csv-stringify/sync';
 import pg from 'pg';
+import { to as copyTo } from 'pg-copy-streams';
 import { ZipFile } from 'yazl';
 
 import { download } from '#platform';
 
 import { exportedTables } from './tables.js';
 
-const ROWS_AT_ONCE = 500;
+/** Tells Excel that the file is UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
 
-const CSV = { escape_formulas: true, cast: { boolean: String } };
+const FASTEST = { compressionLevel: 1 };
 
-/** A table's CSV, in pieces large enough to compress quickly. */
-async function* csvOf(client, { query, columns }, companyId) {
-  await client.query(`DECLARE records NO SCROLL CURSOR FOR ${query}`, [
-    companyId,
-  ]);
-
-  yield stringify([columns], { bom: true });
-
-  for (;;) {
-    const { rows } = await client.query(`FETCH ${ROWS_AT_ONCE} FROM records`);
-
-    if (rows.length === 0) break;
-
-    yield stringify(
-      rows.map(({ record }) => columns.map((name) => record[name])),
-      CSV,
-    );
-  }
-
-  await client.query('CLOSE records');
+async function* csvOf(client, { query }, onError) {
+  yield BYTE_ORDER_MARK;
+  yield* client
+    .query(copyTo(`COPY (${query}) TO STDOUT (FORMAT csv, HEADER)`))
+    .on('error', onError);
 }
 
 /** A zip with a CSV for each table, read only as fast as it is downloaded. */
@@ -43,7 +29,7 @@ export async function exportCompany(ctx) {
   const client = new pg.Client(ctx.database.options);
 
   const openTable = (table) =>
-    Readable.from(csvOf(client, table, ctx.company.id), {
+    Readable.from(csvOf(client, table, fail), {
       objectMode: false,
     }).on('error', fail);
 
@@ -60,9 +46,11 @@ export async function exportCompany(ctx) {
     await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
     await client.query("SET LOCAL TIME ZONE 'UTC'");
 
-    for (const table of await exportedTables(client)) {
-      zip.addReadStreamLazy(`${table.name}.csv`, { mtime: ctx.now() }, (give) =>
-        give(null, openTable(table)),
+    for (const table of await exportedTables(client, ctx.company.id)) {
+      zip.addReadStreamLazy(
+        `${table.name}.csv`,
+        { ...FASTEST, mtime: ctx.now() },
+        (give) => give(null, openTable(table)),
       );
     }
   } catch (error) {

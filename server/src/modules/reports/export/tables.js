@@ -18,7 +18,7 @@ const WORKING_TABLES = [
 
 const TABLES = `
   SELECT table_name::text AS name,
-    array_agg(column_name::text ORDER BY ordinal_position) AS columns
+    json_object_agg(column_name, data_type ORDER BY ordinal_position) AS types
   FROM information_schema.tables
   JOIN information_schema.columns USING (table_schema, table_name)
   WHERE table_schema = current_schema() AND table_type = 'BASE TABLE'
@@ -29,30 +29,43 @@ const ownerColumn = (name) => (name === 'companies' ? 'id' : 'company_id');
 const mayLeave = (column) =>
   !SECRET.test(column) && !SEARCH_COLUMNS.includes(column);
 
-function toExport({ name, columns: all }) {
-  const columns = all.filter(mayLeave);
+/** A spreadsheet would run text that begins with one of these as a formula. */
+const FORMULA_STARTS = [...'=+-@\t\r＝＋－＠'].map(pg.escapeLiteral);
 
-  return {
-    name,
-    columns,
-    // As JSON, dates stay the text that they are and lists keep their shape.
-    query: `
-      SELECT to_json(kept) AS record FROM (
-        SELECT ${columns.map(pg.escapeIdentifier).join(', ')}
-        FROM ${pg.escapeIdentifier(name)} WHERE ${ownerColumn(name)} = $1
-      ) AS kept`,
-  };
+/** These are written as JSON writes them, which more programs can read. */
+const JSON_TYPES = ['ARRAY', 'boolean', 'timestamp with time zone'];
+
+function cellOf([name, type]) {
+  const column = pg.escapeIdentifier(name);
+
+  if (/text|character/.test(type)) {
+    return `CASE WHEN left(${column}, 1) IN (${FORMULA_STARTS})
+      THEN '''' || ${column} ELSE ${column} END AS ${column}`;
+  }
+
+  return JSON_TYPES.includes(type)
+    ? `btrim(to_json(${column})::text, '"') AS ${column}`
+    : column;
+}
+
+function queryFor({ name, types }, companyId) {
+  const cells = Object.entries(types)
+    .filter(([column]) => mayLeave(column))
+    .map(cellOf);
+
+  return `SELECT ${cells} FROM ${pg.escapeIdentifier(name)}
+    WHERE ${ownerColumn(name)} = ${pg.escapeLiteral(companyId)}`;
 }
 
 /**
  * Asks the database which tables belong to companies, so that a new one is
- * exported with no change here. Each `query` takes the company's id.
+ * exported with no change here.
  */
-export async function exportedTables(client) {
+export async function exportedTables(client, companyId) {
   const { rows } = await client.query(TABLES);
 
   return rows
-    .filter(({ name, columns }) => columns.includes(ownerColumn(name)))
+    .filter(({ name, types }) => ownerColumn(name) in types)
     .filter(({ name }) => !WORKING_TABLES.includes(name))
-    .map(toExport);
+    .map((table) => ({ name: table.name, query: queryFor(table, companyId) }));
 }

@@ -17,23 +17,15 @@ import { presentJobs } from '../presenters.js';
 import { loadJob } from '../visits/access.js';
 import { rescheduleOptions } from '../visits/reschedule.js';
 
-const ASKED_TO_SKIP = { cancelCause: 'customer' };
+/** The outer list of statuses is there to match an index. */
+const withAskedSkips = (statuses, date) => ({
+  status: [...statuses, 'cancelled'],
+  [Op.or]: [{ status: statuses }, { cancelCause: 'customer', date }],
+});
 
 const VIEWS = {
-  upcoming: (today) => ({
-    [Op.or]: [
-      { status: OPEN_STATUSES },
-      { ...ASKED_TO_SKIP, date: { [Op.gte]: today } },
-    ],
-  }),
-
-  history: (today) => ({
-    [Op.or]: [
-      { status: ['done', 'skipped'] },
-      { ...ASKED_TO_SKIP, date: { [Op.lt]: today } },
-    ],
-  }),
-
+  upcoming: (today) => withAskedSkips(OPEN_STATUSES, { [Op.gte]: today }),
+  history: (today) => withAskedSkips(['done', 'skipped'], { [Op.lt]: today }),
   stops: () => ({ status: { [Op.ne]: 'cancelled' } }),
 };
 
