@@ -2,23 +2,39 @@ import { addMember, createCompany } from '@curbloop/server/modules/accounts';
 
 import { DEMO } from './logins.js';
 
-const TEAM = [
-  { name: 'Dana Whitfield' },
-  { name: 'Priya Raman' },
-  { name: 'Marcus Bell', truckName: 'Truck 1' },
-  { name: 'Elena Ortiz', truckName: 'Truck 2' },
-  { name: 'Theo Nguyen', truckName: 'Truck 3' },
-].map((person, index) => ({
-  ...person,
-  role: DEMO.logins[index].role,
-  email: DEMO.logins[index].email,
-  phone: `+1678555010${index + 1}`,
-  password: DEMO.password,
-}));
+const NAMES = [
+  'Dana Whitfield',
+  'Priya Raman',
+  'Marcus Bell',
+  'Elena Ortiz',
+  'Theo Nguyen',
+];
+
+const OFFICE_SIZE = 2;
+
+/** The test logins first, then as many more drivers as there are trucks. */
+function inventMember(index) {
+  const truck = index + 1 - OFFICE_SIZE;
+  const { role, email } = NAMES[index]
+    ? DEMO.logins[index]
+    : { role: 'driver', email: `driver${truck}@curbloop.test` };
+
+  return {
+    name: NAMES[index] ?? `Driver ${truck}`,
+    role,
+    email,
+    phone: `+16785550${101 + index}`,
+    password: DEMO.password,
+    ...(role === 'driver' && { truckName: `Truck ${truck}` }),
+  };
+}
 
 /** Founds the demo company and hires its team. */
-export async function foundCompany(rootCtx) {
-  const [owner, ...others] = TEAM;
+export async function foundCompany(rootCtx, { trucks }) {
+  const [owner, ...others] = Array.from(
+    { length: OFFICE_SIZE + trucks },
+    (_, index) => inventMember(index),
+  );
   const { company, member } = await createCompany(rootCtx, {
     ...DEMO,
     ...owner,

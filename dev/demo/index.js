@@ -9,7 +9,16 @@ import { DEMO } from './logins.js';
 
 const STEPS = new URL('steps/', import.meta.url);
 
-const DEMO_SIZE = { customers: 400, historyDays: 365 };
+/** So few customers fill three trucks only if most are cleaned every week. */
+const DEMO_SIZE = {
+  customers: 400,
+  historyDays: 365,
+  foundingShare: 0.3,
+  trucks: 3,
+  worksWeekends: true,
+  weeklyShare: 0.76,
+  otherFrequencies: { biweekly: 5, every_4_weeks: 3, quarterly: 1 },
+};
 
 async function loadSteps() {
   const names = (await readdir(STEPS)).sort();
@@ -56,9 +65,10 @@ function actingAs(ctx, { id, userId, name, role = 'customer' }) {
  *   `demo.since` up to now, leaving today's work under way.
  * - `garnish(demo)`: on the first start, what rests on that history.
  *
- * Benchmarks pass a larger `size`.
+ * Tests and benchmarks change any part of its size.
  */
-export async function bringDemoUpToDate(server, size = DEMO_SIZE) {
+export async function bringDemoUpToDate(server, sizeChanges) {
+  const size = { ...DEMO_SIZE, ...sizeChanges };
   const saved = await server.store.get('state', 'demo');
   const today = dateIn(server.clock.now(), DEMO.timeZone);
 
@@ -71,7 +81,7 @@ export async function bringDemoUpToDate(server, size = DEMO_SIZE) {
 
   const found = () =>
     helpers.at(instantAt(since, '08:00', DEMO.timeZone), () =>
-      foundCompany(server.ctx),
+      foundCompany(server.ctx, size),
     );
 
   const companyId = await server.ctx.transaction(async () => {

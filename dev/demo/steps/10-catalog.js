@@ -19,7 +19,7 @@ const ZONES = [
   ['Westside weekend', ['30318']],
 ];
 
-export async function seed({ ctx }) {
+export async function seed({ ctx, size }) {
   await Plan.of(ctx).createMany(
     PLANS.map(
       ([
@@ -40,11 +40,13 @@ export async function seed({ ctx }) {
     ),
   );
 
+  const zones = ZONES.map(([name, postcodes], serviceWeekday) => ({
+    name,
+    postcodes,
+    serviceWeekday,
+  }));
+
   await Zone.of(ctx).createMany(
-    ZONES.map(([name, postcodes], serviceWeekday) => ({
-      name,
-      postcodes,
-      serviceWeekday,
-    })),
+    size.worksWeekends ? zones : zones.slice(1, -1),
   );
 }

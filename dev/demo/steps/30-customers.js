@@ -27,7 +27,6 @@ const UNSERVED_STREETS = [
 ];
 const SOURCES = [null, null, 'door-hanger', 'truck-qr', 'website', 'yard-sign'];
 
-const FOUNDING_SHARE = 0.3;
 const NEW_BUILD_SHARE = 0.02;
 
 const TEST_CUSTOMER = {
@@ -80,7 +79,7 @@ function drawStory(demo, status) {
     };
   }
 
-  const isFounding = random() < FOUNDING_SHARE;
+  const isFounding = random() < size.foundingShare;
   const youngest = status === 'active' ? 0 : 0.2;
   const age =
     size.historyDays * (isFounding ? 1 : youngest + random() * (1 - youngest));

@@ -13,13 +13,6 @@ import { agreedTerms } from '../../../server/src/modules/schedule/subscriptions/
 import { DEMO } from '../logins.js';
 import { writePastVisits } from '../past-visits.js';
 
-const WEEKLY_SHARE = 0.76;
-const OTHER_FREQUENCIES = [
-  ...Array(5).fill('biweekly'),
-  ...Array(3).fill('every_4_weeks'),
-  'quarterly',
-];
-
 const CANCEL_REASONS = [
   'Moving away',
   'Moving away',
@@ -29,12 +22,16 @@ const CANCEL_REASONS = [
 
 const OVERDUE_VISITS = 4;
 
-function drawFrequency({ random, pick, today }, customer, joined) {
+function drawFrequency({ random, pick, size, today }, customer, joined) {
   if (DEMO.logins.some(({ email }) => email === customer.email))
     return 'weekly';
   if (joined > addDays(today, -10) && random() < 0.2) return 'one_time';
 
-  return random() < WEEKLY_SHARE ? 'weekly' : pick(OTHER_FREQUENCIES);
+  const others = Object.entries(size.otherFrequencies).flatMap(
+    ([frequency, weight]) => Array(weight).fill(frequency),
+  );
+
+  return random() < size.weeklyShare ? 'weekly' : pick(others);
 }
 
 function statusFields({ pick, today }, { status, statusChangedAt }) {
