@@ -37,11 +37,12 @@ test("a select field gives an option's own value", async () => {
     <SelectField label="Trash day" options={options} onChange={onChange} />,
   );
 
+  expect(screen.getByLabelText('Trash day')).toBeOnTheScreen();
+
   if (IS_IOS) await press(/Trash day/);
 
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '0');
 
-  expect(screen.getByLabelText('Trash day')).toBeOnTheScreen();
   expect(onChange.mock.calls).toEqual([[0]]);
 });
 

@@ -13,23 +13,30 @@ timeoutManager.setTimeoutProvider({
   clearInterval: timers.clearInterval,
 });
 
-// The whole app runs on real timers, so it updates between a test's steps.
-const OUTSIDE_ACT = /not wrapped in act/;
+const EXPECTED = [
+  // The whole app runs on real timers, so it updates between a test's steps.
+  'not wrapped in act',
+  // Jest's scroll view has no native view for Reanimated to watch.
+  'animatedRef is not initialized',
+];
 
 const SHOWN_CHARACTERS = 600;
 
 let logged;
 
+function log(...parts) {
+  const line = format(...parts).slice(0, SHOWN_CHARACTERS);
+
+  if (!EXPECTED.some((words) => line.includes(words))) logged.push(line);
+}
+
 beforeEach(() => {
   logged = [];
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((...parts) =>
-      logged.push(format(...parts).slice(0, SHOWN_CHARACTERS)),
-    );
+  jest.spyOn(console, 'error').mockImplementation(log);
+  jest.spyOn(console, 'warn').mockImplementation(log);
 });
 
-// A crash, a React warning or a request with no fixture fails the test.
+// A crash, a warning or a request with no fixture fails the test.
 afterEach(() => {
-  expect(logged.filter((line) => !OUTSIDE_ACT.test(line))).toEqual([]);
+  expect(logged).toEqual([]);
 });

@@ -56,6 +56,36 @@ describe('a finished visit', () => {
     expect(await processorLog(server)).toEqual(['charge 2000 succeeded']);
   });
 
+  it('is invoiced once when a killed app sends its queue again', async () => {
+    const first = await startStory(server);
+    const { owner } = first;
+    const queue = [];
+
+    for (const story of [
+      first,
+      await joinStory(server, first),
+      await joinStory(server, first),
+    ]) {
+      const [{ id }] = await story.jobs();
+
+      queue.push({ id, photoPaths: [await uploadPhoto(owner)] });
+    }
+
+    for (const { id, photoPaths } of [queue[0], queue[1], queue[1], queue[2]]) {
+      await owner.post(
+        `C/jobs/${id}/complete`,
+        { photoPaths },
+        { 'Idempotency-Key': id },
+      );
+    }
+
+    const { items } = await owner.get('C/invoices');
+
+    expect(items.map(({ amountCents }) => amountCents)).toEqual([
+      2000, 2000, 2000,
+    ]);
+  });
+
   it('with no card is open, emailed, in view and payable in cash', async () => {
     const story = await startStory(server);
     const invoice = await story.visit();
