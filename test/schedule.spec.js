@@ -59,7 +59,7 @@ test('a customer moves one visit and skips another', async ({
   await button(page, 'Move to Tue, Jan 19').click();
 
   await button(page, 'Change the visit on Tuesday, January 26').click();
-  await page.getByText('Skip this visit').click();
+  await page.getByRole('dialog').getByText('Skip this visit').click();
   await button(page, 'Skip it').click();
 
   await expect(page.getByText('Skipped on request')).toBeVisible();

@@ -16,7 +16,11 @@ import {
   Section,
 } from '../../components/ui';
 import { useFormat, useMe, useToday } from '../../hooks/data';
-import { useRescheduleJob, useRescheduleOptions } from '../../hooks/schedule';
+import {
+  useRescheduleJob,
+  useRescheduleOptions,
+  useSkipOwnVisit,
+} from '../../hooks/schedule';
 import { useLinks } from '../../hooks/ui';
 
 function TooLate() {
@@ -90,6 +94,7 @@ export function MoveVisit({ job, picker, onMoved }) {
   const isCustomer = useMe().role === 'customer';
   const options = useRescheduleOptions(job.id);
   const move = useRescheduleJob();
+  const skip = useSkipOwnVisit(job);
   const [choice, setChoice] = useState({});
 
   // A choice lapses when the visit moves, or another one is picked.
@@ -133,12 +138,16 @@ export function MoveVisit({ job, picker, onMoved }) {
     if (isTooLate) return <TooLate />;
 
     return (
-      <DayChoices
-        options={data}
-        value={date}
-        onChange={(day) => setChoice({ [visitKey]: day })}
-        takesAnyDate={!isCustomer}
-      />
+      <>
+        <DayChoices
+          options={data}
+          value={date}
+          onChange={(day) => setChoice({ [visitKey]: day })}
+          takesAnyDate={!isCustomer}
+        />
+
+        {isCustomer && <Button variant="quiet" {...skip} />}
+      </>
     );
   }
 

@@ -1,4 +1,3 @@
-import { msg } from '@curbloop/domain/language';
 import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +10,8 @@ import {
   Stack,
 } from '../../components/ui';
 import { useFormat, useMe, useNow } from '../../hooks/data';
-import { useCancelJob, useJobs, useReopenJob } from '../../hooks/schedule';
-import { useConfirm, useLayout } from '../../hooks/ui';
+import { useJobs, useReopenJob, useSkipOwnVisit } from '../../hooks/schedule';
+import { useLayout } from '../../hooks/ui';
 import { PlanCard } from './PlanCard';
 import { UpcomingVisits } from './UpcomingVisits';
 import { VisitHistory } from './VisitHistory';
@@ -20,25 +19,9 @@ import { VisitHistory } from './VisitHistory';
 function VisitChoices({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const skip = useCancelJob(msg('Visit skipped'));
+  const skip = useSkipOwnVisit(job);
   const restore = useReopenJob();
   const date = useFormat().date(job.date);
-
-  async function askToSkip() {
-    const agreed = await confirm({
-      title: t('Skip {{date}}?', { date }),
-      message: job.amountCents
-        ? t(
-            "You won't be charged for it, and your other visits stay as they are.",
-          )
-        : t('Your other visits and what you pay stay as they are.'),
-      confirmLabel: t('Skip it'),
-      cancelLabel: t('Keep it'),
-    });
-
-    if (agreed) skip.mutate({ id: job.id });
-  }
 
   if (job.status === 'cancelled') {
     return (
@@ -62,11 +45,7 @@ function VisitChoices({ job }) {
           icon: 'calendar-sync-outline',
           onPress: () => navigation.navigate('Reschedule', { jobId: job.id }),
         },
-        {
-          label: t('Skip this visit'),
-          icon: 'debug-step-over',
-          onPress: askToSkip,
-        },
+        skip,
       ]}
     />
   );

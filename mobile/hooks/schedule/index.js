@@ -26,6 +26,7 @@ export {
   usePriceChanges,
   useWithdrawPriceChange,
 } from './usePriceChanges';
+export { useSkipOwnVisit } from './useSkipOwnVisit';
 export { useSaveSkipReasons, useSkipReasons } from './useSkipReasons';
 export {
   useCancelPlan,

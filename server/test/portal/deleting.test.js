@@ -29,9 +29,12 @@ const NOTES = {
   tags: ['xyzzy tag'],
 };
 
-/** Whatever they or others write about them in the story has "xyzzy" in it. */
+/**
+ * Whatever they or others write about them in the story has "xyzzy" in it.
+ * "Zenobia Q." stays in the reward message that their referrer was sent.
+ */
 const TRACES =
-  'zenobia|quillfeather|zq\\.private|4045550177|wintergreen|33\\.987654|xyzzy ';
+  'zenobia(?! q\\.)|quillfeather|zq\\.private|4045550177|wintergreen|33\\.987654|xyzzy ';
 
 const deleteAccount = (self) =>
   self.try.post('C/portal/delete-account', { understood: true });
@@ -60,7 +63,7 @@ async function placesWithTraces() {
   return found;
 }
 
-async function signUpOnline({ owner, plan }) {
+async function signUpOnline({ owner, plan, customer: referrer }) {
   const setup = await server.nobody.post(`/public/${owner.slug}/card-setups`);
 
   await enterCard(setup);
@@ -73,6 +76,7 @@ async function signUpOnline({ owner, plan }) {
       bins: [{ type: 'trash', count: 2 }],
       acceptTerms: true,
       cardSetupId: setup.id,
+      referralCode: referrer.referralCode,
     },
   );
   const path = `C/customers/${customer.id}`;
@@ -82,6 +86,18 @@ async function signUpOnline({ owner, plan }) {
 
   return { owner, customer, job, path, self: createClient(server.url, signIn) };
 }
+
+const startDrip = ({ owner }) =>
+  owner.post('C/campaigns', {
+    name: 'Welcome',
+    kind: 'drip',
+    trigger: 'enrolled',
+    status: 'active',
+    steps: [
+      { delayDays: 0, channel: 'sms', template: 'Hello {{firstName}}' },
+      { delayDays: 30, channel: 'email', template: 'Hello {{name}}' },
+    ],
+  });
 
 async function redeemGift({ owner, self }) {
   const { code } = await owner.post('C/gift-cards', {
@@ -131,6 +147,9 @@ async function haveFirstClean({ self, path, job }, driver) {
 it('leaves no trace of a customer in any table, and the books as they were', async () => {
   const neighbour = await openHome(server);
   const driver = await sendDriver(server, neighbour);
+
+  await startDrip(neighbour);
+
   const home = await signUpOnline(neighbour);
   const { owner, self, customer, path } = home;
 
@@ -176,6 +195,7 @@ it('leaves no trace of a customer in any table, and the books as they were', asy
     paymentCustomerRef: null,
   });
   expect((await self.try.get('C/portal')).status).toBe(401);
+  expect((await neighbour.read()).creditBalanceCents).toBe(1000);
   expect(await neighbour.dates(1)).toEqual(['01-12']);
 });
 
