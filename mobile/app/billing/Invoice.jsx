@@ -59,6 +59,12 @@ function Links({ invoice, onSheet }) {
   const { role } = useMe();
   const { customerId, customerName, jobIds } = invoice;
 
+  // Only the office has a page for one visit.
+  const openVisit = (id) =>
+    role === 'customer'
+      ? navigation.navigate('Visits')
+      : navigation.navigate('Visit', { id });
+
   return (
     <Menu>
       {role !== 'customer' && (
@@ -75,7 +81,7 @@ function Links({ invoice, onSheet }) {
           key={id}
           icon="calendar-check-outline"
           title={t('See the visit')}
-          onPress={() => navigation.navigate('Visit', { id })}
+          onPress={() => openVisit(id)}
         />
       ))}
 
