@@ -1,11 +1,12 @@
+import { removeUnusedPhoto } from './removal.js';
 import { routes } from './routes.js';
 
 export { photoLink, presentPhoto } from './links.js';
-export {
-  removePhotos,
-  removeUploadsOf,
-  requirePhotos,
-  storePhoto,
-} from './photos.js';
+export { requirePhotos, storePhoto } from './photos.js';
+export { releasePhoto, removePhotos, removeUploadsOf } from './removal.js';
 
-export const mediaModule = { name: 'media', routes };
+export const mediaModule = {
+  name: 'media',
+  routes,
+  jobs: { 'remove-unused-photo': { handle: removeUnusedPhoto } },
+};

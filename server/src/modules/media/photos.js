@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { isOffice } from '@curbloop/domain/roles';
-import { DataTypes } from 'sequelize';
 import sharp from 'sharp';
 
-import { defineTable, fieldError, refused, t, unavailable } from '#platform';
+import { fieldError, refused, t, unavailable } from '#platform';
+
+import { Photo } from './models.js';
 
 // sharp also reads SVG, which is a document and not a photo.
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
@@ -13,11 +14,6 @@ const FULL_SIZE = 2000;
 const THUMBNAIL_SIZE = 480;
 
 sharp.cache(false);
-
-const Photo = defineTable('photos', {
-  path: DataTypes.TEXT,
-  uploaderId: DataTypes.UUID,
-});
 
 export const thumbnailOf = (path) => path.replace(/\.\w+$/, '-small$&');
 
@@ -85,23 +81,4 @@ export async function requirePhotos(ctx, paths) {
       t("That photo wasn't uploaded. Add it again."),
     );
   }
-}
-
-/** Deletes photos for good. Files don't roll back, so call it from a job. */
-export async function removePhotos(ctx, paths) {
-  for (const photo of await Photo.of(ctx).findAll({ where: { path: paths } })) {
-    await ctx.files.remove(photo.path);
-    await ctx.files.remove(thumbnailOf(photo.path));
-    await photo.destroy();
-  }
-}
-
-/** The same for all that someone uploaded, in use or not. */
-export async function removeUploadsOf(ctx, uploaderId) {
-  const photos = await Photo.of(ctx).findAll({ where: { uploaderId } });
-
-  await removePhotos(
-    ctx,
-    photos.map(({ path }) => path),
-  );
 }

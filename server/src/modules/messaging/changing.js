@@ -6,6 +6,7 @@ import {
 
 import { conflict, fieldError, forbidden, t } from '#platform';
 
+import { releasePhoto } from '../media/index.js';
 import { withdrawMessageAlerts } from './alerts.js';
 import { Message } from './models.js';
 import { reviseMessage, searchTextOf } from './posting.js';
@@ -54,6 +55,7 @@ export async function editMessage(ctx, locked, text) {
 /** Leaves a marker in its place, and nothing of what it said. */
 export async function deleteMessage(ctx, locked) {
   const { thread, message } = locked;
+  const { photoPath } = message;
 
   refuseIfDeleted(locked);
 
@@ -76,6 +78,8 @@ export async function deleteMessage(ctx, locked) {
   });
 
   await withdrawMessageAlerts(ctx, thread, [message.id]);
+
+  if (photoPath) await releasePhoto(ctx, photoPath);
 
   return marker;
 }
