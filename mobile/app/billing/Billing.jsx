@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { HeaderButton } from '../../components/navigation';
 import {
   ActionMenu,
   Button,
   EmptyState,
   HeaderFigures,
-  IconButton,
   Screen,
   SplitView,
 } from '../../components/ui';
@@ -70,12 +70,7 @@ function HeaderActions({ retryAll, onCharge, onExport, onSalesTax }) {
   return (
     <>
       {isWide && <Button size="small" variant="onHeader" {...books} />}
-      {isOwner &&
-        (isWide ? (
-          <Button size="small" {...charge} />
-        ) : (
-          <IconButton {...charge} />
-        ))}
+      {isOwner && <HeaderButton {...charge} />}
       {more.some(Boolean) && (
         <ActionMenu
           label={t('More for billing')}

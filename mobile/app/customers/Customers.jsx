@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '../../components/customers';
 import { PagedList } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import {
   ActionMenu,
   Button,
   EmptyState,
-  IconButton,
   Screen,
   SplitView,
 } from '../../components/ui';
@@ -50,7 +50,7 @@ function HeaderActions({ filter, selection, onAdd, onImport }) {
   return (
     <>
       {isWide && <Button size="small" variant="onHeader" {...select} />}
-      {isWide ? <Button size="small" {...add} /> : <IconButton {...add} />}
+      <HeaderButton {...add} />
 
       <ActionMenu
         label={t('More for this list')}

@@ -1,29 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Columns,
-  IconButton,
-  QueryState,
-  Screen,
-  Stack,
-} from '../../components/ui';
+import { HeaderButton } from '../../components/navigation';
+import { Columns, QueryState, Screen, Stack } from '../../components/ui';
 import { usePlans, useZones } from '../../hooks/catalog';
 import { useMe } from '../../hooks/data';
-import { useLayout } from '../../hooks/ui';
 import { refetchResources } from '../../services/queryClient';
 import { FunnelCard } from './FunnelCard';
 import { ReadinessCard } from './ReadinessCard';
 import { ShareCard } from './ShareCard';
 import { WaitlistCard } from './WaitlistCard';
-
-function HeaderAction({ variant, ...action }) {
-  return useLayout().isWide ? (
-    <Button size="small" variant={variant} {...action} />
-  ) : (
-    <IconButton {...action} />
-  );
-}
 
 export function Enrollment({ navigation }) {
   const { t } = useTranslation();
@@ -36,14 +21,14 @@ export function Enrollment({ navigation }) {
   const actions = (
     <>
       {isOwner && (
-        <HeaderAction
+        <HeaderButton
           variant="onHeader"
           icon="tune-variant"
           label={t('Sign-up settings')}
           onPress={() => navigation.navigate('EnrollmentSettings')}
         />
       )}
-      <HeaderAction
+      <HeaderButton
         icon="phone-plus-outline"
         label={t('Take a phone order')}
         onPress={() => navigation.navigate('PhoneOrder')}

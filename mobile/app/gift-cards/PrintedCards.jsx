@@ -4,20 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '../../components/billing';
 import { BatchCard, BatchSheet } from '../../components/gift-cards';
 import { PagedList } from '../../components/lists';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  Screen,
-} from '../../components/ui';
+import { HeaderButton } from '../../components/navigation';
+import { EmptyState, ErrorState, Screen } from '../../components/ui';
 import {
   useBatch,
   useBatches,
   useIssueBatch,
   useVoidBatch,
 } from '../../hooks/gift-cards';
-import { useDisclosure, useLayout } from '../../hooks/ui';
+import { useDisclosure } from '../../hooks/ui';
 import { CardsPrintSheet } from './CardsPrintSheet';
 
 function PrintBatch({ batch, onClose }) {
@@ -58,7 +53,6 @@ function VoidBatch({ batch, onClose }) {
 
 export function PrintedCards({ navigation }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const batches = useBatches();
   const newBatch = useDisclosure();
   const [printing, setPrinting] = useState(null);
@@ -78,9 +72,7 @@ export function PrintedCards({ navigation }) {
       title={t('Printed cards')}
       subtitle={t('Gift cards to sell in person')}
       scroll={false}
-      actions={
-        isWide ? <Button size="small" {...add} /> : <IconButton {...add} />
-      }
+      actions={<HeaderButton {...add} />}
     >
       <PagedList
         query={batches}

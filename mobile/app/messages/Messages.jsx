@@ -3,14 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KeyboardFrame } from '../../components/messages';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Screen,
-  SearchBar,
-  SplitView,
-} from '../../components/ui';
+import { HeaderButton } from '../../components/navigation';
+import { EmptyState, Screen, SearchBar, SplitView } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { useFindThread, useThread } from '../../hooks/messages';
 import { useDisclosure, useLayout } from '../../hooks/ui';
@@ -78,7 +72,6 @@ export function Messages({ route: { params = {} }, navigation }) {
   const filter = isOffice(role)
     ? filterOf(params.filter, selected.data)
     : 'team';
-  const NewButton = isWide ? Button : IconButton;
 
   const list = (
     <>
@@ -113,7 +106,7 @@ export function Messages({ route: { params = {} }, navigation }) {
         scroll={false}
         avoidKeyboard={false}
         actions={
-          <NewButton
+          <HeaderButton
             icon="square-edit-outline"
             label={t('New message')}
             onPress={newMessage.open}

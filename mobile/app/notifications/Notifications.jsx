@@ -2,11 +2,12 @@ import { dateIn } from '@curbloop/domain/dates';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import {
   NotificationRow,
   PermissionBanner,
 } from '../../components/notifications';
-import { Button, EmptyState, IconButton, Screen } from '../../components/ui';
+import { EmptyState, Screen } from '../../components/ui';
 import { useFormat, useMe, useToday } from '../../hooks/data';
 import {
   useMarkRead,
@@ -14,24 +15,20 @@ import {
   useNotifications,
   useUnreadCount,
 } from '../../hooks/notifications';
-import { useLayout } from '../../hooks/ui';
 import { openNotification } from '../../stores/notifications';
 
 function MarkAllRead() {
   const { t } = useTranslation();
   const markRead = useMarkRead();
 
-  const action = {
-    icon: 'check-all',
-    label: t('Mark all read'),
-    loading: markRead.isPending,
-    onPress: () => markRead.mutate(),
-  };
-
-  return useLayout().isWide ? (
-    <Button {...action} variant="onHeader" size="small" />
-  ) : (
-    <IconButton {...action} />
+  return (
+    <HeaderButton
+      variant="onHeader"
+      icon="check-all"
+      label={t('Mark all read')}
+      loading={markRead.isPending}
+      onPress={() => markRead.mutate()}
+    />
   );
 }
 

@@ -3,14 +3,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import { QueueFigures, QueueRow } from '../../components/onboarding';
 import {
   Banner,
   BulkBar,
-  Button,
   Chips,
   EmptyState,
-  IconButton,
   Screen,
   SplitView,
 } from '../../components/ui';
@@ -70,21 +69,6 @@ function ImportedBanner({ onOpen }) {
       })}
       action={{ label: t('See who'), onPress: onOpen }}
     />
-  );
-}
-
-function RemindSeveral({ onPress }) {
-  const { t } = useTranslation();
-  const action = {
-    icon: 'email-multiple-outline',
-    label: t('Remind several'),
-    onPress,
-  };
-
-  return useLayout().isWide ? (
-    <Button {...action} variant="onHeader" size="small" />
-  ) : (
-    <IconButton {...action} />
   );
 }
 
@@ -154,7 +138,12 @@ export function Onboarding({ route, navigation }) {
       actions={
         !picked &&
         remindable.length > 1 && (
-          <RemindSeveral onPress={() => setPicked(remindable)} />
+          <HeaderButton
+            variant="onHeader"
+            icon="email-multiple-outline"
+            label={t('Remind several')}
+            onPress={() => setPicked(remindable)}
+          />
         )
       }
       footer={

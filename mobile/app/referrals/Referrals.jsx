@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import {
   ReferralRow,
   ReferrerRow,
   RewardsSheet,
 } from '../../components/referrals';
 import {
-  Button,
   EmptyState,
   HeaderFigures,
-  IconButton,
   Row,
   Screen,
   SearchBar,
@@ -94,23 +93,16 @@ function SignUps({ label, onOpen }) {
 
 function ChangeRewards({ rewards }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const sheet = useDisclosure();
   const save = useSaveRewards();
 
-  const action = {
-    label: t('Change rewards'),
-    icon: 'pencil-outline',
-    onPress: sheet.open,
-  };
-
   return (
     <>
-      {isWide ? (
-        <Button size="small" {...action} />
-      ) : (
-        <IconButton {...action} />
-      )}
+      <HeaderButton
+        icon="pencil-outline"
+        label={t('Change rewards')}
+        onPress={sheet.open}
+      />
       {sheet.visible && (
         <RewardsSheet
           rewards={rewards}

@@ -1,2 +1,3 @@
+export { HeaderButton } from './HeaderButton';
 export { Sidebar, SidebarItem } from './Sidebar';
 export { CentreButton, Tab, TabBar } from './TabBar';
