@@ -29,14 +29,6 @@ export const isSameHousehold = (one, other) =>
     (detail) => Boolean(one[detail]) && one[detail] === other[detail],
   );
 
-/** "Sam R.", which is all that one customer is told of another. */
-export function shortName(name) {
-  const [first, ...others] = name.trim().split(/\s+/);
-  const initial = /\p{L}/u.exec(others.at(-1) ?? '');
-
-  return initial ? `${first} ${initial[0]}.` : first;
-}
-
 export const referralPath = (slug, code) => `/join/${slug}?ref=${code}`;
 
 /** The offer in a few words, as the customer who shares it reads it. */

@@ -4,11 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { cleanCode, drawCode } from '../../src/codes.js';
 import { seededRandom } from '../../src/random.js';
 import { giftPath, groupCode } from '../../src/rewards/gift-cards.js';
-import {
-  isSameHousehold,
-  progressOf,
-  shortName,
-} from '../../src/rewards/referrals.js';
+import { isSameHousehold, progressOf } from '../../src/rewards/referrals.js';
 
 const codes = fc.integer().map((seed) => {
   const random = seededRandom(seed);
@@ -49,15 +45,6 @@ it('takes two people who both lack a phone for two households', () => {
     false,
   );
   expect(isSameHousehold(ana, { email: ana.email })).toBe(true);
-});
-
-it.each([
-  ['Sam Rivera', 'Sam R.'],
-  ['  Ana  María Ólafsdóttir ', 'Ana Ó.'],
-  ['Cher', 'Cher'],
-  ['Kim 🙂', 'Kim'],
-])('shortens %s to %s', (name, short) => {
-  expect(shortName(name)).toBe(short);
 });
 
 it.each([

@@ -1,4 +1,5 @@
-import { progressOf, shortName } from '@curbloop/domain/rewards/referrals';
+import { shortName } from '@curbloop/domain/names';
+import { progressOf } from '@curbloop/domain/rewards/referrals';
 import { isOffice } from '@curbloop/domain/roles';
 
 async function peopleIn(ctx, referrals) {

@@ -1,9 +1,9 @@
 import { cleanCode } from '@curbloop/domain/codes';
 import { msg } from '@curbloop/domain/language';
+import { shortName } from '@curbloop/domain/names';
 import {
   isSameHousehold,
   referralPath,
-  shortName,
 } from '@curbloop/domain/rewards/referrals';
 
 import { refused, t } from '#platform';

@@ -1,5 +1,5 @@
 import { msg } from '@curbloop/domain/language';
-import { shortName } from '@curbloop/domain/rewards/referrals';
+import { shortName } from '@curbloop/domain/names';
 
 import { translatorFor } from '#platform';
 
