@@ -1,8 +1,9 @@
 import Mustache from 'mustache';
 
 import { PLACEMENTS } from '../customers.js';
+import { dotted } from '../facts.js';
 import { describeBins } from '../plans.js';
-import { describeLoad, dotted } from './words.js';
+import { describeLoad } from './words.js';
 
 // A table's head and foot repeat on every page, so they are also its margins.
 const TEMPLATE = `<!doctype html>

@@ -1,7 +1,5 @@
+import { dotted } from '../facts.js';
 import { MAX_STOPS } from './stops.js';
-
-/** Short facts in a row, leaving out those that don't apply. */
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const countStops = (count, t) =>
   t('{{count}} stops', { count, defaultValue_one: '{{count}} stop' });

@@ -1,5 +1,5 @@
+import { dotted } from '@curbloop/domain/facts';
 import { finishedStops } from '@curbloop/domain/fieldwork/day';
-import { dotted } from '@curbloop/domain/routing/words';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
+import { dotted } from '@curbloop/domain/facts';
 import { finishTimeOf } from '@curbloop/domain/fieldwork/day';
-import { dotted } from '@curbloop/domain/routing/words';
 import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 import { useTranslation } from 'react-i18next';
 

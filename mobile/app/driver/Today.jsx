@@ -1,4 +1,4 @@
-import { dotted } from '@curbloop/domain/routing/words';
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { DayChips, LocationBanner } from '../../components/driver';

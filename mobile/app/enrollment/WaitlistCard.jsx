@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -53,7 +54,7 @@ function AreaRow({ area }) {
     <ListRow
       icon={isServed ? 'map-marker-check-outline' : 'map-marker-outline'}
       tone={isServed ? 'brand' : 'info'}
-      title={[postcode, city].filter(Boolean).join(' · ')}
+      title={dotted(postcode, city)}
       hint={t('{{number}} waiting', { number: waiting })}
       trailing={
         isServed &&

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { REPORT_REASONS } from '@curbloop/domain/messaging/reports';
 import { isOffice } from '@curbloop/domain/roles';
 import { useNavigation } from '@react-navigation/native';
@@ -47,9 +48,7 @@ export function AnswerSheet({ message, action, visible, onClose }) {
 
   const sheet = {
     title: labelOf(action, report, t),
-    subtitle: [report.stop?.name, placeOfReport(report, t)]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: dotted(report.stop?.name, placeOfReport(report, t)),
     onSubmit: (input) => act.mutateAsync({ id, action, ...input }),
     onClose,
   };

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
@@ -11,7 +12,13 @@ const SEARCH_DELAY_MS = 200;
 /** A message out of its place. With its `thread`, it says where that is. */
 export function FoundMessage({ message, thread, onPress, card }) {
   const words = useWords();
-  const sender = words.senderOf(message);
+
+  // A thread may be named after the sender, who is then shown once.
+  const facts = new Set([
+    thread && words.titleOf(thread),
+    words.senderOf(message),
+    words.whenOf(message.sentAt),
+  ]);
 
   return (
     <ListRow
@@ -26,15 +33,7 @@ export function FoundMessage({ message, thread, onPress, card }) {
       onPress={() => onPress(message)}
     >
       <Text variant="caption" tone="muted" numberOfLines={1}>
-        {[
-          ...new Set([
-            thread && words.titleOf(thread),
-            sender,
-            words.whenOf(message.sentAt),
-          ]),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        {dotted(...facts)}
       </Text>
       <Text numberOfLines={3}>{words.summaryOf(message)}</Text>
     </ListRow>

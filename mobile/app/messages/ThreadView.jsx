@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ function useSubtitle({ type, personId, streetLine }, people) {
         onShift > 0 && t('{{number}} on shift', { number: onShift }),
       ];
 
-  return facts.filter(Boolean).join(' · ');
+  return dotted(...facts);
 }
 
 /** Someone who wrote by text is answered by text. */

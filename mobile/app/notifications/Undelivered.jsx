@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { DELIVERY_REASONS } from '@curbloop/domain/notices/deliveries';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -79,11 +80,11 @@ function FailedRow({ delivery }) {
     >
       <Text tone="error">{t(DELIVERY_REASONS[delivery.reason])}</Text>
       <Text variant="caption" tone="muted" numberOfLines={2}>
-        {[
+        {dotted(
           channel === 'sms' ? t('Text message') : t('Email'),
           format.dateTime(delivery.createdAt),
           delivery.summary,
-        ].join(' · ')}
+        )}
       </Text>
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import { isServed, PLACEMENTS } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { describeBins } from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
@@ -35,8 +36,6 @@ const SHEETS = {
   delete: DeleteAccountSheet,
 };
 
-const listed = (...facts) => facts.filter(Boolean).join(' · ');
-
 function ContactMenu({ customer, edit }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -58,7 +57,7 @@ function ContactMenu({ customer, edit }) {
         icon="bell-outline"
         tone="warning"
         title={services.sms ? t('Texts and emails') : t('Emails')}
-        hint={listed(
+        hint={dotted(
           services.sms && (smsConsent ? t('Texts on') : t('Texts off')),
           marketingEmail ? t('Offers by email') : t('No offers by email'),
         )}
@@ -72,7 +71,7 @@ function HomeMenu({ customer, edit }) {
   const { t } = useTranslation();
   const { placement, hasGateCode, hasDog } = customer;
 
-  const directions = listed(
+  const directions = dotted(
     placement && t(PLACEMENTS[placement].label),
     hasGateCode && t('Gate code saved'),
     hasDog && t('Dog in the yard'),

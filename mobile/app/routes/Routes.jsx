@@ -1,4 +1,5 @@
-import { countStops, dotted } from '@curbloop/domain/routing/words';
+import { dotted } from '@curbloop/domain/facts';
+import { countStops } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,12 +58,12 @@ export function SkipReasons() {
         icon={reason.photoRequired ? 'camera-outline' : 'debug-step-over'}
         tone={reason.feeCents ? 'warning' : 'brand'}
         title={name}
-        hint={[
+        hint={dotted(
           reason.feeCents
             ? t('{{fee}} fee', { fee: format.money(reason.feeCents) })
             : t('No fee'),
-          ...(reason.photoRequired ? [t('Photo required')] : []),
-        ].join(' · ')}
+          reason.photoRequired && t('Photo required'),
+        )}
         onPress={() => setEditing(reason)}
         action={
           <ActionMenu

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { isOpen, JOB_KINDS } from '@curbloop/domain/schedule/jobs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +75,7 @@ function Details({ job }) {
     icon: 'history',
     tone: 'muted',
     title: text,
-    time: [actorName, format.dateTime(createdAt)].filter(Boolean).join(' · '),
+    time: dotted(actorName, format.dateTime(createdAt)),
   }));
 
   return (

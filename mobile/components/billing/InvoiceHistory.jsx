@@ -1,4 +1,5 @@
 import { METHODS, PAID_WITH } from '@curbloop/domain/billing/words';
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { useTranslation } from 'react-i18next';
 
@@ -44,7 +45,7 @@ export function InvoiceHistory({ invoice: { history, nextRetryAt } }) {
       ...look,
       id,
       title: t(title),
-      hint: details.filter(Boolean).join(' · '),
+      hint: dotted(...details),
       time: format.dateTime(at),
     };
   });

@@ -1,14 +1,15 @@
 import { BATCH_AUDIENCES } from '@curbloop/domain/campaigns/postcards';
+import { dotted } from '@curbloop/domain/facts';
 
 import { CHANNEL_LOOKS } from './looks';
 
 const METRES_IN_TEN_FEET = 3.048;
 
 export const describeStep = ({ delayDays, channel }, t) =>
-  [
+  dotted(
     delayDays === 0 ? t('Right away') : t('Day {{day}}', { day: delayDays }),
     t(CHANNEL_LOOKS[channel].label),
-  ].join(' · ');
+  );
 
 export const describeReach = (metres, t, format) =>
   t('{{feet}} ft', {

@@ -1,4 +1,5 @@
 import { ORIGINS, PLACEMENTS } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { describeBins } from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
@@ -58,7 +59,7 @@ export function ContactCard({ customer, offersTexts, onEdit }) {
       />
       <DetailLine
         icon="account-plus-outline"
-        text={[t(ORIGINS[origin].label), source].filter(Boolean).join(' · ')}
+        text={dotted(t(ORIGINS[origin].label), source)}
         hint={format.dateTime(createdAt, 'full')}
       />
       <DetailLine

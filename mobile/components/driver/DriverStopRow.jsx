@@ -1,7 +1,7 @@
+import { dotted } from '@curbloop/domain/facts';
 import { finishTimeOf } from '@curbloop/domain/fieldwork/day';
 import { describeBins } from '@curbloop/domain/plans';
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { dotted } from '@curbloop/domain/routing/words';
 import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { PLACEMENTS } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { describeBins } from '@curbloop/domain/plans';
-import { dotted } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Pill, Row, Stack, Text } from '../ui';

@@ -1,5 +1,5 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
-import { dotted } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat, useNow } from '../../hooks/data';

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { DELIVERY_REASONS } from '@curbloop/domain/notices/deliveries';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +68,7 @@ export function GiftCardHistory({ card: { history, customerName } }) {
       ...look,
       id,
       title: t(title, { customerName, number, amount: format.money(cents) }),
-      hint: facts.filter(Boolean).join(' · '),
+      hint: dotted(...facts),
       time: format.dateTime(at, 'full'),
     };
   });

@@ -1,4 +1,5 @@
 import { CUSTOMER_STATUSES } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { describeBins } from '@curbloop/domain/plans';
 import { IMPORT_FIELDS } from '@curbloop/domain/schemas/imports';
 import { useState } from 'react';
@@ -14,7 +15,7 @@ function useDetails() {
   const format = useFormat();
 
   return (row) =>
-    [
+    dotted(
       row.status &&
         row.status !== 'active' &&
         t(CUSTOMER_STATUSES[row.status].label),
@@ -32,9 +33,7 @@ function useDetails() {
             .map((field) => t(IMPORT_FIELDS[field]))
             .join(', '),
         }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 }
 
 /** Rows of the file, each with what will become of it. */

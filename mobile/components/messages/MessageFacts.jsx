@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { readersOf } from '@curbloop/domain/messaging/rows';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +58,7 @@ export function MessageFacts({ message, thread, isOutgoing, color }) {
 
   return (
     <Text variant="caption" tone="muted" color={color}>
-      {[format.time(message.sentAt), ...facts].filter(Boolean).join(' · ')}
+      {dotted(format.time(message.sentAt), ...facts)}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { DELIVERY_REASONS } from '@curbloop/domain/notices/deliveries';
 import { useTranslation } from 'react-i18next';
@@ -33,16 +34,13 @@ const ICONS = {
 function DeliveryLine({ channel, status, reason }) {
   const { t } = useTranslation();
   const tone = status === 'failed' ? 'error' : 'muted';
-  const words = [STATUSES[channel][status], DELIVERY_REASONS[reason]];
+  const why = DELIVERY_REASONS[reason];
 
   return (
     <Row gap="xs">
       <Icon name={ICONS[status]} size={14} tone={tone} />
       <Text variant="caption" tone={tone}>
-        {words
-          .filter(Boolean)
-          .map((phrase) => t(phrase))
-          .join(' · ')}
+        {dotted(t(STATUSES[channel][status]), why && t(why))}
       </Text>
     </Row>
   );

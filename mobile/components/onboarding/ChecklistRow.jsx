@@ -1,4 +1,5 @@
 import { PLACEMENTS } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { isSettled, ITEMS } from '@curbloop/domain/onboarding/checklist';
 import { useTranslation } from 'react-i18next';
@@ -37,12 +38,10 @@ function detailOf(item, checklist, { t, format }) {
 
   if (item !== 'placementNote') return null;
 
-  return [
+  return dotted(
     customer.placement && t(PLACEMENTS[customer.placement].label),
     customer.placementNote,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 function toneOf(item, { states, blockers }) {

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { ITEMS } from '@curbloop/domain/onboarding/checklist';
 import { useTranslation } from 'react-i18next';
 
@@ -44,12 +45,10 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
       <ListRow
         lines={1}
         title={name}
-        hint={[
+        hint={dotted(
           firstVisitDate && format.date(firstVisitDate, 'medium'),
           streetLine,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
         before={
           picking && (
             <Checkbox
@@ -77,7 +76,7 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
       >
         {footnotes.length > 0 && (
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {footnotes.join(' · ')}
+            {dotted(...footnotes)}
           </Text>
         )}
       </ListRow>

@@ -1,5 +1,5 @@
 import { addDays } from '@curbloop/domain/dates';
-import { dotted } from '@curbloop/domain/routing/words';
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';

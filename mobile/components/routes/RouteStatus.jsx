@@ -1,6 +1,6 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { dotted } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

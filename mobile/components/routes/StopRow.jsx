@@ -1,7 +1,7 @@
+import { dotted } from '@curbloop/domain/facts';
 import { isApproximate } from '@curbloop/domain/places/pins';
 import { describeBins } from '@curbloop/domain/plans';
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { dotted } from '@curbloop/domain/routing/words';
 import { JOB_KINDS } from '@curbloop/domain/schedule/jobs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import {
   CANCEL_CAUSES,
@@ -59,6 +60,6 @@ export function useVisitWords(job) {
 
   return {
     pill: { label: t(label), tone },
-    summary: factsOf(job, t, format).filter(Boolean).join(' · '),
+    summary: dotted(...factsOf(job, t, format)),
   };
 }

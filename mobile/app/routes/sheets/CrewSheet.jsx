@@ -1,5 +1,5 @@
+import { dotted } from '@curbloop/domain/facts';
 import { idsOf } from '@curbloop/domain/routing/stops';
-import { dotted } from '@curbloop/domain/routing/words';
 import { autoAssignInput } from '@curbloop/domain/schemas/routing';
 import { useTranslation } from 'react-i18next';
 

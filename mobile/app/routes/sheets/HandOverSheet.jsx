@@ -1,5 +1,6 @@
+import { dotted } from '@curbloop/domain/facts';
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { countStops, dotted } from '@curbloop/domain/routing/words';
+import { countStops } from '@curbloop/domain/routing/words';
 import { handOverInput } from '@curbloop/domain/schemas/routing';
 import { useTranslation } from 'react-i18next';
 

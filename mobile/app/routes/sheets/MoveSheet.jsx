@@ -1,5 +1,6 @@
+import { dotted } from '@curbloop/domain/facts';
 import { idsOf, MAX_STOPS, without } from '@curbloop/domain/routing/stops';
-import { countStops, dotted } from '@curbloop/domain/routing/words';
+import { countStops } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow, Menu, Sheet } from '../../../components/ui';
