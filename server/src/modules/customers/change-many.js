@@ -1,30 +1,33 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import pick from 'lodash/pick.js';
+
 import { updateCustomerLogins } from '../accounts/index.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
 import { loginColumns, searchColumns } from './columns.js';
+import { Customer } from './models.js';
 import { improvePins } from './pins.js';
 
-const COLUMNS = {
-  name: 'name',
-  email: 'email',
-  phone: 'phone',
-  tags: 'tags',
-  notes: 'notes',
-  placementNote: 'placement_note',
-  gateCode: 'gate_code',
-  referredBy: 'referred_by',
-  sortName: 'sort_name',
-  searchText: 'search_text',
-};
+const FIELDS = [
+  'name',
+  'email',
+  'phone',
+  'tags',
+  'notes',
+  'placementNote',
+  'gateCode',
+  'referredBy',
+  'sortName',
+  'searchText',
+];
 
 /** Sets what differs on the record, and gives what those fields were. */
 function apply({ customer, changes }) {
   const before = {};
 
-  for (const field of Object.keys(COLUMNS)) {
+  for (const field of FIELDS) {
     const value = changes[field];
 
     if (value !== undefined && !isDeepStrictEqual(value, customer[field])) {
@@ -39,13 +42,7 @@ function apply({ customer, changes }) {
 function toRecord(customer) {
   customer.set(searchColumns(customer), { raw: true });
 
-  return Object.fromEntries([
-    ['id', customer.id],
-    ...Object.entries(COLUMNS).map(([field, column]) => [
-      column,
-      customer[field],
-    ]),
-  ]);
+  return pick(customer.get(), ['id', ...FIELDS]);
 }
 
 /**
@@ -58,12 +55,8 @@ export async function changeCustomers(ctx, edits) {
     .map(apply)
     .filter(({ before }) => Object.keys(before).length > 0);
 
-  await ctx.sql(
-    `UPDATE customers
-     SET ${Object.values(COLUMNS).map((column) => `${column} = edit.${column}`)}
-     FROM json_populate_recordset(NULL::customers, $records) AS edit
-     WHERE customers.company_id = $companyId AND customers.id = edit.id`,
-    { records: JSON.stringify(made.map(({ customer }) => toRecord(customer))) },
+  await Customer.of(ctx).updateEach(
+    made.map(({ customer }) => toRecord(customer)),
   );
 
   await updateCustomerLogins(

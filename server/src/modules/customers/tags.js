@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { uniqueTags } from '@curbloop/domain/customers';
 import { MAX_TAGS } from '@curbloop/domain/schemas/customers';
 
@@ -6,6 +8,7 @@ import { fieldError, t } from '#platform';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
+import { Customer } from './models.js';
 
 const keyOf = (tag) => tag.toLowerCase();
 
@@ -49,9 +52,7 @@ export async function tagCustomers(ctx, ids, { add, remove }) {
         ...added,
       ]),
     }))
-    .filter(
-      ({ before, tags }) => JSON.stringify(before) !== JSON.stringify(tags),
-    );
+    .filter(({ before, tags }) => !isDeepStrictEqual(before, tags));
 
   if (edits.some(({ tags }) => tags.length > MAX_TAGS)) {
     throw fieldError(
@@ -61,11 +62,8 @@ export async function tagCustomers(ctx, ids, { add, remove }) {
     );
   }
 
-  await ctx.sql(
-    `UPDATE customers SET tags = edit.tags
-     FROM json_to_recordset($edits) AS edit (id uuid, tags text[])
-     WHERE company_id = $companyId AND customers.id = edit.id`,
-    { edits: JSON.stringify(edits) },
+  await Customer.of(ctx).updateEach(
+    edits.map(({ id, tags }) => ({ id, tags })),
   );
 
   await recordActivity(

@@ -87,11 +87,8 @@ export async function rezoneCustomers(ctx, { zone }) {
   );
   const ids = moved.map(({ id }) => id);
 
-  await ctx.sql(
-    `UPDATE customers SET zone_id = move.zone_id
-     FROM unnest($ids::uuid[], $zoneIds::uuid[]) AS move (id, zone_id)
-     WHERE company_id = $companyId AND customers.id = move.id`,
-    { ids, zoneIds: moved.map(({ zoneId }) => zoneId) },
+  await Customer.of(ctx).updateEach(
+    moved.map(({ id, zoneId }) => ({ id, zoneId })),
   );
 
   await recordActivity(

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import chunk from 'lodash/chunk.js';
 import { Op } from 'sequelize';
 
 import { Notice } from './models.js';
@@ -18,9 +19,7 @@ export async function ringBells(ctx, notices) {
   if (!ctx.notifier.send) return;
 
   const ids = notices.map(({ id }) => id);
-  const jobs = [];
-
-  while (ids.length > 0) jobs.push({ ids: ids.splice(-PUSHES_A_JOB) });
+  const jobs = chunk(ids, PUSHES_A_JOB).map((batch) => ({ ids: batch }));
 
   await ctx.enqueue('push', jobs, { priority: jobs.length > 1 ? 0 : 1 });
 }

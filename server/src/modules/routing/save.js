@@ -1,6 +1,7 @@
 import { estimateRoute } from '@curbloop/domain/routing/estimates';
 import { isSettled } from '@curbloop/domain/routing/order';
 import { idsOf, isFinished, without } from '@curbloop/domain/routing/stops';
+import pick from 'lodash/pick.js';
 
 import { placeJobs } from '../schedule/index.js';
 import { announce } from './announce.js';
@@ -76,18 +77,18 @@ function saveStops(ctx, itineraries) {
 }
 
 const saveRoutes = (ctx, routes) =>
-  ctx.sql(
-    `UPDATE routes SET
-       status = new.status, published_at = new."publishedAt",
-       distance_m = new."distanceM", duration_s = new."durationS",
-       needs_reoptimize = new."needsReoptimize", ordered_by = new."orderedBy"
-     FROM json_to_recordset($routes) AS new (
-       id uuid, status text, "publishedAt" timestamptz,
-       "distanceM" bigint, "durationS" integer,
-       "needsReoptimize" boolean, "orderedBy" text
-     )
-     WHERE routes.company_id = $companyId AND routes.id = new.id`,
-    { routes: JSON.stringify(routes) },
+  Route.of(ctx).updateEach(
+    routes.map((route) =>
+      pick(route.get(), [
+        'id',
+        'status',
+        'publishedAt',
+        'distanceM',
+        'durationS',
+        'needsReoptimize',
+        'orderedBy',
+      ]),
+    ),
   );
 
 /**

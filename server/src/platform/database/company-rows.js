@@ -108,6 +108,25 @@ export class CompanyRows {
     return rows;
   }
 
+  /** Gives each `{id, …}` its own values in one query. All have the same keys. */
+  async updateEach(rows) {
+    if (rows.length === 0) return;
+
+    const { tableName } = this.#model;
+    const known = this.#model.getAttributes();
+    const given = Object.keys(rows[0]).map((name) => known[name]);
+    const assignments = given
+      .filter(({ field }) => field !== 'id')
+      .map(({ field }) => `"${field}" = new."${field}"`);
+
+    await this.#ctx.sql(
+      `UPDATE ${tableName} SET ${assignments}
+       FROM json_populate_recordset(NULL::${tableName}, $records) AS new
+       WHERE ${tableName}.company_id = $companyId AND ${tableName}.id = new.id`,
+      { records: JSON.stringify(rows.map((row) => toRecord(row, given))) },
+    );
+  }
+
   destroy(options) {
     return this.#model.destroy(this.#scoped(options));
   }

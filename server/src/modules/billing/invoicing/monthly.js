@@ -5,6 +5,7 @@ import {
   monthsDue,
 } from '@curbloop/domain/billing/months';
 import { addDays } from '@curbloop/domain/dates';
+import chunk from 'lodash/chunk.js';
 
 import { droppedRanges, Subscription } from '../../schedule/index.js';
 import { lockCustomers } from '../customers.js';
@@ -116,8 +117,8 @@ export async function billDueMonths(ctx) {
     { today: ctx.today() },
   );
 
-  while (due.length > 0) {
-    const where = { id: due.splice(0, BATCH).map(({ id }) => id) };
+  for (const batch of chunk(due, BATCH)) {
+    const where = { id: batch.map(({ id }) => id) };
 
     await ctx.transaction(async () => {
       const options = { where, order: ['id'], lock: true };

@@ -1,5 +1,6 @@
 import { UNPAID } from '@curbloop/domain/billing/ledger';
 import { subMinutes } from 'date-fns/subMinutes';
+import chunk from 'lodash/chunk.js';
 
 import { actorName } from '../customers.js';
 import { Invoice } from '../models.js';
@@ -16,11 +17,10 @@ export async function queueCharges(ctx, where) {
 
   const ids = invoices.map(({ id }) => id);
   const askedBy = actorName(ctx);
-  const jobs = [];
-
-  while (ids.length > 0) {
-    jobs.push({ invoiceIds: ids.splice(0, INVOICES_A_JOB), askedBy });
-  }
+  const jobs = chunk(ids, INVOICES_A_JOB).map((invoiceIds) => ({
+    invoiceIds,
+    askedBy,
+  }));
 
   await ctx.enqueue('charge', jobs);
 

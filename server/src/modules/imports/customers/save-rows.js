@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk.js';
+
 import { t } from '#platform';
 
 import { bringAccountsForward } from '../../billing/index.js';
@@ -110,9 +112,9 @@ async function openAccounts(ctx, entries, goLiveDate) {
 /** Creates and updates the entries' customers, and sends nothing to anyone. */
 export async function saveRows(ctx, record, entries, report) {
   const respell = await tagSpeller(ctx, entries);
+  let savedCount = 0;
 
-  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-    const batch = entries.slice(start, start + BATCH_SIZE);
+  for (const batch of chunk(entries, BATCH_SIZE)) {
     const those = (outcome) =>
       batch.filter((entry) => entry.outcome === outcome);
 
@@ -134,6 +136,7 @@ export async function saveRows(ctx, record, entries, report) {
       })),
     );
 
-    report((start + batch.length) / entries.length);
+    savedCount += batch.length;
+    report(savedCount / entries.length);
   }
 }

@@ -12,7 +12,6 @@ import { isNoticeOn } from '../../notifications/index.js';
 import { PriceChange, Subscription } from '../models.js';
 import { priceChangeNotice, priceKeptNotice } from '../notices.js';
 import { tellCustomers } from '../tell-customers.js';
-import { updateEach } from '../update-each.js';
 import { LIVE, lockSubscriptions } from './find.js';
 import { settle } from './settle.js';
 
@@ -219,9 +218,7 @@ export function applyDuePrices(ctx) {
         date: price.date,
       })),
     });
-    await updateEach(
-      ctx,
-      'subscriptions',
+    await Subscription.of(ctx).updateEach(
       due.map(({ id, price, bins }) => ({
         id,
         priceCents: price.priceCents,

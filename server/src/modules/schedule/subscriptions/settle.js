@@ -6,13 +6,13 @@ import {
   planVisits,
 } from '@curbloop/domain/schedule/plan-visits';
 import { visitPrice } from '@curbloop/domain/schedule/prices';
+import chunk from 'lodash/chunk.js';
 
 import { Customer } from '../../customers/index.js';
 import { announce } from '../announce.js';
 import { loadCalendars, tomorrow } from '../calendar/service-days.js';
-import { Job } from '../models.js';
+import { Job, Subscription } from '../models.js';
 import { tellOfDelays } from '../tell-customers.js';
-import { updateEach } from '../update-each.js';
 import { lockSubscriptions } from './find.js';
 
 const BATCH_SIZE = 2000;
@@ -119,20 +119,16 @@ function review(writes, customer, input) {
 async function saveAnchors(ctx, subscriptions) {
   if (subscriptions.length === 0) return;
 
-  await updateEach(
-    ctx,
-    'subscriptions',
+  await Subscription.of(ctx).updateEach(
     subscriptions.map(({ id, anchorDate }) => ({ id, anchorDate })),
   );
   await ctx.emit('subscriptions.reanchored', { subscriptions });
 }
 
 async function save(ctx, { created, returned, revised, subscriptions }) {
-  await updateEach(ctx, 'subscriptions', subscriptions);
-  await updateEach(ctx, 'jobs', revised);
-  await updateEach(
-    ctx,
-    'jobs',
+  await Subscription.of(ctx).updateEach(subscriptions);
+  await Job.of(ctx).updateEach(revised);
+  await Job.of(ctx).updateEach(
     returned.map(({ id, date, closureId }) => ({
       id,
       date,
@@ -202,9 +198,7 @@ export async function settle(ctx, subscriptionIds, from = tomorrow(ctx)) {
   const ids = [...new Set(subscriptionIds)];
   const earliest = new Map();
 
-  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    const batch = ids.slice(start, start + BATCH_SIZE);
-
+  for (const batch of chunk(ids, BATCH_SIZE)) {
     for (const job of await settleBatch(ctx, batch, from)) {
       const known = earliest.get(job.subscriptionId);
 

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import { Op } from 'sequelize';
 
 import { Subscription } from '../models.js';
@@ -28,9 +29,7 @@ export async function endPauses(ctx) {
 export async function planAhead(ctx) {
   const ids = await dueIds(ctx, { reviewOn: { [Op.lte]: ctx.today() } });
 
-  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    await ctx.transaction(() =>
-      settle(ctx, ids.slice(start, start + BATCH_SIZE)),
-    );
+  for (const batch of chunk(ids, BATCH_SIZE)) {
+    await ctx.transaction(() => settle(ctx, batch));
   }
 }

@@ -3,7 +3,6 @@ import { isOpen } from '@curbloop/domain/schedule/jobs';
 
 import { Job } from '../models.js';
 import { settleAfter } from '../subscriptions/settle.js';
-import { updateEach } from '../update-each.js';
 import { withdrawJobs } from './cancel.js';
 import { recordForJobs } from './history.js';
 import { unrouteJobs } from './place.js';
@@ -84,11 +83,7 @@ export async function moveJobs(ctx, asked) {
   const oldRoutes = await unrouteJobs(ctx, before);
 
   await withdrawReminders(ctx, before);
-  await updateEach(
-    ctx,
-    'jobs',
-    kept.map((move) => movedRow(move, ctx.now())),
-  );
+  await Job.of(ctx).updateEach(kept.map((move) => movedRow(move, ctx.now())));
 
   const after = await Job.of(ctx).byIds(
     before.map(({ id }) => id),
