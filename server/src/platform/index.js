@@ -1,3 +1,4 @@
+export { streamCsv, toCsv } from './csv.js';
 export { defineSettings } from './database/company-settings.js';
 export { throughOutage } from './database/outages.js';
 export { decodeCursor, likePattern, toPage } from './database/paging.js';

@@ -1,10 +1,10 @@
-import { Readable } from 'node:stream';
-
 import { CUSTOMER_STATUSES, isServed } from '@curbloop/domain/customers';
 import { dateIn } from '@curbloop/domain/dates';
 import { createFormat } from '@curbloop/domain/format';
 import { toDollars } from '@curbloop/domain/money';
-import { stringify } from 'csv-stringify/sync';
+import chunk from 'lodash/chunk.js';
+
+import { streamCsv } from '#platform';
 
 import { Zone } from '../catalog/index.js';
 import { Customer } from '../customers/index.js';
@@ -41,37 +41,25 @@ const COLUMNS = {
   Added: (customer) => customer.addedOn,
 };
 
-const toCsv = (rows, options) =>
-  stringify(rows, {
-    escape_formulas: true,
-    quoted_match: /[\r\n]/,
-    record_delimiter: 'windows',
-    ...options,
-  });
-
-async function* csvChunks(ctx, ids) {
+async function* rowsInBatches(ctx, ids) {
   const zones = await Zone.of(ctx).findAll({ raw: true });
-  const cells = Object.values(COLUMNS);
 
-  yield toCsv([Object.keys(COLUMNS)], { bom: true });
-
-  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    const batch = ids.slice(start, start + BATCH_SIZE);
+  for (const batch of chunk(ids, BATCH_SIZE)) {
     const subscriptions = await subscriptionsOf(ctx, batch);
     const found = await Customer.of(ctx).byIds(batch, { raw: true });
     const customers = batch.flatMap((id) => found.get(id) ?? []);
 
-    const rows = customers.map((customer) => ({
+    yield customers.map((customer) => ({
       ...customer,
       terms: isServed(customer) ? subscriptions.get(customer.id) : null,
       zone: zones.find(({ id }) => id === customer.zoneId),
       addedOn: dateIn(customer.createdAt, ctx.company.timeZone),
     }));
-
-    yield toCsv(rows.map((row) => cells.map((cell) => cell(row))));
   }
 }
 
 /** These customers as a stream of CSV, read a batch at a time. */
 export const customerSpreadsheet = (ctx, ids) =>
-  Readable.from(csvChunks(ctx, ids), { objectMode: false });
+  streamCsv(Object.entries(COLUMNS), rowsInBatches(ctx, ids), {
+    record_delimiter: 'windows',
+  });

@@ -1,5 +1,4 @@
 /** The books as spreadsheets. A report gives `[heading, cell]` columns and rows. */
-import { Readable } from 'node:stream';
 
 import { dueOn } from '@curbloop/domain/billing/ledger';
 import {
@@ -8,9 +7,8 @@ import {
   METHODS,
 } from '@curbloop/domain/billing/words';
 import { toDollars } from '@curbloop/domain/money';
-import { stringify } from 'csv-stringify/sync';
 
-import { currentLanguage, download, translatorFor } from '#platform';
+import { currentLanguage, download, streamCsv, translatorFor } from '#platform';
 
 import {
   agingRows,
@@ -98,24 +96,13 @@ const REPORTS = {
 export const REPORT_NAMES = Object.keys(REPORTS);
 
 /** Every cell that is a number is cents, and is written as dollars. */
-const CSV = { escape_formulas: true, cast: { number: toDollars } };
+const IN_DOLLARS = { cast: { number: toDollars } };
 
 /** `rows` is an array or, for a long report, a generator of batches. */
 function toSpreadsheet(name, { rows, columns }) {
-  const cellsOf = (row) => columns.map(([, cell]) => cell(row));
+  const batches = Array.isArray(rows) ? [rows] : rows;
 
-  async function* pieces() {
-    yield stringify([columns.map(([heading]) => heading)], { bom: true });
-
-    for await (const batch of Array.isArray(rows) ? [rows] : rows) {
-      yield stringify(batch.map(cellsOf), CSV);
-    }
-  }
-
-  return download(
-    `${name}.csv`,
-    Readable.from(pieces(), { objectMode: false }),
-  );
+  return download(`${name}.csv`, streamCsv(columns, batches, IN_DOLLARS));
 }
 
 /** Every row asks for the same few phrases, and translating is its main cost. */

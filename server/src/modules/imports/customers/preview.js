@@ -1,14 +1,8 @@
-import { stringify } from 'csv-stringify/sync';
-
-import { t } from '#platform';
+import { t, toCsv } from '#platform';
 
 import { excerpt } from '../files/problem.js';
 
 const MAX_EXAMPLES = 200;
-
-/** With the mark that makes Excel read accents, and no live formulas. */
-export const toCsv = (rows) =>
-  stringify(rows, { bom: true, escape_formulas: true });
 
 export const describeColumns = ({ headings, rows }, mapping) =>
   headings.map((heading, index) => {

@@ -6,14 +6,13 @@ import {
   goLiveInput,
 } from '@curbloop/domain/schemas/imports';
 
-import { download, route } from '#platform';
+import { download, route, toCsv } from '#platform';
 
 import { refuseFile } from '../files/problem.js';
 import { TEMPLATE_HEADINGS } from './columns.js';
 import { changeGoLive } from './go-live.js';
 import { importCustomers } from './import-customers.js';
 import { CustomerImport } from './models.js';
-import { toCsv } from './preview.js';
 import { undoImport } from './undo.js';
 
 const presentImport = (record) => ({
