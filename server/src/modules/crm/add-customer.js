@@ -9,7 +9,7 @@ import {
 } from '../customers/index.js';
 import { requirePhotos } from '../media/index.js';
 import { geocode } from '../places/index.js';
-import { startSubscriptions } from '../schedule/index.js';
+import { refuseIfPast, startSubscriptions } from '../schedule/index.js';
 
 async function loadOfferedPlan(ctx, { planId, firstDate }) {
   const plan = await Plan.of(ctx).find(planId);
@@ -18,13 +18,7 @@ async function loadOfferedPlan(ctx, { planId, firstDate }) {
     throw fieldError('planId', 'archived', t('That plan is no longer offered'));
   }
 
-  if (firstDate && firstDate < ctx.today()) {
-    throw fieldError(
-      'firstDate',
-      'past_date',
-      t('Choose today or a later day'),
-    );
-  }
+  if (firstDate) refuseIfPast(ctx, firstDate, 'firstDate');
 
   return plan;
 }

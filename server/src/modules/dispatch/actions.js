@@ -1,6 +1,5 @@
 import { addressTo } from '@curbloop/domain/messaging/messages';
 import { REPORT_STEPS } from '@curbloop/domain/messaging/reports';
-import { isOpen } from '@curbloop/domain/schedule/jobs';
 
 import { conflict, fieldError, refused, t } from '#platform';
 
@@ -11,7 +10,7 @@ import {
 } from '../customers/index.js';
 import { lockCustomerThread, sendMessage } from '../messaging/index.js';
 import { moveStops, Route, sendStopToEnd } from '../routing/index.js';
-import { lockJob, skipJob } from '../schedule/index.js';
+import { lockJob, requireOpen, skipJob } from '../schedule/index.js';
 import { messageWaiting } from './audience.js';
 import { redrawCard } from './cards.js';
 import { claimReport } from './claims.js';
@@ -19,9 +18,7 @@ import { claimReport } from './claims.js';
 async function lockOpenJob(ctx, { jobId }) {
   const job = await lockJob(ctx, jobId);
 
-  if (!isOpen(job)) {
-    throw conflict('not_open', t('This visit is no longer scheduled'));
-  }
+  requireOpen(job);
 
   return job;
 }

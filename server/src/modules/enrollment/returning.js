@@ -7,7 +7,7 @@ import { conflict, fieldError, t } from '#platform';
 import { Login, openSignIn, spendEmailedCode } from '../accounts/index.js';
 import { Customer } from '../customers/index.js';
 import { parseAddress } from '../places/index.js';
-import { subscriptionsOf } from '../schedule/index.js';
+import { refuseIfPastDue, subscriptionsOf } from '../schedule/index.js';
 import { isPhoneOrder } from './offer.js';
 
 const customersWhere = (ctx, where) =>
@@ -43,23 +43,6 @@ async function refuseIfEnrolled(ctx, customers, place) {
   }
 }
 
-/** Signing up again, at any address, is no way around a failed payment. */
-async function refuseIfPastDue(ctx, customers) {
-  if (isPhoneOrder(ctx) || customers.length === 0) return;
-
-  const latest = await subscriptionsOf(
-    ctx,
-    customers.map(({ id }) => id),
-  );
-
-  if ([...latest.values()].some(({ isPastDue }) => isPastDue)) {
-    throw conflict(
-      'unpaid',
-      t('Pay what is owed in your Wallet, then start again'),
-    );
-  }
-}
-
 const knownToOffice = (ctx, { email, phone }, place) =>
   customersWhere(ctx, {
     [Op.or]: [
@@ -88,7 +71,8 @@ export async function findOwnRecord(ctx, input, place) {
     );
   }
 
-  await refuseIfPastDue(ctx, known);
+  if (!isPhoneOrder(ctx)) await refuseIfPastDue(ctx, known);
+
   await refuseIfEnrolled(ctx, known, place);
 
   return recordFor(own, place);

@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 
-import { conflict, t } from '#platform';
-
 import { Customer } from '../customers/index.js';
-import { isNoticeOn, notifyCustomers } from '../notifications/index.js';
+import {
+  notifyCustomers,
+  refuseIfSwitchedOff,
+} from '../notifications/index.js';
 import { filledInLink, INVITATION } from './notices.js';
 
 /** As long as its link works. After that, they can be invited again. */
@@ -38,14 +39,7 @@ export const waitlistByPostcode = (ctx) =>
   );
 
 export async function inviteWaitlist(ctx, { postcodes }) {
-  if (!(await isNoticeOn(ctx, INVITATION))) {
-    throw conflict(
-      'message_off',
-      t(
-        'This message is switched off. The owner can turn it on in Automatic messages.',
-      ),
-    );
-  }
+  await refuseIfSwitchedOff(ctx, INVITATION);
 
   const rows = await ctx.sql(
     `SELECT id FROM (${WAITING}) AS people

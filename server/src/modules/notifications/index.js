@@ -23,7 +23,12 @@ export {
   withdrawDeliveries,
 } from './queueing.js';
 export { forgetRecipient, readdressTexts } from './recipients.js';
-export { checkTemplate, defineNotice, isNoticeOn } from './templates.js';
+export {
+  checkTemplate,
+  defineNotice,
+  isNoticeOn,
+  refuseIfSwitchedOff,
+} from './templates.js';
 
 const laneJobs = Object.entries(SENDERS_BY_LANE).map(([lane, concurrency]) => [
   jobOf(lane),

@@ -1,7 +1,7 @@
 import { msg } from '@curbloop/domain/language';
 import { templateProblem } from '@curbloop/domain/notices/templates';
 
-import { defineSettings, fieldError, notFound, t } from '#platform';
+import { conflict, defineSettings, fieldError, notFound, t } from '#platform';
 
 /** The headings of the owner's list, in its order. */
 export const GROUPS = {
@@ -52,6 +52,17 @@ export const isOn = (choices, { kind }) => choices[kind] !== false;
 
 export const isNoticeOn = async (ctx, definition) =>
   isOn(await ownerChoices.read(ctx), definition);
+
+export async function refuseIfSwitchedOff(ctx, definition) {
+  if (!(await isNoticeOn(ctx, definition))) {
+    throw conflict(
+      'message_off',
+      t(
+        'This message is switched off. The owner can turn it on in Automatic messages.',
+      ),
+    );
+  }
+}
 
 export function wordingOf(choices, definition, reader) {
   const own = choices[wordingKey(definition.kind, reader.language)];

@@ -4,15 +4,13 @@ import { msg } from '@curbloop/domain/language';
 import { conflict, decodeCursor, t, toPage } from '#platform';
 
 import { recordActivity } from '../customers/index.js';
-import { notifyCustomers } from '../notifications/index.js';
+import {
+  notifyCustomers,
+  refuseIfSwitchedOff,
+} from '../notifications/index.js';
 import { WE_MOVED } from './notices.js';
 import { announce, ensureOnboardings } from './records.js';
-import {
-  reachableAmong,
-  refuseIfSwitchedOff,
-  SETUP_LINK,
-  trackWelcomes,
-} from './welcome.js';
+import { reachableAmong, SETUP_LINK, trackWelcomes } from './welcome.js';
 
 const IMPORTED = `(
   SELECT c.id, c.user_id AS "userId", c.name, c.sort_name AS "sortName",

@@ -7,12 +7,16 @@ import {
 import { Op } from 'sequelize';
 
 import { recordActivity } from '../customers/index.js';
-import { notifyCustomers, withdrawNotices } from '../notifications/index.js';
+import {
+  notifyCustomers,
+  refuseIfSwitchedOff,
+  withdrawNotices,
+} from '../notifications/index.js';
 import { Onboarding } from './models.js';
 import { describeTasks, describeVisit, SETUP_REMINDER } from './notices.js';
 import { progressOf } from './progress.js';
 import { announce } from './records.js';
-import { reachableAmong, refuseIfSwitchedOff, SETUP_LINK } from './welcome.js';
+import { reachableAmong, SETUP_LINK } from './welcome.js';
 
 const idsOf = (all) => all.map(({ id }) => id);
 

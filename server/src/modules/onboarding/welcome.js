@@ -8,6 +8,7 @@ import {
   dismissFailures,
   isNoticeOn,
   notifyCustomers,
+  refuseIfSwitchedOff,
   sendToCustomers,
 } from '../notifications/index.js';
 import { subscriptionsOf } from '../schedule/index.js';
@@ -22,17 +23,6 @@ import { progressOf, tasksOf } from './progress.js';
 import { announce, ensureOnboardings, lockOnboarding } from './records.js';
 
 export const SETUP_LINK = { path: '/setup', signIn: true };
-
-export async function refuseIfSwitchedOff(ctx, definition) {
-  if (!(await isNoticeOn(ctx, definition))) {
-    throw conflict(
-      'message_off',
-      t(
-        'This message is switched off. The owner can turn it on in Automatic messages.',
-      ),
-    );
-  }
-}
 
 /** Those whom an email or a text can get to. */
 export async function reachableAmong(ctx, customers) {

@@ -14,10 +14,14 @@ import { endPauses, planAhead } from './subscriptions/sweeps.js';
 import { sendReminders } from './visits/reminders.js';
 
 export { overdueVisits } from './calendar/overview.js';
-export { droppedRanges, firstVisitDates } from './calendar/service-days.js';
+export {
+  droppedRanges,
+  firstVisitDates,
+  refuseIfPast,
+} from './calendar/service-days.js';
 export { Job, Subscription } from './models.js';
 export { presentJob, presentSubscription } from './presenters.js';
-export { subscriptionsOf } from './subscriptions/find.js';
+export { refuseIfPastDue, subscriptionsOf } from './subscriptions/find.js';
 export { moveGoLive } from './subscriptions/go-live.js';
 export { startSubscriptions } from './subscriptions/start.js';
 export {
@@ -26,14 +30,12 @@ export {
   resumeSubscription,
   setPastDue,
 } from './subscriptions/status.js';
-export { changeTerms } from './subscriptions/terms.js';
-export { loadJob, lockJob } from './visits/access.js';
+export { lockJob, requireOpen } from './visits/access.js';
 export { notInFuture } from './visits/field-edits.js';
-export { moveJobs } from './visits/move.js';
 export { placeJobs } from './visits/place.js';
 export { skipJob } from './visits/skip.js';
 export { binsNotOutLabels, skipReasons } from './visits/skip-reasons.js';
-export { completeJob, startJob, unstartJob } from './visits/work.js';
+export { unstartJob } from './visits/work.js';
 
 export const scheduleModule = {
   name: 'schedule',

@@ -1,32 +1,22 @@
 /** The day on which an import's reminders and monthly billing start. */
 import { addDays, addMonths } from '@curbloop/domain/dates';
 
-import { conflict, fieldError, t } from '#platform';
+import { conflict, t } from '#platform';
 
 import {
   holdEarlyVisitsByDefault,
   moveOpeningBalances,
   restartCycles,
 } from '../../billing/index.js';
-import { moveGoLive } from '../../schedule/index.js';
+import { moveGoLive, refuseIfPast } from '../../schedule/index.js';
 import { ImportedCustomer } from './models.js';
 
 /** The first of a month that is at least a week away. */
 export const suggestedGoLive = (today) =>
   addMonths(`${addDays(today, 7).slice(0, 8)}01`, 1);
 
-export function requireUpcoming(ctx, goLiveDate) {
-  if (goLiveDate < ctx.today()) {
-    throw fieldError(
-      'goLiveDate',
-      'past_date',
-      t('Choose today or a later day'),
-    );
-  }
-}
-
 export async function changeGoLive(ctx, record, goLiveDate) {
-  requireUpcoming(ctx, goLiveDate);
+  refuseIfPast(ctx, goLiveDate, 'goLiveDate');
 
   if (record.goLiveDate <= ctx.today()) {
     throw conflict('already_live', t('These customers have already gone live'));

@@ -6,9 +6,10 @@ import { fieldError, refused, t } from '#platform';
 
 import { holdEarlyVisitsByDefault } from '../../billing/index.js';
 import { openZones, Plan } from '../../catalog/index.js';
+import { refuseIfPast } from '../../schedule/index.js';
 import { progressReporter } from '../files/progress.js';
 import { guessMapping, guessProduct } from './columns.js';
-import { requireUpcoming, suggestedGoLive } from './go-live.js';
+import { suggestedGoLive } from './go-live.js';
 import { matchRows } from './match-rows.js';
 import { CustomerImport } from './models.js';
 import { describeColumns, summarize } from './preview.js';
@@ -47,7 +48,7 @@ export async function importCustomers(ctx, file, options) {
     goLiveDate: options.goLiveDate ?? suggestedGoLive(ctx.today()),
   };
 
-  requireUpcoming(ctx, defaults.goLiveDate);
+  refuseIfPast(ctx, defaults.goLiveDate, 'goLiveDate');
 
   const company = await loadCompany(ctx, defaults);
   const sheet = await readSheet(await readFile(file.path));

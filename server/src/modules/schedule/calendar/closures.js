@@ -13,12 +13,10 @@ import { lockJobs } from '../visits/access.js';
 import { withdrawJobs } from '../visits/cancel.js';
 import { moveJobs } from '../visits/move.js';
 import { previewChanges } from './preview.js';
-import { lockCalendar } from './service-days.js';
+import { lockCalendar, refuseIfPast } from './service-days.js';
 
 async function requireRoom(ctx, closure) {
-  if (closure.fromDate < ctx.today()) {
-    throw fieldError('fromDate', 'past_date', t('Choose today or a later day'));
-  }
+  refuseIfPast(ctx, closure.fromDate, 'fromDate');
 
   const closures = await Closure.of(ctx).findAll({ raw: true });
   const other = closures.find((each) => closuresOverlap(each, closure));

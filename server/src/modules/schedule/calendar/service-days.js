@@ -79,11 +79,15 @@ export const droppedRanges = (ctx) =>
     raw: true,
   });
 
-/** Refuses a day that has passed, or on which one of these zones is closed. */
-export async function requireOpenDay(ctx, date, zoneIds, field = 'date') {
+export function refuseIfPast(ctx, date, field) {
   if (date < ctx.today()) {
     throw fieldError(field, 'past_date', t('Choose today or a later day'));
   }
+}
+
+/** Refuses a day that has passed, or on which one of these zones is closed. */
+export async function requireOpenDay(ctx, date, zoneIds, field = 'date') {
+  refuseIfPast(ctx, date, field);
 
   const calendarOf = await loadCalendars(ctx);
 

@@ -5,10 +5,11 @@ import { RESCHEDULE_CHOICES } from '@curbloop/domain/schedule/calendar';
 import { conflict, fieldError, forbidden, t } from '#platform';
 
 import { Plan, presentPlan, Zone } from '../../catalog/index.js';
+import { refuseIfErased } from '../../customers/index.js';
 import { firstVisitDates, requireOpenDay } from '../calendar/service-days.js';
 import { Subscription } from '../models.js';
 import { presentSubscription } from '../presenters.js';
-import { LIVE, subscriptionsOf } from './find.js';
+import { LIVE, refuseIfPastDue } from './find.js';
 import { startSubscriptions } from './start.js';
 import { changeTerms, loadPlanStarts } from './terms.js';
 
@@ -60,25 +61,12 @@ async function requireFirstDate(ctx, customer, date) {
   }
 }
 
-/** Cancelling and starting again is no way around a failed payment. */
-async function refuseIfPastDue(ctx, { id }) {
-  if (ctx.actor.role !== 'customer') return;
-
-  if ((await subscriptionsOf(ctx, [id])).get(id)?.isPastDue) {
-    throw conflict(
-      'unpaid',
-      t('Pay what is owed in your Wallet, then start again'),
-    );
-  }
-}
-
 export async function choosePlan(ctx, customer, input) {
   const { firstDate, priceCents, quotedCents } = input;
   const plan = await Plan.of(ctx).find(input.planId);
   const live = await findLive(ctx, customer);
 
-  if (customer.erasedAt)
-    throw conflict('erased', t('This account was deleted'));
+  refuseIfErased(customer);
 
   if (priceCents !== undefined && ctx.actor.role !== 'owner') {
     throw forbidden(t('Only the owner can set a price'));
@@ -111,7 +99,7 @@ export async function choosePlan(ctx, customer, input) {
 
   if (live) return changeTerms(ctx, live, { plan, priceCents });
 
-  await refuseIfPastDue(ctx, customer);
+  if (ctx.actor.role === 'customer') await refuseIfPastDue(ctx, [customer]);
 
   if (firstDate) await requireFirstDate(ctx, customer, firstDate);
 

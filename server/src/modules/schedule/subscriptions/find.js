@@ -17,6 +17,21 @@ export async function subscriptionsOf(ctx, customerIds) {
   return new Map(subscriptions.map((each) => [each.customerId, each]));
 }
 
+/** Starting again, at any of one's homes, is no way around a failed payment. */
+export async function refuseIfPastDue(ctx, customers) {
+  if (customers.length === 0) return;
+
+  const ids = customers.map(({ id }) => id);
+  const latest = await subscriptionsOf(ctx, ids);
+
+  if ([...latest.values()].some(({ isPastDue }) => isPastDue)) {
+    throw conflict(
+      'unpaid',
+      t('Pay what is owed in your Wallet, then start again'),
+    );
+  }
+}
+
 /** Every change to a visit holds its subscription, so changes take turns. */
 export async function lockSubscriptions(ctx, where, options) {
   await shareCalendar(ctx);
