@@ -18,12 +18,12 @@ import {
   useUpdateMember,
   useWithdrawInvite,
 } from '../../hooks/settings';
-import { useConfirm, useDisclosure } from '../../hooks/ui';
-import { callPhone } from '../../services/device/links';
+import { useConfirm, useDisclosure, useLinks } from '../../hooks/ui';
 
 function Members({ members }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const { callPhone } = useLinks();
   const updateMember = useUpdateMember();
   const removeMember = useRemoveMember();
   const [editing, setEditing] = useState(null);
