@@ -15,5 +15,5 @@ export {
   unavailable,
 } from './errors.js';
 export { download, PUBLIC, route } from './http/route.js';
-export { currentLanguage, t, translatorFor } from './language.js';
+export { callerFormat, currentLanguage, t, translatorFor } from './language.js';
 export { digest, randomToken } from './secrets.js';

@@ -51,12 +51,12 @@ export async function spendEmailedCode(ctx, email, code) {
 
   if (!sent) return false;
 
-  const refund = await ctx.limit(GUESSES, sent.id);
+  const forgive = await ctx.limit(GUESSES, sent.id);
   const spent = await EmailedCode.of(ctx).destroy({
     where: { id: sent.id, codeHash: hashOf(ctx, email, code) },
   });
 
-  if (spent) await refund();
+  if (spent) await forgive();
 
   return spent > 0;
 }

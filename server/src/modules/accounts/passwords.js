@@ -15,7 +15,7 @@ const matches = (login, password) =>
 
 /** The logins of this email that the password opens. */
 export async function proveByPassword(ctx, { email, password }, address) {
-  const refunds = [
+  const forgivers = [
     await ctx.limit(WRONG_FROM_ONE_PLACE, `${email} ${address}`),
     await ctx.limit(WRONG_IN_ALL, email),
   ];
@@ -35,7 +35,7 @@ export async function proveByPassword(ctx, { email, password }, address) {
     throw unauthorized(t("That email and password don't match"));
   }
 
-  await Promise.all(refunds.map((refund) => refund()));
+  await Promise.all(forgivers.map((forgive) => forgive()));
 
   return proved;
 }

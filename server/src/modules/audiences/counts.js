@@ -17,6 +17,18 @@ export async function countCustomers(ctx, filter) {
   return count;
 }
 
+/** How many match in each status. A status with none is left out. */
+export async function countByStatus(ctx, filter) {
+  const { where, values } = customerFilterSql(ctx, filter);
+
+  const rows = await ctx.sql(
+    `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
+    values,
+  );
+
+  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
+}
+
 /** `{[field]: value, count}`, largest first. Each field is also a filter. */
 export function countCustomersBy(ctx, field, filter) {
   const { where, values, bind } = customerFilterSql(ctx, filter);

@@ -105,18 +105,6 @@ export function customerFilterSql(ctx, filter) {
   return { where, values, bind };
 }
 
-/** How many match in each status. A status with none is left out. */
-export async function countByStatus(ctx, filter) {
-  const { where, values } = customerFilterSql(ctx, filter);
-
-  const rows = await ctx.sql(
-    `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
-    values,
-  );
-
-  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
-}
-
 /** The ids in a `customerSelection`, in name order. An unknown id is a 404. */
 export async function selectCustomerIds(
   ctx,

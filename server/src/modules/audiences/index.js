@@ -1,6 +1,7 @@
-export { countChurn, countCustomers, countCustomersBy } from './counts.js';
 export {
   countByStatus,
-  customerFilterSql,
-  selectCustomerIds,
-} from './filter.js';
+  countChurn,
+  countCustomers,
+  countCustomersBy,
+} from './counts.js';
+export { customerFilterSql, selectCustomerIds } from './filter.js';

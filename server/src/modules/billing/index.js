@@ -46,7 +46,7 @@ export {
   startCardSetup,
 } from './payments/card-setups.js';
 export { cardsOf } from './payments/cards.js';
-export { presentCard, presentInvoice } from './presenters.js';
+export { presentCard } from './presenters.js';
 export { exportBalances } from './reports/exports.js';
 export { totalInvoices } from './reports/invoice-totals.js';
 export { revenueByMonth, revenueByZone } from './reports/revenue.js';

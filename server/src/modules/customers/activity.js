@@ -1,9 +1,8 @@
-import { createFormat } from '@curbloop/domain/format';
 import { describeBins } from '@curbloop/domain/plans';
 import { describeCancelReason } from '@curbloop/domain/schedule/cancel-reasons';
 import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 
-import { currentLanguage, t } from '#platform';
+import { callerFormat, t } from '#platform';
 
 import { Activity } from './models.js';
 
@@ -60,7 +59,7 @@ function presentActivity(activity, format) {
 
 /** A page of a customer's timeline, or of one visit's, newest first. */
 export async function listActivity(ctx, { cursor, limit = 50, ...where }) {
-  const format = createFormat(currentLanguage(), ctx.company.timeZone);
+  const format = callerFormat(ctx);
 
   const page = await Activity.of(ctx).page({
     where,

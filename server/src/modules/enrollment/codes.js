@@ -31,12 +31,12 @@ const beside = (field) => (error) => {
 
 /** Only a code that doesn't work counts against the limit. */
 async function guess(count, { field, unknown }, lookUp) {
-  const refund = await count(CODE_GUESSES);
+  const forgive = await count(CODE_GUESSES);
   const found = await lookUp().catch(beside(field));
 
   if (!found) throw fieldError(field, 'unknown_code', t(unknown));
 
-  await refund();
+  await forgive();
 
   return found;
 }

@@ -21,7 +21,7 @@ export const limiterFor = (ctx, req) => (limit) =>
 
 /** Past the limit, right and wrong guesses must be refused alike. */
 export async function refuseIfSpent(count, limit) {
-  const refund = await count(limit);
+  const forgive = await count(limit);
 
-  await refund();
+  await forgive();
 }

@@ -1,17 +1,14 @@
 import { MAX_ONLINE_BINS } from '@curbloop/domain/enrollment/signup';
 import { termsWording } from '@curbloop/domain/enrollment/terms';
-import { createFormat } from '@curbloop/domain/format';
 import { countBins } from '@curbloop/domain/plans';
 
-import { conflict, currentLanguage, fieldError, t } from '#platform';
+import { callerFormat, conflict, fieldError, t } from '#platform';
 
 import { quoteFor } from '../billing/index.js';
 import { chooseZone } from '../customers/index.js';
 import { geocode } from '../places/index.js';
 import { ownerChoices } from './models.js';
 import { isPhoneOrder, offeredDates, offeredPlans } from './offer.js';
-
-const formatOf = (ctx) => createFormat(currentLanguage(), ctx.company.timeZone);
 
 export async function locateHome(ctx, { address, zoneId }) {
   const place = await geocode(ctx, address);
@@ -81,7 +78,7 @@ export async function quoteOrder(ctx, zone, { planId, bins, ...asked }) {
       firstDate,
       ownTerms: (await ownerChoices.read(ctx)).terms,
     },
-    { t, format: formatOf(ctx) },
+    { t, format: callerFormat(ctx) },
   );
 
   return { plan, quote: { ...bill, firstDate, terms } };
@@ -89,7 +86,7 @@ export async function quoteOrder(ctx, zone, { planId, bins, ...asked }) {
 
 /** Refuses, with the new quote, where it is not what the customer was shown. */
 export function requireAgreement(ctx, quote, input) {
-  const format = formatOf(ctx);
+  const format = callerFormat(ctx);
   const { totalCents, firstDate, terms } = quote;
 
   if ((input.quotedCents ?? totalCents) !== totalCents) {

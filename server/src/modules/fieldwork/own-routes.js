@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 import { Customer } from '../customers/index.js';
 import { presentPhoto } from '../media/index.js';
 import { Route } from '../routing/index.js';
-import { Job, presentJob, skipReasons } from '../schedule/index.js';
+import { Job, presentJobPhotos, skipReasons } from '../schedule/index.js';
 
 /** A phone keeps them all for working offline, and has room for this many. */
 const MOST_ROUTES = 5;
@@ -18,7 +18,7 @@ const presentStop = (ctx, job, customer) => ({
   status: job.status,
   skipReason: job.skipReason,
   skipNote: job.skipNote,
-  photos: presentJob(ctx, job).photos,
+  photos: presentJobPhotos(ctx, job),
   completedAt: job.completedAt,
   editedAt: job.editedAt,
   reopenedAt: job.reopenedAt,

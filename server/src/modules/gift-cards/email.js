@@ -1,7 +1,6 @@
-import { createFormat } from '@curbloop/domain/format';
 import { giftPath, groupCode } from '@curbloop/domain/rewards/gift-cards';
 
-import { currentLanguage, fieldError, forbidden, t } from '#platform';
+import { callerFormat, fieldError, forbidden, t } from '#platform';
 
 import { dismissFailures, emailAnyone } from '../notifications/index.js';
 import { announce } from './announce.js';
@@ -17,7 +16,7 @@ export const linkOf = (ctx, { code }) =>
 
 export function emailCard(ctx, card) {
   const { recipientName, senderName, message } = card;
-  const format = createFormat(currentLanguage(), ctx.company.timeZone);
+  const format = callerFormat(ctx);
 
   const values = {
     recipientName,

@@ -7,8 +7,6 @@ import { undeliveredRoutes } from './routes/undelivered.js';
 import { unsubscribeRoutes } from './routes/unsubscribe.js';
 import { wakeDueLanes, workLane } from './sending.js';
 
-export { renderTemplate } from '@curbloop/domain/notices/templates';
-
 export { alertUsers, markNoticesRead, withdrawAlerts } from './alerts.js';
 export { consentsOf, recordConsents } from './consents.js';
 export { countFailedDeliveries, dismissFailures } from './failures.js';

@@ -2,9 +2,8 @@ import { addDays } from '@curbloop/domain/dates';
 import { isOffice } from '@curbloop/domain/roles';
 
 import { presentCustomer } from '../customers/index.js';
-import { presentPhoto } from '../media/index.js';
 import { consentsOf } from '../notifications/index.js';
-import { Job } from '../schedule/index.js';
+import { Job, presentJobPhotos } from '../schedule/index.js';
 import { firstCleanOf } from './first-clean.js';
 import { progressOf, tasksOf } from './progress.js';
 import { canBeReminded } from './reminders.js';
@@ -32,10 +31,7 @@ export const presentQueueRow = (progress) => ({
 const presentClean = (ctx, job) => ({
   jobId: job.id,
   date: job.date,
-  photos: job.photoPaths.map((path) => ({
-    ...presentPhoto(ctx, path),
-    isBefore: job.beforePhotoPaths.includes(path),
-  })),
+  photos: presentJobPhotos(ctx, job),
 });
 
 const visitToMove = (ctx, { id, firstVisitDate }) =>

@@ -4,7 +4,6 @@ import { routes } from './routes.js';
 
 export { Route } from './models.js';
 export { moveStops, sendStopToEnd } from './move-stops.js';
-export { presentRoutes } from './presenters.js';
 export { progressOf } from './progress.js';
 
 export const routingModule = {

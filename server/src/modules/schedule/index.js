@@ -9,8 +9,11 @@ import { jobChangeRoutes } from './routes/job-changes.js';
 import { jobReadRoutes } from './routes/job-reads.js';
 import { priceRoutes } from './routes/prices.js';
 import { subscriptionRoutes } from './routes/subscriptions.js';
-import { applyDuePrices } from './subscriptions/price-changes.js';
-import { endPauses, planAhead } from './subscriptions/sweeps.js';
+import {
+  applyDuePrices,
+  endPauses,
+  planAhead,
+} from './subscriptions/sweeps.js';
 import { sendReminders } from './visits/reminders.js';
 
 export { overdueVisits } from './calendar/overview.js';
@@ -20,7 +23,11 @@ export {
   refuseIfPast,
 } from './calendar/service-days.js';
 export { Job, Subscription } from './models.js';
-export { presentJob, presentSubscription } from './presenters.js';
+export {
+  presentJob,
+  presentJobPhotos,
+  presentSubscription,
+} from './presenters.js';
 export { refuseIfPastDue, subscriptionsOf } from './subscriptions/find.js';
 export { moveGoLive } from './subscriptions/go-live.js';
 export { startSubscriptions } from './subscriptions/start.js';

@@ -16,6 +16,12 @@ const teamDetails = (job) => ({
   skipNote: job.skipNote,
 });
 
+export const presentJobPhotos = (ctx, job) =>
+  job.photoPaths.map((path) => ({
+    ...presentPhoto(ctx, path),
+    isBefore: job.beforePhotoPaths.includes(path),
+  }));
+
 /** A driver sees no prices, and a customer nothing of the route. */
 export const presentJob = (ctx, job) => ({
   id: job.id,
@@ -34,10 +40,7 @@ export const presentJob = (ctx, job) => ({
   binCount: job.binCount,
   photoPaths: job.photoPaths,
   beforePhotoPaths: job.beforePhotoPaths,
-  photos: job.photoPaths.map((path) => ({
-    ...presentPhoto(ctx, path),
-    isBefore: job.beforePhotoPaths.includes(path),
-  })),
+  photos: presentJobPhotos(ctx, job),
   startedAt: job.startedAt,
   completedAt: job.completedAt,
   editedAt: job.editedAt,

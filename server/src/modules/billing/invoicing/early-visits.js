@@ -2,6 +2,7 @@
  * Visits to imported customers before their go-live date. The old system may
  * bill those too, so their invoices can wait as drafts for the owner.
  */
+import { sumCents } from '@curbloop/domain/billing/bills';
 import { OWNER } from '@curbloop/domain/roles';
 
 import { defineSettings, t } from '#platform';
@@ -73,7 +74,7 @@ export async function summarizeEarlyVisits(ctx) {
     isHeld: Boolean(isHeld),
     isBeforeGoLive: moving.length > 0,
     count: drafts.length,
-    totalCents: drafts.reduce((sum, { cents }) => sum + cents, 0),
+    totalCents: sumCents(drafts),
   };
 }
 

@@ -4,10 +4,9 @@ import {
   splitRefund,
   standingPayments,
 } from '@curbloop/domain/billing/ledger';
-import { createFormat } from '@curbloop/domain/format';
 import { OWNER } from '@curbloop/domain/roles';
 
-import { conflict, currentLanguage, fieldError, refused, t } from '#platform';
+import { callerFormat, conflict, fieldError, refused, t } from '#platform';
 
 import { alertUsers } from '../../notifications/index.js';
 import { announce, lockInvoice } from '../customers.js';
@@ -152,7 +151,7 @@ async function chooseParts(ctx, invoice, cents) {
   const parts = splitRefund(standing, cents);
 
   if (cents > sumCents(standing)) {
-    const amount = createFormat(currentLanguage()).money(sumCents(standing));
+    const amount = callerFormat(ctx).money(sumCents(standing));
 
     throw fieldError(
       'cents',

@@ -8,7 +8,7 @@ import { customerFilter } from '@curbloop/domain/schemas/customers';
 
 import { route } from '#platform';
 
-import { countByStatus } from '../../audiences/index.js';
+import { countCustomers } from '../../audiences/index.js';
 import { checkStep, requireFilterRecords } from '../checks.js';
 import { Campaign, CampaignRun } from '../models.js';
 import { presentRun } from '../presenters.js';
@@ -26,9 +26,7 @@ export const dripRoutes = [
     async handle(ctx, { query }) {
       await requireFilterRecords(ctx, query);
 
-      const counts = Object.values(await countByStatus(ctx, query));
-
-      return { count: counts.reduce((sum, count) => sum + count, 0) };
+      return { count: await countCustomers(ctx, query) };
     },
   }),
 

@@ -1,7 +1,7 @@
 import { addDays } from '@curbloop/domain/dates';
+import { monthlyRecurringCents } from '@curbloop/domain/figures';
 import { msg } from '@curbloop/domain/language';
-import { shareOf } from '@curbloop/domain/money';
-import { BILLING_MODES, FREQUENCIES, priceFor } from '@curbloop/domain/plans';
+import { BILLING_MODES, priceFor } from '@curbloop/domain/plans';
 import { PRICE_NOTICE_DAYS } from '@curbloop/domain/schedule/calendar';
 
 import { conflict, fieldError, t } from '#platform';
@@ -70,13 +70,11 @@ async function findAffected(ctx, input, subscriptions) {
   return { terms, affected };
 }
 
-function yearlyGain({ subscription, toCents }) {
-  const { billingMode, frequency, totalCents } = subscription;
-  const charges =
-    billingMode === 'monthly' ? 12 : FREQUENCIES[frequency].visitsPerYear;
-
-  return (toCents - totalCents) * charges;
-}
+const gainFrom = ({ subscription, toCents }) => ({
+  frequency: subscription.frequency,
+  billingMode: subscription.billingMode,
+  cents: toCents - subscription.totalCents,
+});
 
 export async function previewPriceChange(ctx, input) {
   const subscriptions = await Subscription.of(ctx).findAll({
@@ -84,13 +82,12 @@ export async function previewPriceChange(ctx, input) {
     raw: true,
   });
   const { affected } = await findAffected(ctx, input, subscriptions);
-  const gain = affected.reduce((sum, each) => sum + yearlyGain(each), 0);
 
   return {
     customerCount: affected.length,
     unchangedCount: subscriptions.length - affected.length,
     noEmailCount: affected.filter(({ customer }) => !customer.email).length,
-    monthlyGainCents: shareOf(gain, 1, 12),
+    monthlyGainCents: monthlyRecurringCents(affected.map(gainFrom)),
     customers: affected
       .slice(0, PREVIEW_ROWS)
       .map(({ customer, subscription, toCents }) => ({
@@ -196,42 +193,4 @@ export async function withdrawPriceChange(ctx, change) {
     })),
   );
   await ctx.changed(['price-changes']);
-}
-
-/** Runs before billing's sweep, so a month that starts today has the new price. */
-export function applyDuePrices(ctx) {
-  return ctx.transaction(async () => {
-    const due = await ctx.sql(
-      `SELECT subscriptions.id, coming_price AS price, bins
-       FROM subscriptions JOIN customers ON customers.id = customer_id
-       WHERE subscriptions.company_id = $companyId AND coming_price IS NOT NULL
-         AND coming_price ->> 'date' <= $today
-       ORDER BY subscriptions.id FOR NO KEY UPDATE OF subscriptions`,
-      { today: ctx.today() },
-    );
-
-    if (due.length === 0) return;
-
-    await ctx.emit('subscriptions.repricing', {
-      changes: due.map(({ id, price }) => ({
-        subscriptionId: id,
-        date: price.date,
-      })),
-    });
-    await Subscription.of(ctx).updateEach(
-      due.map(({ id, price, bins }) => ({
-        id,
-        priceCents: price.priceCents,
-        extraBinCents: price.extraBinCents,
-        binsIncluded: price.binsIncluded,
-        totalCents: priceFor(price, bins),
-        hasOwnPrice: false,
-        comingPrice: null,
-      })),
-    );
-    await settle(
-      ctx,
-      due.map(({ id }) => id),
-    );
-  });
 }

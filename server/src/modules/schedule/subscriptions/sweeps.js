@@ -1,3 +1,4 @@
+import { priceFor } from '@curbloop/domain/plans';
 import chunk from 'lodash/chunk.js';
 import { Op } from 'sequelize';
 
@@ -12,6 +13,44 @@ const dueIds = async (ctx, where) =>
   (
     await Subscription.of(ctx).findAll({ attributes: ['id'], where, raw: true })
   ).map(({ id }) => id);
+
+/** Runs before billing's sweep, so a month that starts today has the new price. */
+export function applyDuePrices(ctx) {
+  return ctx.transaction(async () => {
+    const due = await ctx.sql(
+      `SELECT subscriptions.id, coming_price AS price, bins
+       FROM subscriptions JOIN customers ON customers.id = customer_id
+       WHERE subscriptions.company_id = $companyId AND coming_price IS NOT NULL
+         AND coming_price ->> 'date' <= $today
+       ORDER BY subscriptions.id FOR NO KEY UPDATE OF subscriptions`,
+      { today: ctx.today() },
+    );
+
+    if (due.length === 0) return;
+
+    await ctx.emit('subscriptions.repricing', {
+      changes: due.map(({ id, price }) => ({
+        subscriptionId: id,
+        date: price.date,
+      })),
+    });
+    await Subscription.of(ctx).updateEach(
+      due.map(({ id, price, bins }) => ({
+        id,
+        priceCents: price.priceCents,
+        extraBinCents: price.extraBinCents,
+        binsIncluded: price.binsIncluded,
+        totalCents: priceFor(price, bins),
+        hasOwnPrice: false,
+        comingPrice: null,
+      })),
+    );
+    await settle(
+      ctx,
+      due.map(({ id }) => id),
+    );
+  });
+}
 
 export async function endPauses(ctx) {
   const isDue = { pausedUntil: { [Op.lte]: ctx.today() } };

@@ -1,8 +1,7 @@
-import { createFormat } from '@curbloop/domain/format';
 import { isOffice } from '@curbloop/domain/roles';
 import { isOpen } from '@curbloop/domain/schedule/jobs';
 
-import { conflict, currentLanguage, notFound, refused, t } from '#platform';
+import { callerFormat, conflict, notFound, refused, t } from '#platform';
 
 import { cutoffDate } from '../calendar/service-days.js';
 import { Job } from '../models.js';
@@ -30,11 +29,6 @@ export async function lockJob(ctx, id) {
 
   if (!maySee(ctx, job, [job.driverId, ...job.pastDriverIds])) throw notFound();
 
-  return holdJob(ctx, job);
-}
-
-/** Locks a job that was read earlier, and brings it up to date. */
-export async function holdJob(ctx, job) {
   await lockSubscriptions(
     ctx,
     { id: job.subscriptionId },
@@ -68,7 +62,7 @@ export function requireOpen(job) {
 export function requireBeforeCutoff(ctx, date) {
   if (ctx.actor.role !== 'customer' || date >= cutoffDate(ctx)) return;
 
-  const format = createFormat(currentLanguage(), ctx.company.timeZone);
+  const format = callerFormat(ctx);
 
   throw refused(
     'past_cutoff',

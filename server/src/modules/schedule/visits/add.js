@@ -2,7 +2,11 @@
 import { msg } from '@curbloop/domain/language';
 import { countBins } from '@curbloop/domain/plans';
 import { dueDate } from '@curbloop/domain/schedule/cadence';
-import { isOpen, stoppedCause } from '@curbloop/domain/schedule/jobs';
+import {
+  isOpen,
+  OPEN_STATUSES,
+  stoppedCause,
+} from '@curbloop/domain/schedule/jobs';
 import { extraVisitPrice } from '@curbloop/domain/schedule/prices';
 
 import { conflict, fieldError, forbidden, t } from '#platform';
@@ -18,7 +22,7 @@ import { recordForJobs } from './history.js';
 async function requireFreeDay(ctx, { customerId, zoneId, date }) {
   await requireOpenDay(ctx, date, [zoneId]);
 
-  const where = { customerId, date, status: ['scheduled', 'in_progress'] };
+  const where = { customerId, date, status: OPEN_STATUSES };
 
   if ((await Job.of(ctx).count({ where })) > 0) {
     throw fieldError('date', 'day_taken', t('That day already has a visit'));
