@@ -5,7 +5,7 @@ import {
   KeyFigures,
   RevenueCard,
   TodayProgress,
-  WaitlistCard,
+  WaitlistByZipCard,
   WorkCard,
   ZoneRevenueCard,
 } from '../../components/dashboard';
@@ -54,7 +54,7 @@ function Figures({ dashboard, onOpen }) {
             reasons={dashboard.cancelReasons}
             onOpen={onOpen}
           />
-          <WaitlistCard
+          <WaitlistByZipCard
             postcodes={dashboard.waitlistByPostcode}
             onOpen={onOpen}
           />

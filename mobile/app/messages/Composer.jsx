@@ -4,7 +4,6 @@ import {
   suggestMentions,
 } from '@curbloop/domain/messaging/mentions';
 import {
-  addressTo,
   MAX_MESSAGE_LENGTH,
   MAX_TEXTED_LENGTH,
 } from '@curbloop/domain/messaging/messages';
@@ -15,13 +14,13 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MessageInput, Quote } from '../../components/messages';
-import { Photo, PhotoCapture, usePhotoSource } from '../../components/photos';
-import { Chip, Chips, IconButton, Row, Text } from '../../components/ui';
+import { Attachments, MessageInput } from '../../components/messages';
+import { PhotoCapture, usePhotoSource } from '../../components/photos';
+import { Chip, IconButton, Row, Text } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { useComposer } from '../../hooks/messages';
 import { useDisclosure, useLayout } from '../../hooks/ui';
-import { SavedRepliesSheet } from './sheets/SavedRepliesSheet';
+import { CustomerTools } from './CustomerTools';
 
 const LABELS = {
   app: msg('Message'),
@@ -30,97 +29,6 @@ const LABELS = {
   announcement: msg('Announcement'),
   edit: msg('Edit your message'),
 };
-
-function CustomerTools({ thread, composer }) {
-  const { t } = useTranslation();
-  const { services } = useMe();
-  const { isNarrow } = useLayout();
-  const replies = useDisclosure();
-
-  const modes = [
-    { value: 'app', label: t('In app') },
-    services.sms && {
-      value: 'sms',
-      label: isNarrow ? t('By text') : t('Also by text'),
-    },
-    { value: 'note', label: t('Note') },
-  ];
-
-  return (
-    <Row gap="none" justify="between">
-      <Chips
-        wrap
-        label={t('How to send')}
-        options={modes.filter(Boolean)}
-        value={composer.mode}
-        onChange={composer.setMode}
-      />
-      <IconButton
-        icon="lightning-bolt-outline"
-        label={t('Saved replies')}
-        onPress={replies.open}
-      />
-
-      <SavedRepliesSheet
-        visible={replies.visible}
-        onClose={replies.close}
-        personalize={(text) => addressTo(text, thread.name)}
-        draft={composer.text}
-        onPick={(text) =>
-          composer.setText(`${composer.text} ${text}`.trimStart())
-        }
-      />
-    </Row>
-  );
-}
-
-function Attached({ label, onRemove, children }) {
-  return (
-    <Row gap="xs">
-      {children}
-      <IconButton icon="close" label={label} onPress={onRemove} />
-    </Row>
-  );
-}
-
-function Attachments({ composer }) {
-  const { t } = useTranslation();
-  const { edited, replyTo, photoUri } = composer;
-
-  return (
-    <>
-      {edited && (
-        <Attached
-          label={t('Cancel the edit')}
-          onRemove={() => composer.setEdited(null)}
-        >
-          <Quote message={edited} title={t('Editing')} style={styles.quote} />
-        </Attached>
-      )}
-      {replyTo && (
-        <Attached
-          label={t('Cancel the reply')}
-          onRemove={() => composer.setReplyTo(null)}
-        >
-          <Quote message={replyTo} style={styles.quote} />
-        </Attached>
-      )}
-      {!!photoUri && (
-        <Attached
-          label={t('Remove the photo')}
-          onRemove={() => composer.setPhoto(null)}
-        >
-          <Photo
-            zoomable
-            uri={photoUri}
-            width={96}
-            label={t('Photo to send')}
-          />
-        </Attached>
-      )}
-    </>
-  );
-}
 
 /** `{text, isProblem}`: what sending will do, or why it can't. */
 function useAdvice(thread, { mode, text }) {
@@ -289,6 +197,5 @@ export function Composer({ ref, thread, people, usualMode, onSent }) {
 }
 
 const styles = StyleSheet.create({
-  quote: { flex: 1 },
   tools: { marginLeft: -8, marginRight: -6 },
 });

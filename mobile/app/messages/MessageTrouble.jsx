@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Row } from '../../components/ui';
 import { useMe, useOnline } from '../../hooks/data';
-import { useMessageChanges, useRetryDelivery } from '../../hooks/messages';
+import { useMessageChanges, useRetryMessage } from '../../hooks/messages';
 import { useToast } from '../../hooks/ui';
 import { copyText } from '../../services/device/clipboard';
 
@@ -64,7 +64,7 @@ function Unsent({ message }) {
 
 function Undelivered({ message: { id, deliveries } }) {
   const { t } = useTranslation();
-  const retry = useRetryDelivery();
+  const retry = useRetryMessage();
   const { reason } =
     deliveries.find(({ status }) => status === 'failed') ?? deliveries[0];
 

@@ -1,7 +1,7 @@
 import { msg } from '@curbloop/domain/language';
 import { OFFICE, OWNER, SIGNED_IN } from '@curbloop/domain/roles';
 
-import { useAnnouncements } from '../../hooks/notifications';
+import { useDeviceNotifications } from '../../hooks/notifications';
 import { AutomaticMessage } from './AutomaticMessage';
 import { AutomaticMessages } from './AutomaticMessages';
 import { Notifications } from './Notifications';
@@ -10,7 +10,7 @@ import { Undelivered } from './Undelivered';
 export { Bell } from './Bell';
 
 export function Background() {
-  useAnnouncements();
+  useDeviceNotifications();
 
   return null;
 }

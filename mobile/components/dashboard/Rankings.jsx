@@ -56,7 +56,7 @@ export function CancelReasonsCard({ reasons, onOpen }) {
   );
 }
 
-export function WaitlistCard({ postcodes, onOpen }) {
+export function WaitlistByZipCard({ postcodes, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
 

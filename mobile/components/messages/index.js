@@ -1,4 +1,5 @@
 export { AnnouncementCard } from './AnnouncementCard';
+export { Attachments } from './Attachments';
 export { Bubble, DeletedBubble } from './Bubble';
 export { CrewStrip } from './CrewStrip';
 export { KeyboardFrame } from './KeyboardFrame';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { giftCardsApi } from '../../services/api/giftCards';
 import { useFormat, useMe, usePagedQuery } from '../data';
 import { useInlineImage } from '../files';
-import { useCardAction } from './useGiftCards';
+import { useGiftCardAction } from './useGiftCards';
 
 export const useBatches = () =>
   usePagedQuery(['gift-card-batches', 'list'], giftCardsApi.listBatches);
@@ -19,10 +19,10 @@ export const useBatch = (id) =>
   });
 
 export const useIssueBatch = (options) =>
-  useCardAction(giftCardsApi.issueBatch, options);
+  useGiftCardAction(giftCardsApi.issueBatch, options);
 
 export const useVoidBatch = (id) =>
-  useCardAction((reason) => giftCardsApi.voidBatch(id, reason), {
+  useGiftCardAction((reason) => giftCardsApi.voidBatch(id, reason), {
     done: msg('The cards are void'),
   });
 

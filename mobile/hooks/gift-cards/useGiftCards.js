@@ -6,7 +6,7 @@ import { giftCardsApi } from '../../services/api/giftCards';
 import { useMoneyAction } from '../billing';
 import { useAction, useFormat, usePagedQuery } from '../data';
 
-export const useCardAction = (send, options) =>
+export const useGiftCardAction = (send, options) =>
   useAction(send, { refetch: ['gift-cards', 'gift-card-batches'], ...options });
 
 export const useGiftCards = (filter) =>
@@ -29,23 +29,23 @@ export const useGiftCard = (id) =>
   });
 
 export const useIssueGiftCard = (options) =>
-  useCardAction(giftCardsApi.issue, {
+  useGiftCardAction(giftCardsApi.issue, {
     ...options,
     done: msg('Gift card issued'),
   });
 
 export const useActivateGiftCard = () =>
-  useCardAction(giftCardsApi.activate, {
+  useGiftCardAction(giftCardsApi.activate, {
     done: msg('The card is ready to use'),
   });
 
 export const useResendGiftCard = (id) =>
-  useCardAction((address) => giftCardsApi.resend(id, address), {
+  useGiftCardAction((address) => giftCardsApi.resend(id, address), {
     done: msg('The email is on its way'),
   });
 
 export const useVoidGiftCard = (id) =>
-  useCardAction((reason) => giftCardsApi.void(id, reason), {
+  useGiftCardAction((reason) => giftCardsApi.void(id, reason), {
     done: msg('The gift card is void'),
   });
 

@@ -8,7 +8,7 @@ export {
   useWaitingCount,
 } from './useCustomerMessages';
 export { useLiveMessages } from './useLiveMessages';
-export { useMessageChanges, useRetryDelivery } from './useMessageChanges';
+export { useMessageChanges, useRetryMessage } from './useMessageChanges';
 export { useReadMark } from './useReadMark';
 export {
   useFileReport,

@@ -56,5 +56,5 @@ export function useMessageChanges() {
   };
 }
 
-export const useRetryDelivery = () =>
+export const useRetryMessage = () =>
   useAction(messagesApi.retry, { refetch: ['messages'] });

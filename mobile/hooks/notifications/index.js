@@ -10,7 +10,7 @@ export {
   useRetryDelivery,
 } from './useDeliveries';
 export {
-  useAnnouncements,
+  useDeviceNotifications,
   useNotificationPermission,
 } from './useDeviceNotifications';
 export {

@@ -12,7 +12,8 @@ import { useSession } from '../../stores/session';
 // Long enough for an open conversation to mark its own message read.
 const GRACE_MS = 1000;
 
-export function useAnnouncements() {
+/** Alerts this device to what is unread, and opens an alert that is tapped. */
+export function useDeviceNotifications() {
   const { data, dataUpdatedAt } = useQuery(UNREAD_QUERY);
 
   useEffect(() => {
