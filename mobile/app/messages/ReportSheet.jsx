@@ -1,3 +1,4 @@
+import { ONE_BIN } from '@curbloop/domain/customers';
 import {
   reasonsAbout,
   REPORT_REASONS,
@@ -12,8 +13,6 @@ import { PhotoSlot } from '../../components/photos';
 import { Button, ListRow, Menu, Sheet, TextField } from '../../components/ui';
 import { useFileReport } from '../../hooks/messages';
 import { useDisclosure, useToast } from '../../hooks/ui';
-
-const ONE_BIN = [{ type: 'trash', count: 1 }];
 
 function OpenSheet({ job, route, onClose }) {
   const { t } = useTranslation();

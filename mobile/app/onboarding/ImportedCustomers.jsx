@@ -24,8 +24,6 @@ import {
 } from '../../hooks/onboarding';
 import { useConfirm, useLayout } from '../../hooks/ui';
 
-const ALL = 'all';
-
 function statusOf({ state, hasCard, hasFailed, isReachable }, t) {
   if (state === 'done')
     return { tone: 'success', label: hasCard ? t('Has a card') : t('Waived') };
@@ -145,15 +143,13 @@ export function ImportedCustomers({ route, navigation }) {
       <Chips
         label={t('Status')}
         options={[
-          { value: ALL, label: t('All'), count: total },
+          { value: undefined, label: t('All'), count: total },
           { value: 'untold', label: t('Not told'), count: untold },
           { value: 'waiting', label: t('Waiting'), count: waiting },
           { value: 'done', label: t('Has a card'), count: done },
         ]}
-        value={state ?? ALL}
-        onChange={(value) =>
-          navigation.setParams({ state: value === ALL ? undefined : value })
-        }
+        value={state}
+        onChange={(value) => navigation.setParams({ state: value })}
       />
     </>
   );

@@ -21,10 +21,9 @@ import {
   useRemind,
 } from '../../hooks/onboarding';
 import { useLayout } from '../../hooks/ui';
+import { toggled } from '../../utils/toggled';
 import { NewCustomer } from './NewCustomer';
 import { useFollowUp } from './useFollowUp';
-
-const ALL = 'all';
 
 function StageChips({ counts, stage, onChange }) {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ function StageChips({ counts, stage, onChange }) {
 
   const options = [
     {
-      value: ALL,
+      value: undefined,
       label: t('All'),
       count: counts && Object.values(open).reduce((sum, count) => sum + count),
     },
@@ -48,8 +47,8 @@ function StageChips({ counts, stage, onChange }) {
     <Chips
       label={t('Stage')}
       options={options}
-      value={stage ?? ALL}
-      onChange={(value) => onChange(value === ALL ? undefined : value)}
+      value={stage}
+      onChange={onChange}
     />
   );
 }
@@ -99,13 +98,6 @@ export function Onboarding({ route, navigation }) {
       ? navigation.setParams(params)
       : navigation.navigate('NewCustomer', params);
 
-  const toggle = (id) =>
-    setPicked(
-      picked.includes(id)
-        ? picked.filter((other) => other !== id)
-        : [...picked, id],
-    );
-
   function showStage(next) {
     setPicked(null);
     navigation.setParams({ stage: next, customerId: undefined });
@@ -119,7 +111,7 @@ export function Onboarding({ route, navigation }) {
         picked &&
         item.canBeReminded && {
           isPicked: picked.includes(item.id),
-          toggle: () => toggle(item.id),
+          toggle: () => setPicked(toggled(picked, item.id)),
         }
       }
       actions={followUp.actionsFor(item)}

@@ -1,4 +1,5 @@
 import { daysBetween } from '@curbloop/domain/dates';
+import { countStops } from '@curbloop/domain/routing/words';
 import { HORIZON_DAYS } from '@curbloop/domain/schedule/plan-visits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -17,14 +18,11 @@ export function DayCard({ date, day, closures }) {
   const isFarOff = daysBetween(useToday(), date) > HORIZON_DAYS;
   const [moving, setMoving] = useState(null);
 
-  const stops = (count) =>
-    t('{{count}} stops', { count, defaultValue_one: '{{count}} stop' });
-
   function summary() {
     if (!day) return t('No stops booked');
 
     return day.pending === day.stops
-      ? stops(day.stops)
+      ? countStops(day.stops, t)
       : t('{{done}} done · {{skipped}} skipped · {{pending}} left', day);
   }
 
@@ -54,7 +52,7 @@ export function DayCard({ date, day, closures }) {
         <KeyValue
           key={zone.id}
           label={zone.name ?? t('No zone')}
-          value={stops(zone.stops)}
+          value={countStops(zone.stops, t)}
         />
       ))}
 

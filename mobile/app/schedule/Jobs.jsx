@@ -23,10 +23,10 @@ function StatusChips({ date, value, onChange }) {
   return (
     <Chips
       label={t('Status')}
-      value={value ?? 'all'}
-      onChange={(status) => onChange(status === 'all' ? undefined : status)}
+      value={value}
+      onChange={onChange}
       options={[
-        { value: 'all', label: t('All'), count: day?.stops },
+        { value: undefined, label: t('All'), count: day?.stops },
         { value: 'pending', label: t('Pending'), count: day?.pending },
         { value: 'done', label: t('Done'), count: day?.done },
         { value: 'skipped', label: t('Skipped'), count: day?.skipped },

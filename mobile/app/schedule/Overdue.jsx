@@ -15,6 +15,7 @@ import {
 import { useToday } from '../../hooks/data';
 import { useJobs, useOverdueActions } from '../../hooks/schedule';
 import { useConfirm } from '../../hooks/ui';
+import { toggled } from '../../utils/toggled';
 import { SkipSheet } from './sheets/SkipSheet';
 
 function OverdueRow({ job, isPicked, onPick, onPress }) {
@@ -128,13 +129,7 @@ export function Overdue({ navigation }) {
           <OverdueRow
             job={job}
             isPicked={picked.includes(job.id)}
-            onPick={(isOn) =>
-              setPicked(
-                isOn
-                  ? [...jobIds, job.id]
-                  : jobIds.filter((id) => id !== job.id),
-              )
-            }
+            onPick={() => setPicked(toggled(jobIds, job.id))}
             onPress={() => navigation.navigate('Visit', { id: job.id })}
           />
         )}

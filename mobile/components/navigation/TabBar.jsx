@@ -8,7 +8,6 @@ import { Badge, Icon, Text, Touchable } from '../ui';
 import { useItemLabel } from './useItemLabel';
 
 const CENTRE = 68;
-const SMALL_PHONE = 360;
 
 export function Tab({ label, icon, activeIcon, badge, active, onPress }) {
   const styles = useStyles();
@@ -68,10 +67,10 @@ export function TabBar({ left, centre, right }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark, space } = useTheme();
-  const { width } = useLayout();
+  const { isNarrow } = useLayout();
   const { pill, raised, gap } = useTabBarHeight();
 
-  const side = width < SMALL_PHONE ? space.xs : space.lg;
+  const side = isNarrow ? space.xs : space.lg;
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { countStops } from '@curbloop/domain/routing/words';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,10 +24,7 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
   const isFirst = date.endsWith('-01');
   const kind = closure && CLOSURE_KINDS[closure.kind];
   const tone = day && tones[kind?.tone ?? toneOf(day, date < today)];
-  const stops = t('{{count}} stops', {
-    count: day?.stops ?? 0,
-    defaultValue_one: '{{count}} stop',
-  });
+  const stops = countStops(day?.stops ?? 0, t);
 
   return (
     <Touchable

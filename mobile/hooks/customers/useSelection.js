@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { toggled } from '../../utils/toggled';
+
 const NOBODY = { isAll: false, ids: [] };
 
 /**
@@ -15,16 +17,6 @@ export function useSelection(filter, total = 0) {
 
   const { isAll, ids } = state ?? NOBODY;
 
-  function toggle(id) {
-    const others = ids.filter((other) => other !== id);
-
-    setState({
-      isAll,
-      filterKey,
-      ids: ids.includes(id) ? others : [...ids, id],
-    });
-  }
-
   return {
     isPicking: Boolean(state),
     isEveryone: isAll && ids.length === 0,
@@ -34,7 +26,7 @@ export function useSelection(filter, total = 0) {
     request: isAll ? { filter, exceptIds: ids } : { customerIds: ids },
 
     has: (id) => ids.includes(id) !== isAll,
-    toggle,
+    toggle: (id) => setState({ isAll, filterKey, ids: toggled(ids, id) }),
     pickAll: () => setState({ isAll: true, ids: [], filterKey }),
     pickNone: () => setState(NOBODY),
     finish: () => setState(null),

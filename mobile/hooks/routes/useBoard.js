@@ -1,6 +1,7 @@
 import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
 import { useMemo, useState } from 'react';
 
+import { toggled } from '../../utils/toggled';
 import { useTheme } from '../ui';
 
 const FRESH = {
@@ -35,9 +36,6 @@ function locate(groups, stopId) {
 
   return group && { group, stop: group.stops[index], number: index + 1 };
 }
-
-const toggled = (ids, id) =>
-  ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
 const onDate = (state, date) =>
   state.date === date ? state : { ...FRESH, date };

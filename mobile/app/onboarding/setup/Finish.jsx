@@ -72,13 +72,7 @@ export function Finish({ checklist: { tasks, nextVisit }, onRestart }) {
 
       {nextVisit && (
         <Card title={t('On the day')}>
-          <Timeline
-            items={nextSteps.map((step, index) => ({
-              ...step,
-              id: index,
-              text: String(index + 1),
-            }))}
-          />
+          <Timeline items={nextSteps} />
         </Card>
       )}
     </Screen>

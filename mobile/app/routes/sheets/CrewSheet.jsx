@@ -8,6 +8,7 @@ import { useFormat } from '../../../hooks/data';
 import { hasStopsLeft, useAutoAssign } from '../../../hooks/routes';
 import { useFormField, useZodForm } from '../../../hooks/ui';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
+import { toggled } from '../../../utils/toggled';
 
 export function CrewSheet({ day, onClose }) {
   const { t } = useTranslation();
@@ -23,13 +24,6 @@ export function CrewSheet({ day, onClose }) {
   const committedIds = day.routes
     .filter((route) => route.publishedAt && hasStopsLeft(route))
     .map((route) => route.driverId);
-
-  const toggle = (id) =>
-    onChange(
-      value.includes(id)
-        ? value.filter((other) => other !== id)
-        : [...value, id],
-    );
 
   return (
     <FormSheet
@@ -59,7 +53,7 @@ export function CrewSheet({ day, onClose }) {
           hint={dotted(t(ROLE_LABELS[role]), truckName)}
           selected={value.includes(id)}
           disabled={committedIds.includes(id)}
-          onPress={() => toggle(id)}
+          onPress={() => onChange(toggled(value, id))}
         />
       ))}
     </FormSheet>
