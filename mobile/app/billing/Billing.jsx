@@ -10,17 +10,18 @@ import {
   SplitView,
 } from '../../components/ui';
 import {
-  useBillingParams,
   useBillingSummary,
   useInvoices,
+  useRetryAll,
 } from '../../hooks/billing';
 import { useFormat, useMe } from '../../hooks/data';
+import { useListParams } from '../../hooks/lists';
 import { useDisclosure, useLayout } from '../../hooks/ui';
 import { ChargeSheet } from './ChargeSheet';
 import { ExportSheet } from './ExportSheet';
 import { InvoicePage } from './Invoice';
 import { InvoiceFilters, LIST_WIDTH } from './InvoiceFilters';
-import { InvoiceList, useRetryAll } from './InvoiceList';
+import { InvoiceList } from './InvoiceList';
 
 function Figures({ summary }) {
   const { t } = useTranslation();
@@ -88,7 +89,7 @@ export function Billing({ navigation }) {
   const chargeSheet = useDisclosure();
   const exportSheet = useDisclosure();
 
-  const list = useBillingParams();
+  const list = useListParams(['status', 'customerId', 'from', 'to']);
   const invoices = useInvoices(list.filter);
   const summary = useBillingSummary().data;
   const retryAll = useRetryAll(summary);

@@ -6,6 +6,7 @@ import {
   CreditSheet,
   InvoiceRow,
 } from '../../components/billing';
+import { ShowMore } from '../../components/lists';
 import {
   Button,
   Card,
@@ -118,15 +119,7 @@ function BalanceChanges({ customerId }) {
         ))}
       </Menu>
 
-      {changes.hasNextPage && (
-        <Button
-          variant="quiet"
-          size="small"
-          label={t('Show more')}
-          loading={changes.isFetchingNextPage}
-          onPress={changes.fetchNextPage}
-        />
-      )}
+      <ShowMore query={changes} />
     </Card>
   );
 }

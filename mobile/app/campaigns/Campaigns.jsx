@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '../../components/schedule';
+import { ShowMore } from '../../components/lists';
 import { Chips, IconButton, QueryState, Screen } from '../../components/ui';
 import { useCampaigns, useCreateCampaign } from '../../hooks/campaigns';
 import { useDisclosure } from '../../hooks/ui';
@@ -63,7 +63,7 @@ export function Campaigns({ route, navigation }) {
             onOpen={open}
             onStart={startFrom}
           >
-            <ShowMore query={campaigns} label={t('Show more')} />
+            <ShowMore query={campaigns} />
           </Gallery>
         )}
       </QueryState>

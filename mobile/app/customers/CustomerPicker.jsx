@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import { formField } from '../../components/ui/fields/formField';
 import { useCustomer, useCustomers } from '../../hooks/customers';
+import { SEARCH_DELAY_MS } from '../../hooks/lists';
 import { useDebounced } from '../../hooks/ui';
 
 const MOST_SHOWN = 5;
@@ -23,7 +24,7 @@ function Search({ status, onPick }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const found = useCustomers({
-    q: useDebounced(text, 150),
+    q: useDebounced(text, SEARCH_DELAY_MS),
     status,
     limit: MOST_SHOWN,
   });

@@ -11,9 +11,9 @@ import {
   SplitView,
 } from '../../components/ui';
 import {
+  useCustomerParams,
   useCustomers,
   useExportCustomers,
-  useListParams,
   useSelection,
 } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
@@ -122,7 +122,7 @@ export function Customers({ navigation }) {
   const { isWide } = useLayout();
   const addSheet = useDisclosure();
 
-  const list = useListParams();
+  const list = useCustomerParams();
   const { filter, sort, openId } = list;
   const customers = useCustomers({ ...filter, sort });
   const summary = customers.data?.pages[0];

@@ -1,7 +1,8 @@
 import { ORIGINS } from '@curbloop/domain/customers';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, QueryState, Timeline } from '../../components/ui';
+import { ShowMore } from '../../components/lists';
+import { Card, QueryState, Timeline } from '../../components/ui';
 import { useCustomerActivity } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 
@@ -44,14 +45,7 @@ export function HistoryPanel({ customer }) {
         />
       </QueryState>
 
-      {activity.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('Show more')}
-          loading={activity.isFetchingNextPage}
-          onPress={activity.fetchNextPage}
-        />
-      )}
+      <ShowMore query={activity} />
     </Card>
   );
 }

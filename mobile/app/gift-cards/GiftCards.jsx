@@ -13,11 +13,11 @@ import {
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import {
-  useGiftCardParams,
   useGiftCards,
   useGiftCardSummary,
   useIssueGiftCard,
 } from '../../hooks/gift-cards';
+import { useListParams } from '../../hooks/lists';
 import { useLayout } from '../../hooks/ui';
 import { GiftCardPage } from './GiftCard';
 import { GiftCardFilters, GiftCardList, LIST_WIDTH } from './GiftCardList';
@@ -86,7 +86,7 @@ export function GiftCards({ navigation }) {
   const isOwner = useMe().role === 'owner';
   const [sheet, openSheet] = useState(null);
 
-  const list = useGiftCardParams();
+  const list = useListParams(['stage', 'batchId']);
   const cards = useGiftCards(list.filter);
   const summary = useGiftCardSummary().data;
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { TicketStatus } from '../../components/help';
-import { ShowMore } from '../../components/schedule';
+import { ShowMore } from '../../components/lists';
 import { Banner, ListRow, Menu, QueryState, Stack } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useSupport, useTickets } from '../../hooks/help';

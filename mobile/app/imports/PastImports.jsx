@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Menu, Pill, QueryState } from '../../components/ui';
+import { ShowMore } from '../../components/lists';
+import { ListRow, Menu, Pill, QueryState } from '../../components/ui';
 import { useFormat } from '../../hooks/data';
 import { useCustomerImports } from '../../hooks/imports';
 
@@ -35,13 +36,7 @@ export function PastImports({ onOpen }) {
             ))}
           </Menu>
 
-          {imports.hasNextPage && (
-            <Button
-              variant="quiet"
-              label={t('Show more')}
-              onPress={() => imports.fetchNextPage()}
-            />
-          )}
+          <ShowMore query={imports} />
         </>
       )}
     </QueryState>

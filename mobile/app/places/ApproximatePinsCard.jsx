@@ -1,14 +1,8 @@
 import { PIN_SOURCE_LABELS } from '@curbloop/domain/places/pins';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListRow,
-  Menu,
-  Text,
-} from '../../components/ui';
+import { ShowMore } from '../../components/lists';
+import { Card, EmptyState, ListRow, Menu, Text } from '../../components/ui';
 
 export function ApproximatePinsCard({ pins, onChoose }) {
   const { t } = useTranslation();
@@ -50,14 +44,7 @@ export function ApproximatePinsCard({ pins, onChoose }) {
         ))}
       </Menu>
 
-      {pins.hasNextPage && (
-        <Button
-          label={t('Show more')}
-          variant="quiet"
-          loading={pins.isFetchingNextPage}
-          onPress={() => pins.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={pins} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ShowMore } from '../../components/lists';
 import { HowItWorks, ReferralRow } from '../../components/referrals';
-import { ShowMore } from '../../components/schedule';
 import {
   Banner,
   Card,
@@ -58,7 +58,7 @@ function Friends({ query }) {
             message={t('Friends who sign up with your link show here.')}
           />
         )}
-        <ShowMore query={query} label={t('Show more')} />
+        <ShowMore query={query} />
       </QueryState>
     </Card>
   );

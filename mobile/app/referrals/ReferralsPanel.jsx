@@ -1,8 +1,8 @@
 import { referralInput } from '@curbloop/domain/schemas/rewards';
 import { useTranslation } from 'react-i18next';
 
+import { ShowMore } from '../../components/lists';
 import { ReferralRow } from '../../components/referrals';
-import { ShowMore } from '../../components/schedule';
 import {
   Avatar,
   Button,
@@ -112,7 +112,7 @@ export function ReferralsPanel({ customer: { id, referralCode }, onOpen }) {
               ))}
             </Menu>
 
-            <ShowMore query={friends} label={t('Show more')} />
+            <ShowMore query={friends} />
             {canBeReferred && <AddReferrer refereeId={id} />}
           </>
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '../../components/schedule';
+import { ShowMore } from '../../components/lists';
 import {
   Button,
   Card,
@@ -119,7 +119,7 @@ export function PriceChanges({ route, navigation }) {
           />
         )}
 
-        <ShowMore query={changes} label={t('Show more')} />
+        <ShowMore query={changes} />
       </QueryState>
 
       {plan && (

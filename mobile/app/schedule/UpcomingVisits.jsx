@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore, VisitRow } from '../../components/schedule';
+import { ShowMore } from '../../components/lists';
+import { VisitRow } from '../../components/schedule';
 import {
   Card,
   EmptyState,

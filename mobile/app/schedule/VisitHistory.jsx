@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PastVisitCard, ShowMore } from '../../components/schedule';
+import { ShowMore } from '../../components/lists';
+import { PastVisitCard } from '../../components/schedule';
 import { Card, EmptyState, QueryState, Section } from '../../components/ui';
 
 export function VisitHistory({ query, onOpen }) {

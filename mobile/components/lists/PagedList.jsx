@@ -21,8 +21,7 @@ const FROM_THE_TOP = { disabled: true };
 
 const idOf = (item) => String(item.id);
 
-export const itemsOf = (data) =>
-  data?.pages.flatMap((page) => page.items) ?? [];
+const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 function NextPage({ query }) {
   const { t } = useTranslation();

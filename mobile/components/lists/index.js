@@ -1,3 +1,4 @@
 export { AppliedFilter } from './AppliedFilter';
 export { ListToolbar } from './ListToolbar';
-export { itemsOf, PagedList } from './PagedList';
+export { PagedList } from './PagedList';
+export { ShowMore } from './ShowMore';

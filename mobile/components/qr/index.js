@@ -1,2 +1,1 @@
 export { LinkCard } from './LinkCard';
-export { QrCode } from './QrCode';

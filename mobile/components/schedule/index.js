@@ -3,7 +3,6 @@ export { CLOSURE_KINDS } from './closureKinds';
 export { PastVisitCard } from './PastVisitCard';
 export { Preview } from './Preview';
 export { RebookSheet } from './RebookSheet';
-export { ShowMore } from './ShowMore';
 export { SkipReasonSheet } from './SkipReasonSheet';
 export { StopRow } from './StopRow';
 export { useVisitWords } from './useVisitWords';

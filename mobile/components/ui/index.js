@@ -61,7 +61,6 @@ export { FeedbackHost } from './overlays/FeedbackHost';
 export { FormSheet } from './overlays/FormSheet';
 export { ModalLayer } from './overlays/ModalLayer';
 export { Sheet } from './overlays/Sheet';
-export { useGuardedClose } from './overlays/useGuardedClose';
 
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';

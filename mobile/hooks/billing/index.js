@@ -1,4 +1,3 @@
-export { useBillingParams } from './useBillingParams';
 export {
   useExportBooks,
   useInvoicePage,
@@ -16,10 +15,10 @@ export {
   useOneOffCharge,
   useRecordPayment,
   useRefund,
-  useRetryFailed,
   useReversePayment,
   useVoidInvoice,
 } from './useInvoices';
+export { useRetryAll } from './useRetryAll';
 export {
   useBalanceChanges,
   useCardUpdate,

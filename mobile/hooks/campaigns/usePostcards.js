@@ -9,7 +9,7 @@ import { Image } from 'react-native';
 import { campaignsApi } from '../../services/api/campaigns';
 import { useAction, useFormat, useMe } from '../data';
 import { useInlineImage } from '../files';
-import { usePreview } from '../schedule/usePreview';
+import { usePreview } from '../forms';
 
 const refetch = ['campaigns'];
 

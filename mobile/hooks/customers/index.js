@@ -15,4 +15,4 @@ export {
 } from './useCustomers';
 export { useSelection } from './useSelection';
 export { useFilterFields } from './useFilterFields';
-export { useListParams } from './useListParams';
+export { useCustomerParams } from './useCustomerParams';

@@ -5,7 +5,6 @@ export {
   useIssueBatch,
   useVoidBatch,
 } from './useBatches';
-export { useGiftCardParams } from './useGiftCardParams';
 export {
   useActivateGiftCard,
   useGiftCard,

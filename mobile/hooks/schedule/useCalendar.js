@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calendarApi } from '../../services/api/calendar';
 import { useFormat } from '../data';
-import { usePreview } from './usePreview';
+import { usePreview } from '../forms';
 import { useScheduleAction } from './useScheduleAction';
 
 export const useCalendar = (range) =>

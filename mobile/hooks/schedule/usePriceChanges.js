@@ -3,7 +3,7 @@ import { priceChangeInput } from '@curbloop/domain/schemas/schedule';
 
 import { priceChangesApi } from '../../services/api/priceChanges';
 import { usePagedQuery } from '../data';
-import { usePreview } from './usePreview';
+import { usePreview } from '../forms';
 import { useScheduleAction } from './useScheduleAction';
 
 export const usePriceChanges = () =>

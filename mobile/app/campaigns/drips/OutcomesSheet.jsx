@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeStep, OUTCOME_LOOKS } from '../../../components/campaigns';
-import { ShowMore } from '../../../components/schedule';
+import { ShowMore } from '../../../components/lists';
 import {
   Avatar,
   Chips,
@@ -79,7 +79,7 @@ export function OutcomesSheet({ campaignId, step, onClose }) {
         }
       </QueryState>
 
-      <ShowMore query={messages} label={t('Show more')} />
+      <ShowMore query={messages} />
     </Sheet>
   );
 }

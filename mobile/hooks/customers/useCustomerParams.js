@@ -1,9 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { pickParams, SEARCH_DELAY_MS } from '../lists';
 import { useDebounced } from '../ui';
-
-const SEARCH_DELAY_MS = 150;
 
 const FILTER_NAMES = [
   'q',
@@ -16,11 +15,8 @@ const FILTER_NAMES = [
   'cancelReason',
 ];
 
-const filterIn = (params) =>
-  Object.fromEntries(FILTER_NAMES.map((name) => [name, params[name]]));
-
-/** The customer list's state, which lives in its URL. `text` runs ahead of `q`. */
-export function useListParams() {
+/** The customer list's state, all of it in its URL. `text` runs ahead of `q`. */
+export function useCustomerParams() {
   const navigation = useNavigation();
   const { params = {} } = useRoute();
   const { q = '' } = params;
@@ -43,7 +39,7 @@ export function useListParams() {
   useEffect(() => search(settled), [settled]);
 
   return {
-    filter: filterIn(params),
+    filter: pickParams(FILTER_NAMES, params),
     isFiltered: FILTER_NAMES.some((name) => params[name]),
     sort: params.sort,
     openId: params.id,
@@ -51,6 +47,6 @@ export function useListParams() {
     text,
     setText,
     change: (changes) => navigation.setParams(changes),
-    clear: () => navigation.setParams(filterIn({})),
+    clear: () => navigation.setParams(pickParams(FILTER_NAMES)),
   };
 }

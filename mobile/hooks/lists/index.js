@@ -1,0 +1,1 @@
+export { pickParams, SEARCH_DELAY_MS, useListParams } from './useListParams';
