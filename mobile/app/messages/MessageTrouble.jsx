@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Row } from '../../components/ui';
 import { useMe, useOnline } from '../../hooks/data';
-import { useMessageChanges, useRetryMessage } from '../../hooks/messages';
-import { useToast } from '../../hooks/ui';
-import { copyText } from '../../services/device/clipboard';
+import {
+  useCopyMessage,
+  useMessageChanges,
+  useRetryMessage,
+} from '../../hooks/messages';
 
 const KEYWORD_NOTES = {
   stop: msg('This turned their texts off. Their service is unchanged.'),
@@ -16,7 +18,7 @@ const KEYWORD_NOTES = {
 
 function Unsent({ message }) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const copy = useCopyMessage();
   const changes = useMessageChanges();
   const isOnline = useOnline();
   const { status, failures, photos, error } = message.unsent;
@@ -27,9 +29,6 @@ function Unsent({ message }) {
     (isRefused || (isOnline && failures > 0));
 
   if (!isRefused && !hasFailedPhoto) return null;
-
-  const copy = ({ text }) =>
-    copyText(text).then(() => toast.success(t('Copied')));
 
   const choices = [
     isRefused && [t('Try again'), changes.sendAgain],

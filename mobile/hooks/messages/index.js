@@ -1,5 +1,6 @@
 export { useOpenAnnouncements, useRemind } from './useAnnouncements';
 export { useComposer, useThreadDraft } from './useComposer';
+export { useCopyMessage } from './useCopyMessage';
 export {
   useMessageCustomers,
   useRemoveReply,

@@ -9,9 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { Quote, ReactionPicker } from '../../../components/messages';
 import { ActionSheet, Stack, Text } from '../../../components/ui';
 import { useFormat, useMe } from '../../../hooks/data';
-import { useMessageChanges, useTeam } from '../../../hooks/messages';
-import { useConfirm, useToast } from '../../../hooks/ui';
-import { copyText } from '../../../services/device/clipboard';
+import {
+  useCopyMessage,
+  useMessageChanges,
+  useTeam,
+} from '../../../hooks/messages';
+import { useConfirm } from '../../../hooks/ui';
 
 /** Who has read a message, and who reacted how. */
 function Audience({ message, thread }) {
@@ -49,14 +52,9 @@ export function MessageSheet({ message, thread, onReply, onEdit, ...sheet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
-  const toast = useToast();
+  const copy = useCopyMessage();
   const confirm = useConfirm();
   const changes = useMessageChanges();
-
-  async function copy() {
-    await copyText(message.text);
-    toast.success(t('Copied'));
-  }
 
   async function remove() {
     const isSure = await confirm({
@@ -83,7 +81,7 @@ export function MessageSheet({ message, thread, onReply, onEdit, ...sheet }) {
     Boolean(message.text) && {
       label: t('Copy'),
       icon: 'content-copy',
-      onPress: copy,
+      onPress: () => copy(message),
     },
     me.memberId && {
       label: message.pinnedAt ? t('Unpin') : t('Pin to the top'),
