@@ -2,36 +2,14 @@ import { rescheduleInput } from '@curbloop/domain/schemas/schedule';
 import { welcomeInput } from '@curbloop/domain/schemas/onboarding';
 import { useTranslation } from 'react-i18next';
 
-import { PlacementFields } from '../../components/onboarding';
 import { DateField, FormSheet, TextField } from '../../components/ui';
 import { useToday } from '../../hooks/data';
-import {
-  usePlacementForm,
-  useRebook,
-  useSendWelcome,
-} from '../../hooks/onboarding';
+import { useRebook, useSendWelcome } from '../../hooks/onboarding';
 import { useZodForm } from '../../hooks/ui';
 import { PinSheet } from '../places/PinSheet';
+import { PlacementSheet } from './PlacementSheet';
 
-function PlacementSheet({ checklist: { customer }, onClose }) {
-  const { t } = useTranslation();
-  const { form, save, isDirty, fields } = usePlacementForm(customer);
-
-  return (
-    <FormSheet
-      title={t('Where the bins stand')}
-      subtitle={customer.name}
-      form={form}
-      dirty={isDirty}
-      onSubmit={save}
-      onClose={onClose}
-    >
-      <PlacementFields {...fields} />
-    </FormSheet>
-  );
-}
-
-function WelcomeSheet({ checklist: { customer }, onClose }) {
+function WelcomeSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const send = useSendWelcome();
   const form = useZodForm(welcomeInput, { email: customer.email ?? '' });
@@ -58,7 +36,7 @@ function WelcomeSheet({ checklist: { customer }, onClose }) {
   );
 }
 
-function RebookSheet({ checklist: { customer, visitId }, onClose }) {
+function RebookSheet({ customer, visitId, onClose }) {
   const { t } = useTranslation();
   const today = useToday();
   const rebook = useRebook();
@@ -87,15 +65,18 @@ function RebookSheet({ checklist: { customer, visitId }, onClose }) {
 }
 
 /** The items that a form fixes. */
-export function FixSheets({ fixing, ...sheet }) {
+export function FixSheets({ fixing, checklist, onClose }) {
+  const { customer, visitId } = checklist;
+  const sheet = { customer, onClose };
+
   return (
     <>
-      {fixing === 'placementNote' && <PlacementSheet {...sheet} />}
-      {fixing === 'welcome' && <WelcomeSheet {...sheet} />}
-      {fixing === 'firstClean' && <RebookSheet {...sheet} />}
-      {fixing === 'pin' && (
-        <PinSheet customer={sheet.checklist.customer} onClose={sheet.onClose} />
+      {fixing === 'placementNote' && (
+        <PlacementSheet {...sheet} subtitle={customer.name} />
       )}
+      {fixing === 'welcome' && <WelcomeSheet {...sheet} />}
+      {fixing === 'firstClean' && <RebookSheet {...sheet} visitId={visitId} />}
+      {fixing === 'pin' && <PinSheet {...sheet} />}
     </>
   );
 }

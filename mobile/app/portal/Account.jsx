@@ -23,14 +23,14 @@ import { ConsentSheet } from './sheets/ConsentSheet';
 import { ContactSheet } from './sheets/ContactSheet';
 import { DeleteAccountSheet } from './sheets/DeleteAccountSheet';
 import { MoveSheet } from './sheets/MoveSheet';
-import { PlacementSheet } from './sheets/PlacementSheet';
+import { OwnPlacementSheet } from './sheets/OwnPlacementSheet';
 
 /** By the `edit` param, so that Home and Help can lead straight to one. */
 const SHEETS = {
   contact: ContactSheet,
   consent: ConsentSheet,
   bins: BinsSheet,
-  placement: PlacementSheet,
+  placement: OwnPlacementSheet,
   pin: PinSheet,
   address: MoveSheet,
   delete: DeleteAccountSheet,

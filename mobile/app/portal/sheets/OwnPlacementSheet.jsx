@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { PlacementFields } from '../../../components/onboarding';
-import { FormSheet, IconButton } from '../../../components/ui';
-import { usePlacementForm } from '../../../hooks/onboarding';
+import { IconButton } from '../../../components/ui';
 import { useChangeDetails } from '../../../hooks/portal';
+import { PlacementSheet } from '../../onboarding/PlacementSheet';
 
-export function PlacementSheet({ customer, onClose }) {
+/** Customers never see their saved gate code, so a button removes it. */
+export function OwnPlacementSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const change = useChangeDetails();
-  const { form, save, isDirty, fields } = usePlacementForm(customer);
 
   const removeCode = customer.hasGateCode && (
     <IconButton
@@ -21,15 +20,11 @@ export function PlacementSheet({ customer, onClose }) {
   );
 
   return (
-    <FormSheet
-      title={t('Where the bins stand')}
+    <PlacementSheet
+      customer={customer}
       subtitle={customer.streetLine}
-      form={form}
-      dirty={isDirty}
-      onSubmit={save}
+      gateCodeAction={removeCode}
       onClose={onClose}
-    >
-      <PlacementFields {...fields} gateCodeAction={removeCode} />
-    </FormSheet>
+    />
   );
 }
