@@ -36,7 +36,7 @@ function useActions({ id: customerId, phone, email }) {
     },
     nextVisit && {
       label: t('Reschedule'),
-      icon: 'calendar-edit-outline',
+      icon: 'calendar-sync-outline',
       onPress: () => navigate('Reschedule', { jobId: nextVisit.id }),
     },
   ].filter(Boolean);

@@ -50,7 +50,7 @@ export function CustomerMenu({ customer, openSheet }) {
         !isServed(customer) &&
           role === 'owner' && {
             label: t('Delete customer'),
-            icon: 'delete-outline',
+            icon: 'trash-can-outline',
             danger: true,
             onPress: erase,
           },

@@ -55,7 +55,7 @@ export function ExportData() {
         </Menu>
 
         <Button
-          icon="download"
+          icon="tray-arrow-down"
           label={t('Download everything')}
           loading={download.isPending}
           onPress={() => download.mutate()}

@@ -46,7 +46,7 @@ export function SkipReasons() {
       },
       reasons.length > 1 && {
         label: t('Remove'),
-        icon: 'delete-outline',
+        icon: 'trash-can-outline',
         danger: true,
         onPress: () => save.mutate(without(reason)),
       },

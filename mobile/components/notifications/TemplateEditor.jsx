@@ -56,7 +56,6 @@ function FieldChips({ fields, onInsert }) {
  */
 export function TemplateEditor({
   control,
-  subjectName = 'subject',
   bodyName = 'body',
   company,
   fields = {},
@@ -69,7 +68,7 @@ export function TemplateEditor({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const subject = useFormField(control, subjectName);
+  const subject = useFormField(control, 'subject');
   const body = useFormField(control, bodyName);
   const [chosen, setChosen] = useState(null);
 

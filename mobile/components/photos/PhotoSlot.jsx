@@ -15,7 +15,6 @@ export function PhotoSlot({
   onPhoto,
   onRemove,
   source = 'camera',
-  isArtwork,
   invalid,
   loading,
   flex,
@@ -25,7 +24,7 @@ export function PhotoSlot({
   const capture = useDisclosure();
   const { busyWith, fromLibrary } = usePhotoSource(onPhoto);
 
-  const usesCamera = source === 'camera' && !isArtwork;
+  const usesCamera = source === 'camera';
 
   return (
     <View style={flex && styles.flex}>
@@ -33,15 +32,14 @@ export function PhotoSlot({
         <Photo
           uri={uri}
           label={label}
-          caption={isArtwork ? undefined : label}
+          caption={label}
           height={HEIGHT}
-          fit={isArtwork ? 'contain' : 'cover'}
           zoomable
         />
       ) : (
         <Touchable
           feedback="shrink"
-          onPress={usesCamera ? capture.open : () => fromLibrary({ isArtwork })}
+          onPress={usesCamera ? capture.open : fromLibrary}
           style={[styles.slot, invalid && styles.invalid]}
         >
           {loading || busyWith ? (

@@ -27,10 +27,10 @@ export function usePhotoSource(onPhoto) {
   return {
     busyWith,
 
-    fromLibrary: (options) =>
+    fromLibrary: () =>
       deliver(
         'library',
-        () => pickPhoto(options),
+        pickPhoto,
         t("We couldn't read that picture. Choose a JPEG or PNG."),
       ),
 

@@ -14,7 +14,6 @@ export function useLinks() {
 
   return {
     callPhone: explained(links.callPhone),
-    textPhone: explained(links.textPhone),
     writeEmail: explained(links.writeEmail),
     openLink: explained(links.openLink),
     navigateTo: explained(links.navigateTo),

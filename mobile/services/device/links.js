@@ -5,8 +5,6 @@ const dialled = (phone) => phone.replace(/[^\d+]/g, '');
 
 export const callPhone = (phone) => openURL(`tel:${dialled(phone)}`);
 
-export const textPhone = (phone) => openURL(`sms:${dialled(phone)}`);
-
 export const writeEmail = (address) =>
   openURL(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`);
 

@@ -11,7 +11,7 @@ export function OwnPlacementSheet({ customer, onClose }) {
 
   const removeCode = customer.hasGateCode && (
     <IconButton
-      icon="delete-outline"
+      icon="trash-can-outline"
       tone="error"
       label={t('Remove the saved gate code')}
       loading={change.isPending}
