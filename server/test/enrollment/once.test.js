@@ -94,6 +94,7 @@ describe('a known email', () => {
     const form = await openForm(server);
 
     await addCustomer(form, ANA);
+    await server.finishJobs();
 
     const before = await form.customers();
     const { body } = await form.tryEnroll({ ...BEN, email: 'ANA@example.com' });
