@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, posix } from 'node:path';
 
 import { parse } from '@babel/parser';
 import { traverseFast } from '@babel/types';
@@ -7,14 +7,12 @@ import { glob } from 'tinyglobby';
 
 const ROOT = join(import.meta.dirname, '..');
 
-/** The server and the app both load this workspace's catalog too. */
-const SHARED = 'domain/src';
-
-/** Each workspace's source, and the catalog that holds its Spanish. */
+/** The catalogs of Spanish. Public pages have their own, to load quickly. */
 export const CATALOGS = {
-  [SHARED]: 'domain/src/locales/es.json',
-  'server/src': 'server/src/locales/es.json',
-  mobile: 'mobile/localization/languages/es.json',
+  domain: 'domain/src/locales/es.json',
+  server: 'server/src/locales/es.json',
+  app: 'mobile/localization/languages/es.json',
+  publicPages: 'mobile/localization/languages/es-public.json',
 };
 
 /** The keys that i18next looks up for a call of `t()` or `msg()`. */
@@ -36,41 +34,61 @@ function phrasesOfCall({ callee, arguments: [text, options] }) {
   ];
 }
 
-/** Every phrase of a workspace by its key, with a file that uses it. */
-async function collectPhrases(folder) {
-  const phrases = new Map();
+async function readSource(file) {
+  const text = await readFile(join(ROOT, file), 'utf8');
+  const tree = parse(text, { sourceType: 'module', plugins: ['jsx'] });
+  const phrases = [];
+
+  traverseFast(tree, (node) => {
+    if (node.type === 'CallExpression') phrases.push(...phrasesOfCall(node));
+  });
+
+  return {
+    // What imports call it: no extension, platform or `index`.
+    name: file.replace(/(\/index)?(\.web|\.native)?\.jsx?$/, ''),
+    phrases: phrases.map((phrase) => ({ ...phrase, file })),
+    imports: tree.program.body
+      .filter(({ source }) => source?.value.startsWith('.'))
+      .map(({ source }) => posix.join(file, '..', source.value)),
+  };
+}
+
+async function readSources(folder) {
   const files = await glob(`${folder}/**/*.{js,jsx}`, {
     cwd: ROOT,
     ignore: [`${folder}/{node_modules,dist*,test}/**`],
   });
 
-  for (const file of files.sort()) {
-    const source = await readFile(join(ROOT, file), 'utf8');
-    const tree = parse(source, { sourceType: 'module', plugins: ['jsx'] });
+  return Promise.all(files.sort().map(readSource));
+}
 
-    traverseFast(tree, (node) => {
-      if (node.type !== 'CallExpression') return;
+/** The app's sources that its entry reaches without a lazy import. */
+function inFirstBundle(sources) {
+  const reached = new Set(['mobile']);
 
-      for (const phrase of phrasesOfCall(node)) {
-        phrases.set(phrase.key, { ...phrase, file });
-      }
-    });
+  for (const name of reached) {
+    sources
+      .filter((source) => source.name === name)
+      .forEach(({ imports }) => imports.forEach((each) => reached.add(each)));
   }
 
-  return phrases;
+  return sources.filter(({ name }) => reached.has(name));
 }
+
+/** The sources' phrases by key, less those that other catalogs hold. */
+const phrasesOf = (sources, ...held) =>
+  new Map(
+    sources
+      .flatMap(({ phrases }) => phrases)
+      .filter(({ key }) => !held.some((phrases) => phrases.has(key)))
+      .map((phrase) => [phrase.key, phrase]),
+  );
 
 export const readCatalog = async (path) =>
   JSON.parse(await readFile(join(ROOT, path), 'utf8'));
 
-async function matchCatalog(folder, shared) {
-  const path = CATALOGS[folder];
+async function matchCatalog(path, needed) {
   const catalog = await readCatalog(path);
-  const needed = await collectPhrases(folder);
-
-  if (folder !== SHARED) {
-    for (const key of shared.keys()) needed.delete(key);
-  }
 
   return {
     path,
@@ -87,9 +105,18 @@ async function matchCatalog(folder, shared) {
  * has any, and the `stale` keys that nothing uses.
  */
 export async function matchCatalogs() {
-  const shared = await collectPhrases(SHARED);
-
-  return Promise.all(
-    Object.keys(CATALOGS).map((folder) => matchCatalog(folder, shared)),
+  const [domain, server, app] = await Promise.all(
+    ['domain/src', 'server/src', 'mobile'].map(readSources),
   );
+
+  // The server and the app both load the domain's catalog too.
+  const shared = phrasesOf(domain);
+  const publicPages = phrasesOf(inFirstBundle(app), shared);
+
+  return Promise.all([
+    matchCatalog(CATALOGS.domain, shared),
+    matchCatalog(CATALOGS.server, phrasesOf(server, shared)),
+    matchCatalog(CATALOGS.publicPages, publicPages),
+    matchCatalog(CATALOGS.app, phrasesOf(app, shared, publicPages)),
+  ]);
 }

@@ -24,11 +24,15 @@ export const deviceLanguage = () =>
     .map((locale) => locale.languageCode)
     .find((code) => LANGUAGES.includes(code)) ?? 'en';
 
-export async function showLanguage(language) {
-  if (language === 'es') {
-    const { spanish } = await import('./spanish');
+const addSpanish = ({ spanish }) =>
+  i18n.addResourceBundle('es', 'translation', spanish);
 
-    i18n.addResourceBundle('es', 'translation', spanish);
+export async function showLanguage(language, { isSignedIn }) {
+  if (language === 'es') {
+    await Promise.all([
+      import('./spanish').then(addSpanish),
+      isSignedIn && import('./signedInSpanish').then(addSpanish),
+    ]);
   }
 
   await i18n.changeLanguage(language);

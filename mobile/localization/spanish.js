@@ -1,5 +1,5 @@
 import shared from '@curbloop/domain/locales/es.json';
 
-import screens from './languages/es.json';
+import publicPages from './languages/es-public.json';
 
-export const spanish = { ...shared, ...screens };
+export const spanish = { ...shared, ...publicPages };

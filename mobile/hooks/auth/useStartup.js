@@ -22,6 +22,7 @@ export function useStartup(transport) {
   const [isReady, setReady] = useState(false);
 
   const chosen = usePreferences((preferences) => preferences.language);
+  const isSignedIn = useSession(({ me }) => me !== null);
   const language = useSession(
     ({ me }) => chosen ?? me?.language ?? deviceLanguage(),
   );
@@ -37,10 +38,10 @@ export function useStartup(transport) {
     if (!isRestored) return;
 
     // A browser fetches a language's words the first time that it is chosen.
-    showLanguage(language)
+    showLanguage(language, { isSignedIn })
       .catch(() => toast.error(offlineError()))
       .then(() => setReady(true));
-  }, [isRestored, language]);
+  }, [isRestored, isSignedIn, language]);
 
   return isReady;
 }

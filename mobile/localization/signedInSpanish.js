@@ -1,0 +1,1 @@
+export { default as spanish } from './languages/es.json';
