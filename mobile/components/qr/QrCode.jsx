@@ -1,14 +1,21 @@
+import { qrOutline } from '@curbloop/domain/qr';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { makeStyles, useTheme } from '../../hooks/ui';
+
+// The outline includes the quiet margin that scanners need.
+const MARGIN = 24;
 
 /** Dark on white in both themes, which is what scanners expect. */
 export function QrCode({ value, size = 160, label }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const code = useMemo(() => qrOutline(value), [value]);
+  const side = size + 2 * MARGIN;
 
   return (
     <View
@@ -17,20 +24,16 @@ export function QrCode({ value, size = 160, label }) {
       aria-label={label ?? t('QR code')}
       style={styles.paper}
     >
-      <QRCode
-        value={value}
-        size={size}
-        color={colors.ink}
-        backgroundColor={colors.paper}
-      />
+      <Svg width={side} height={side} viewBox={`0 0 ${code.size} ${code.size}`}>
+        <Path d={code.path} fill={colors.ink} />
+      </Svg>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ colors, radius }) => ({
   paper: {
     alignSelf: 'center',
-    padding: space.xl,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
