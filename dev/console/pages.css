@@ -155,6 +155,11 @@ pre {
   min-width: 100px;
 }
 
+.digits {
+  white-space: nowrap;
+  user-select: all;
+}
+
 .quiet {
   color: var(--quiet);
 }

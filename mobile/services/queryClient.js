@@ -4,12 +4,15 @@ import { partialMatchKey, QueryClient } from '@tanstack/react-query';
 // that it needs a connection instead of loading for ever.
 const networkMode = 'always';
 
+export const serverFailed = ({ state }) => state.error?.status >= 500;
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode,
       staleTime: 30_000,
       refetchOnReconnect: true,
+      refetchInterval: (query) => serverFailed(query) && 15_000,
       retry: (failures, error) => error.status >= 500 && failures < 2,
     },
     mutations: { networkMode },

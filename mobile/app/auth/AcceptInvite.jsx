@@ -58,10 +58,12 @@ export function AcceptInvite({ route }) {
             <Row gap="md">
               <Avatar name={name} />
               <Stack gap="none" flex>
-                <Text variant="strong">{name}</Text>
+                <Row wrap gap="sm">
+                  <Text variant="strong">{name}</Text>
+                  <Pill label={t(ROLE_LABELS[role])} />
+                </Row>
                 <Text tone="muted">{email}</Text>
               </Stack>
-              <Pill label={t(ROLE_LABELS[role])} />
             </Row>
 
             <PasswordField

@@ -15,9 +15,11 @@ import {
   useAutomaticMessages,
   useMessageSwitch,
 } from '../../hooks/notifications';
+import { useLayout } from '../../hooks/ui';
 
 function MessageRow({ message, onPress }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const onOff = useMessageSwitch(message);
   const isEdited = Object.values(message.wordings).some(
     (wording) => wording.isEdited,
@@ -25,7 +27,7 @@ function MessageRow({ message, onPress }) {
 
   return (
     <ListRow
-      {...noticeLook(message.kind)}
+      {...(!isNarrow && noticeLook(message.kind))}
       title={message.title}
       hint={message.when}
       onPress={onPress}

@@ -141,6 +141,7 @@ export function ImportedCustomers({ route, navigation }) {
       )}
 
       <Chips
+        wrap
         label={t('Status')}
         options={[
           { value: undefined, label: t('All'), count: total },

@@ -59,7 +59,7 @@ function Steps({ steps }) {
   const change = useChangeGuide();
 
   const total = Object.keys(STEPS).length;
-  const done = Object.values(steps).filter(Boolean).length;
+  const done = Object.keys(STEPS).filter((step) => steps[step]).length;
   const progress = t('{{done}} of {{total}} done', { done, total });
 
   function take({ choice, path }) {
@@ -102,7 +102,7 @@ function Steps({ steps }) {
               action={
                 otherWay && (
                   <Button
-                    variant="tinted"
+                    variant="quiet"
                     size="small"
                     label={t(otherWay.label)}
                     onPress={() => take(otherWay)}

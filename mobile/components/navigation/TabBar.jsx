@@ -11,6 +11,7 @@ const CENTRE = 68;
 
 export function Tab({ label, icon, activeIcon, badge, active, onPress }) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const tone = active ? 'brand' : 'muted';
 
   return (
@@ -31,7 +32,7 @@ export function Tab({ label, icon, activeIcon, badge, active, onPress }) {
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        style={styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
       </Text>
@@ -127,6 +128,7 @@ const useStyles = makeStyles(({ colors, shadow, space }) => ({
     borderRadius: 24,
   },
   label: { fontSize: 11, letterSpacing: -0.2 },
+  narrowLabel: { fontSize: 10 },
   badge: { position: 'absolute', top: -6, left: 14 },
   centre: {
     alignSelf: 'flex-start',

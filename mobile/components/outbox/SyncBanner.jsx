@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Stack } from '../ui';
 
-export function SyncBanner({ isOffline, isDelayed, refusedCount, onReview }) {
+export function SyncBanner({
+  isOffline,
+  isOutdated,
+  isDelayed,
+  refusedCount,
+  onReview,
+}) {
   const { t } = useTranslation();
   const review = { label: t('Review'), onPress: onReview };
 
@@ -13,6 +19,14 @@ export function SyncBanner({ isOffline, isDelayed, refusedCount, onReview }) {
           tone="warning"
           icon="cloud-off-outline"
           message={t('Offline – changes will sync')}
+        />
+      )}
+
+      {isOutdated && !isOffline && !isDelayed && (
+        <Banner
+          tone="warning"
+          icon="cloud-sync-outline"
+          message={t('This may be out of date. We keep trying the server.')}
         />
       )}
 

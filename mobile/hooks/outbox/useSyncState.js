@@ -1,5 +1,5 @@
 import { useOutbox } from '../../stores/outbox';
-import { useOnline } from '../data';
+import { useIsOutdated, useOnline } from '../data';
 
 const FAILURES_WORTH_A_NOTICE = 3;
 
@@ -10,13 +10,15 @@ const keepsFailing = ({ status, failures }) =>
 
 export function useSyncState() {
   const isOffline = !useOnline();
+  const isOutdated = useIsOutdated();
   const isDelayed = useOutbox(({ items }) => items.some(keepsFailing));
   const refusedCount = useOutbox(({ items }) => items.filter(isRefused).length);
 
   return {
     isOffline,
+    isOutdated,
     isDelayed,
     refusedCount,
-    needsNotice: isOffline || isDelayed || refusedCount > 0,
+    needsNotice: isOffline || isOutdated || isDelayed || refusedCount > 0,
   };
 }

@@ -126,6 +126,7 @@ const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
     borderRadius: radius.sm,
     fontSize: type.lead.fontSize,
     color: colors.text,
+    textOverflow: 'ellipsis',
     // The box around the input shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
