@@ -1,7 +1,7 @@
 import { giveCard } from '../support/cards.js';
 import { addCustomer, openCompany, uploadPhoto } from '../support/company.js';
 
-export const PIN = { lat: 33.8444, lng: -84.474 };
+const PIN = { lat: 33.8444, lng: -84.474 };
 
 export const checklistPath = ({ id }) => `C/customers/${id}/onboarding`;
 
