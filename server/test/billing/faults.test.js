@@ -64,6 +64,18 @@ describe('a charge whose answer is lost', () => {
     expect(await processorLog(server)).toEqual([CHARGED]);
   });
 
+  it('is looked up at once, even where it had to be sent again', async () => {
+    const story = await startStory(server, { card: APPROVED });
+
+    vi.spyOn(server.billing, 'charge').mockResolvedValueOnce({
+      status: 'unknown',
+    });
+    server.billing.losesAnswer = () => true;
+
+    expect(await story.visit()).toMatchObject({ status: 'paid', attempts: 1 });
+    expect(await processorLog(server)).toEqual([CHARGED]);
+  });
+
   it('blocks every other way of settling until it is looked up', async () => {
     const { story, invoice } = await chargeWithoutAnswer();
     const cash = { method: 'cash', cents: 2000 };

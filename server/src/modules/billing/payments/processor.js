@@ -49,9 +49,11 @@ function send(ctx, { kind, invoiceId, key, cents, customerRef, paymentRef }) {
     : ask(ctx, 'refund', invoiceId, cents, { key, paymentRef });
 }
 
+const lookUp = (ctx, { key }) => ask(ctx, 'lookup', key, {});
+
 /** Finds what became of an attempt, and sends it again if it never arrived. */
 async function inquire(ctx, attempt) {
-  const found = await ask(ctx, 'lookup', attempt.key, {});
+  const found = await lookUp(ctx, attempt);
 
   if (found.status !== 'not_found') return found;
 
@@ -60,7 +62,11 @@ async function inquire(ctx, attempt) {
     { where: { id: attempt.id, status: 'pending' } },
   );
 
-  return stillPending ? send(ctx, attempt) : found;
+  if (!stillPending) return found;
+
+  const answer = await send(ctx, attempt);
+
+  return answer.status === 'unknown' ? lookUp(ctx, attempt) : answer;
 }
 
 /**
