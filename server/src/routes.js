@@ -14,12 +14,14 @@ const health = route('GET /health', {
   },
 });
 
+let openApi;
+
 const description = route('GET /openapi.json', {
   summary: 'Describe this API in OpenAPI 3.1',
   roles: PUBLIC,
   limit: { name: 'openapi', points: 60, seconds: 60, perProcess: true },
 
-  handle: () => describeApi(routes),
+  handle: () => (openApi ??= describeApi(routes)),
 });
 
 /** Every route of the API, each with the name of its module. */

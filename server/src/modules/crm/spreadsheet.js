@@ -10,7 +10,8 @@ import { Zone } from '../catalog/index.js';
 import { Customer } from '../customers/index.js';
 import { subscriptionsOf } from '../schedule/index.js';
 
-const BATCH_SIZE = 1000;
+/** Larger batches outlive quick garbage collection, and swell the process. */
+const BATCH_SIZE = 200;
 
 const english = createFormat('en');
 

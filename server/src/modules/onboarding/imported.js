@@ -12,6 +12,7 @@ import { WE_MOVED } from './notices.js';
 import { announce, ensureOnboardings } from './records.js';
 import { reachableAmong, SETUP_LINK, trackWelcomes } from './welcome.js';
 
+// With IS NULL for `num_nulls`, the planner would expect next to no rows.
 const IMPORTED = `(
   SELECT c.id, c.user_id AS "userId", c.name, c.sort_name AS "sortName",
     c.street_line AS "streetLine", c.email, c.phone, o.welcome_id AS "noticeId",
@@ -23,12 +24,7 @@ const IMPORTED = `(
   LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
   LEFT JOIN cards ON cards.company_id = $companyId AND cards.customer_id = c.id
   WHERE c.company_id = $companyId AND c.origin = 'import'
-    AND c.status IN ('active', 'paused')
-    AND NOT EXISTS (
-      SELECT FROM onboardings
-      WHERE company_id = $companyId AND customer_id = c.id
-        AND started_on IS NOT NULL
-    )
+    AND c.status IN ('active', 'paused') AND num_nulls(o.started_on) > 0
 ) imported`;
 
 /** The planner can't see into `state`, so the other columns guide it. */
