@@ -14,20 +14,25 @@ let insiders;
 let rivals;
 let newcomer;
 
+async function addInsider() {
+  const [owner] = insiders;
+
+  return signInAs(demo.server, await addCustomer({ owner, plan: {} }));
+}
+
 beforeAll(async () => {
   demo = await startDemo();
   insiders = await Promise.all(SIGNED_IN.map(demo.signIn));
 
   const { server } = demo;
   const rival = await openCompany(server);
-  const [owner] = insiders;
 
   rivals = [
     rival.owner,
     await hire(server, rival.owner, 'driver'),
     await signInAs(server, await addCustomer(rival)),
   ];
-  newcomer = await signInAs(server, await addCustomer({ owner, plan: {} }));
+  newcomer = await addInsider();
 }, 120_000);
 
 afterAll(async () => {
@@ -61,6 +66,11 @@ describe.each(guarded)('$address', (route) => {
 
       if (isAllowed) expect([401, 500], insider.role).not.toContain(status);
       else expect(status, insider.role).toBe(403);
+    }
+
+    // One route deletes the customer's own account.
+    if ((await insiders.at(-1).try.get('/me')).status === 401) {
+      insiders.splice(-1, 1, await addInsider());
     }
   });
 
