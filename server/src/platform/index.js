@@ -2,6 +2,7 @@ export { streamCsv, toCsv } from './csv.js';
 export { defineSettings } from './database/company-settings.js';
 export { throughOutage } from './database/outages.js';
 export { decodeCursor, likePattern, toPage } from './database/paging.js';
+export { refreshStatistics } from './database/statistics.js';
 export { defineSharedTable, defineTable } from './database/table.js';
 export { layOutEmail } from './email-layout.js';
 export {

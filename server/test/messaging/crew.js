@@ -9,7 +9,9 @@ export const threadsOf = async (client, query) =>
   (await client.get('C/threads', query)).items;
 
 export const threadNamed = async (client, name) =>
-  (await threadsOf(client)).find((thread) => thread.name === name);
+  (await threadsOf(client, { limit: 200 })).find(
+    (thread) => thread.name === name,
+  );
 
 /** Sends text, or a whole request body. */
 export const say = (client, { id }, message, headers) =>

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 
-import { t } from '#platform';
+import { refreshStatistics, t } from '#platform';
 
 import { bringAccountsForward } from '../../billing/index.js';
 import {
@@ -135,6 +135,8 @@ export async function saveRows(ctx, record, entries, report) {
         replaced: entry.replaced,
       })),
     );
+
+    if (savedCount === 0) await refreshStatistics(ctx);
 
     savedCount += batch.length;
     report(savedCount / entries.length);
