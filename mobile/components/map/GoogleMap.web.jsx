@@ -1,5 +1,4 @@
-import { APIProvider, Map } from '@vis.gl/react-google-maps';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAPS_KEY } from '../../config';
@@ -21,6 +20,12 @@ export function GoogleMap({
   onFail,
 }) {
   const { isDark } = useTheme();
+  const [library, setLibrary] = useState(null);
+
+  // Fetched here, so that an app with no Maps key never loads it.
+  useEffect(() => {
+    import('@vis.gl/react-google-maps').then(setLibrary, onFail);
+  }, [onFail]);
 
   // Google calls a global of this name when it refuses the key.
   useEffect(() => {
@@ -32,6 +37,10 @@ export function GoogleMap({
 
     if (!isSameView(next, view)) onViewChange(next);
   }
+
+  if (!library) return null;
+
+  const { APIProvider, Map } = library;
 
   return (
     <APIProvider apiKey={MAPS_KEY} onError={onFail}>
