@@ -58,6 +58,9 @@ CREATE INDEX ON customers (company_id, phone);
 CREATE INDEX ON customers (company_id, referred_by) WHERE referred_by IS NOT NULL;
 CREATE INDEX ON customers (company_id, name, id) WHERE pin_source IS NULL
   OR pin_source NOT IN ('manual', 'address_point', 'driver_gps', 'customer_gps');
+CREATE INDEX ON customers (company_id, id)
+  WHERE origin = 'import' AND status IN ('active', 'paused');
+CREATE INDEX ON customers (company_id) WHERE tags <> '{}';
 CREATE INDEX ON customers USING gin (tags);
 CREATE INDEX ON customers
   USING gin (search_text gin_trgm_ops, email gin_trgm_ops, phone gin_trgm_ops);

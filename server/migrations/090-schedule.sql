@@ -88,6 +88,8 @@ CREATE INDEX ON subscriptions (company_id, customer_id);
 CREATE INDEX ON subscriptions (company_id, plan_id);
 CREATE INDEX ON subscriptions (company_id, status, id)
   INCLUDE (customer_id, plan_id, frequency);
+CREATE INDEX ON subscriptions (company_id, customer_id)
+  WHERE frequency = 'one_time';
 CREATE INDEX ON subscriptions (company_id, review_on);
 CREATE INDEX ON subscriptions (company_id, cancelled_at)
   WHERE cancelled_at IS NOT NULL;
@@ -154,5 +156,6 @@ CREATE INDEX ON jobs (company_id, date, id)
 CREATE INDEX ON jobs (company_id, customer_id, date, id) INCLUDE (status);
 CREATE INDEX ON jobs (company_id, status, date, id)
   INCLUDE (zone_id, bin_count, driver_id, completed_by, completed_at, skip_reason);
-CREATE INDEX ON jobs (route_id, sequence) WHERE route_id IS NOT NULL;
+CREATE INDEX ON jobs (route_id, sequence, id) INCLUDE (company_id, customer_id)
+  WHERE route_id IS NOT NULL;
 CREATE INDEX ON jobs (driver_id, date, id) WHERE driver_id IS NOT NULL;

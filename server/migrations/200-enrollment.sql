@@ -19,3 +19,6 @@ CREATE INDEX ON signups (company_id, created_at)
   INCLUDE (source, step, is_waitlisted);
 CREATE INDEX ON signups (company_id, customer_id) WHERE customer_id IS NOT NULL;
 CREATE INDEX ON signups (company_id, follow_up_at) WHERE follow_up_at IS NOT NULL;
+
+CREATE INDEX notices_inviting_the_waitlist ON notices (company_id, user_id)
+  WHERE kind = 'signup_invitation';

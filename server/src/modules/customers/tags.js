@@ -15,9 +15,9 @@ const keyOf = (tag) => tag.toLowerCase();
 /** The company's tags as `{name, count}`, the most used first. */
 export const listTags = (ctx) =>
   ctx.sql(
-    `SELECT tag AS name, count(*) FROM customers, unnest(tags) AS tag
+    `SELECT unnest(tags) AS name, count(*) FROM customers
      WHERE company_id = $companyId AND tags <> '{}'
-     GROUP BY tag ORDER BY count DESC, tag`,
+     GROUP BY 1 ORDER BY 2 DESC, 1`,
   );
 
 /** "vip" becomes "VIP" where that is in use, so that one filter finds both. */

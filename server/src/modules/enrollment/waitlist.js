@@ -11,11 +11,13 @@ import { filledInLink, INVITATION } from './notices.js';
 const INVITATION_DAYS = 7;
 
 const WAITING = `
-  SELECT id, postcode, city, state, zone_id, (
-    SELECT max(created_at) FROM notices
-    WHERE user_id = customers.user_id AND kind = $kind AND key IS NOT NULL
-  ) AS invited_at
+  SELECT id, postcode, city, state, zone_id, invited_at
   FROM customers
+  LEFT JOIN (
+    SELECT user_id, max(created_at) AS invited_at FROM notices
+    WHERE company_id = $companyId AND kind = $kind AND key IS NOT NULL
+    GROUP BY user_id
+  ) AS invitations USING (user_id)
   WHERE company_id = $companyId AND status = 'waitlist' AND erased_at IS NULL`;
 
 const CAN_INVITE = 'zone_id IS NOT NULL AND (invited_at > $lapsed) IS NOT TRUE';

@@ -53,6 +53,7 @@ const openShiftsRoute = (resource, { summary, where, present }) =>
         ...query,
         where: { ...where, endedAt: null },
         by: ['driverId'],
+        raw: true,
       });
 
       return { ...page, items: page.items.map(present) };

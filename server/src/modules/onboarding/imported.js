@@ -16,8 +16,8 @@ import { reachableAmong, SETUP_LINK, trackWelcomes } from './welcome.js';
 const IMPORTED = `(
   SELECT c.id, c.user_id AS "userId", c.name, c.sort_name AS "sortName",
     c.street_line AS "streetLine", c.email, c.phone, o.welcome_id AS "noticeId",
-    cards.id IS NOT NULL AS "hasCard",
-    CASE WHEN cards.id IS NOT NULL OR o.waivers -> 'card' IS NOT NULL THEN 'done'
+    cards.customer_id IS NOT NULL AS "hasCard",
+    CASE WHEN cards.customer_id IS NOT NULL OR o.waivers -> 'card' IS NOT NULL THEN 'done'
          WHEN o.welcome_id IS NULL THEN 'untold'
          ELSE 'waiting' END AS state
   FROM customers c

@@ -6,12 +6,19 @@ import { routeSettings } from './models.js';
 import { measureProgress } from './progress.js';
 import { stopOutlines } from './stops.js';
 
-export async function presentItineraries(ctx, itineraries) {
+const outlineOf = (stops) => ({
+  stopIds: idsOf(stops),
+  approximateCount: stops.filter((stop) => isApproximate(stop.pinSource))
+    .length,
+});
+
+async function presentOutlined(ctx, outlined) {
   const drivers = await Member.of(ctx).byIds(
-    itineraries.map(({ route }) => route.driverId),
+    outlined.map(({ route }) => route.driverId),
+    { raw: true },
   );
 
-  return itineraries.map(({ route, stops }) => ({
+  return outlined.map(({ route, outline }) => ({
     id: route.id,
     companyId: route.companyId,
     date: route.date,
@@ -19,9 +26,7 @@ export async function presentItineraries(ctx, itineraries) {
     driverName: drivers.get(route.driverId).name,
     truckName: route.truckName,
     status: route.status,
-    stopIds: idsOf(stops),
-    approximateCount: stops.filter((stop) => isApproximate(stop.pinSource))
-      .length,
+    ...outline,
     distanceM: route.distanceM,
     durationS: route.durationS,
     needsReoptimize: route.needsReoptimize,
@@ -30,16 +35,25 @@ export async function presentItineraries(ctx, itineraries) {
   }));
 }
 
+export const presentItineraries = (ctx, itineraries) =>
+  presentOutlined(
+    ctx,
+    itineraries.map(({ route, stops }) => ({
+      route,
+      outline: outlineOf(stops),
+    })),
+  );
+
 export async function presentItinerary(ctx, itinerary) {
   return (await presentItineraries(ctx, [itinerary]))[0];
 }
 
 export async function presentRoutes(ctx, routes) {
-  const stops = await stopOutlines(ctx, idsOf(routes));
+  const outlines = await stopOutlines(ctx, idsOf(routes));
 
-  return presentItineraries(
+  return presentOutlined(
     ctx,
-    routes.map((route) => ({ route, stops: stops.get(route.id) ?? [] })),
+    routes.map((route) => ({ route, outline: outlines.get(route.id) })),
   );
 }
 

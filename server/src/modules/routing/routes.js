@@ -49,6 +49,7 @@ export const routes = [
         by: ['date'],
         cursor,
         limit,
+        raw: true,
       });
 
       return { ...page, items: await presentRoutes(ctx, page.items) };

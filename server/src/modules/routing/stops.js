@@ -1,3 +1,5 @@
+import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
+
 const COLUMNS = `
   j.id, j.date, j.status, j.sequence, j.kind,
   j.route_id AS "routeId", j.driver_id AS "driverId",
@@ -12,37 +14,55 @@ const COLUMNS = `
   split_part(c.address_key, '|', 2) AS street,
   split_part(c.address_key, '|', 3) AS "houseNumber"`;
 
-const selectStops = (ctx, condition, values) =>
+const IN_SEQUENCE = 'j.sequence, j.id';
+
+const selectStops = (ctx, condition, values, order = IN_SEQUENCE) =>
   ctx.sql(
     `SELECT ${COLUMNS}
      FROM jobs j
      JOIN customers c ON c.id = j.customer_id
      LEFT JOIN zones z ON z.id = j.zone_id
      WHERE j.company_id = $companyId AND ${condition}
-     ORDER BY j.sequence, j.id`,
+     ORDER BY ${order}`,
     values,
   );
 
 export const stopsById = (ctx, ids) =>
   selectStops(ctx, 'j.id = ANY($ids)', { ids });
 
+/** In their index's order, so that rows arrive as they are found, with no sort. */
 export const stopsOnRoutes = (ctx, routeIds) =>
-  selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds });
-
-/** Only the `{id, pinSource}` of each route's stops, by route id, for lists. */
-export async function stopOutlines(ctx, routeIds) {
-  const rows = await ctx.sql(
-    `SELECT j.route_id AS id, json_agg(
-         json_build_object('id', j.id, 'pinSource', c.pin_source)
-         ORDER BY j.sequence, j.id
-       ) AS stops
-     FROM jobs j JOIN customers c ON c.id = j.customer_id
-     WHERE j.company_id = $companyId AND j.route_id = ANY($routeIds)
-     GROUP BY j.route_id`,
+  selectStops(
+    ctx,
+    'j.route_id = ANY($routeIds)',
     { routeIds },
+    `j.route_id, ${IN_SEQUENCE}`,
   );
 
-  return new Map(rows.map(({ id, stops }) => [id, stops]));
+/** Only `{stopIds, approximateCount}`, by route id, for lists. */
+export async function stopOutlines(ctx, routeIds) {
+  const rows = await ctx.sql(
+    `WITH approximate AS (
+       SELECT j.route_id AS id, count(*)
+       FROM jobs j
+       JOIN customers c ON c.company_id = $companyId AND c.id = j.customer_id
+       WHERE j.company_id = $companyId AND j.route_id = ANY($routeIds)
+         AND (c.pin_source IS NULL OR c.pin_source <> ALL($exact))
+       GROUP BY j.route_id
+     )
+     SELECT id,
+       to_json(ARRAY(
+         SELECT j.id FROM jobs j
+         WHERE j.company_id = $companyId AND j.route_id = routes.id
+         ORDER BY ${IN_SEQUENCE}
+       )) AS "stopIds",
+       coalesce(approximate.count, 0) AS "approximateCount"
+     FROM unnest($routeIds::uuid[]) AS routes (id)
+     LEFT JOIN approximate USING (id)`,
+    { routeIds, exact: EXACT_SOURCES },
+  );
+
+  return new Map(rows.map(({ id, ...outline }) => [id, outline]));
 }
 
 /** The visits still to be made on a date that no route has. */

@@ -4,7 +4,7 @@ import { userInfo } from 'node:os';
 
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
-import { QueryTypes, Sequelize } from 'sequelize';
+import { Sequelize } from 'sequelize';
 
 const DEADLOCK = '40P01';
 const TRANSACTION_TRIES = 3;
@@ -91,6 +91,13 @@ export function connectDatabase(url, log) {
 
   sidePool.on('error', reportLoss);
 
+  // Told that it is a SELECT, Sequelize would copy every row.
+  async function sql(text, bind) {
+    const [rows] = await sequelize.query(text, { bind });
+
+    return rows;
+  }
+
   async function transaction(work, triesLeft = TRANSACTION_TRIES) {
     if (scope.getStore()?.get('transaction')) return work();
 
@@ -114,8 +121,15 @@ export function connectDatabase(url, log) {
 
       return await work();
     } finally {
-      // Closing the connection frees the lock, whatever state it is in.
-      client.release(true);
+      const isBroken = await client
+        .query('SELECT pg_advisory_unlock_all()')
+        .then(() => false)
+        .catch(() => true);
+
+      if (!isBroken) client.off('error', reportLoss);
+
+      // A broken connection is closed, which frees the lock too.
+      client.release(isBroken);
     }
   }
 
@@ -125,8 +139,7 @@ export function connectDatabase(url, log) {
     sidePool,
     transaction,
     exclusively,
-    sql: (text, bind) =>
-      sequelize.query(text, { bind, type: QueryTypes.SELECT }),
+    sql,
 
     /** Fails every query in flight. Later ones open new connections. */
     dropConnections: () => sockets.forEach((socket) => socket.destroy()),
