@@ -5,7 +5,7 @@ import { TEAM } from '@curbloop/domain/roles';
 
 import { fieldError, t } from '#platform';
 
-import { requirePhotos } from '../media/index.js';
+import { releaseReplacedPhoto, requirePhotos } from '../media/index.js';
 import { geocode } from '../places/index.js';
 import { access } from './access.js';
 import { addMember } from './members.js';
@@ -82,6 +82,7 @@ async function placeDepot(ctx, { address, lat, lng }) {
 
 export async function changeCompany(ctx, { depot, ...changes }) {
   const { company } = ctx;
+  const { logoPath } = company;
 
   await requirePhotos(ctx, [changes.logoPath]);
 
@@ -94,6 +95,7 @@ export async function changeCompany(ctx, { depot, ...changes }) {
   const changed = company.changed() || [];
 
   await company.save();
+  await releaseReplacedPhoto(ctx, logoPath, company.logoPath);
   await ctx.emit('company.updated', { company, changed });
   await ctx.changed(['me'], { roles: TEAM });
 

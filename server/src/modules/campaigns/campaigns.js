@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 
 import { conflict, fieldError, t } from '#platform';
 
-import { requirePhotos } from '../media/index.js';
+import { releaseReplacedPhoto, requirePhotos } from '../media/index.js';
 import { checkStep, requireFilterRecords } from './checks.js';
 import { followSteps, startRuns, stopRuns } from './drips/runs.js';
 import { Campaign } from './models.js';
@@ -53,7 +53,7 @@ export async function createCampaign(ctx, input) {
 
 export async function changeCampaign(ctx, campaign, changes) {
   const wasLive = isLiveDrip(campaign);
-  const { steps, trigger } = campaign;
+  const { steps, trigger, design } = campaign;
 
   if (wasLive && changes.trigger && changes.trigger !== trigger) {
     throw conflict('running', t('Stop the campaign to change what starts it'));
@@ -65,6 +65,12 @@ export async function changeCampaign(ctx, campaign, changes) {
     steps: identifySteps(changes.steps ?? steps, steps, newId),
   });
   requireSteps(campaign);
+
+  await releaseReplacedPhoto(
+    ctx,
+    design?.photoPath,
+    campaign.design?.photoPath,
+  );
 
   const isLive = isLiveDrip(campaign);
 
@@ -83,5 +89,6 @@ export async function deleteCampaign(ctx, campaign) {
   }
 
   await campaign.destroy();
+  await releaseReplacedPhoto(ctx, campaign.design?.photoPath, null);
   await ctx.changed(['campaigns']);
 }

@@ -3,7 +3,7 @@ import { isServed } from '@curbloop/domain/customers';
 import { fieldError, t } from '#platform';
 
 import { updateCustomerLogins } from '../accounts/index.js';
-import { requirePhotos } from '../media/index.js';
+import { releaseReplacedPhoto, requirePhotos } from '../media/index.js';
 import { readdressTexts } from '../notifications/index.js';
 import { geocode } from '../places/index.js';
 import { refuseIfErased } from './access.js';
@@ -64,6 +64,11 @@ async function save(ctx, customer, { zone, smsConsent }) {
 
   await customer.set(searchColumns(customer)).save();
   await recordActivity(ctx, describeChanges(customer, before, zone));
+  await releaseReplacedPhoto(
+    ctx,
+    previous.placementPhotoPath,
+    customer.placementPhotoPath,
+  );
 
   if (changed.includes('phone')) await readdressTexts(ctx, customer);
 

@@ -3,7 +3,12 @@ import { routes } from './routes.js';
 
 export { photoLink, presentPhoto } from './links.js';
 export { requirePhotos, storePhoto } from './photos.js';
-export { releasePhoto, removePhotos, removeUploadsOf } from './removal.js';
+export {
+  releasePhoto,
+  releaseReplacedPhoto,
+  removePhotos,
+  removeUploadsOf,
+} from './removal.js';
 
 export const mediaModule = {
   name: 'media',

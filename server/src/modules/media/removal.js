@@ -39,6 +39,11 @@ export async function removeUploadsOf(ctx, uploaderId) {
 export const releasePhoto = (ctx, path) =>
   ctx.enqueue('remove-unused-photo', { path });
 
+/** The same for the photo that an edit takes off a record, if it does. */
+export async function releaseReplacedPhoto(ctx, oldPath, newPath) {
+  if (oldPath && oldPath !== newPath) await releasePhoto(ctx, oldPath);
+}
+
 export async function removeUnusedPhoto(ctx, { path }) {
   const uses = await ctx.sql(USES, { path });
 
