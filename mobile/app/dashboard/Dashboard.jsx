@@ -10,7 +10,7 @@ import {
   ZoneRevenueCard,
 } from '../../components/dashboard';
 import { Grid, QueryState, Screen, Skeleton, Stack } from '../../components/ui';
-import { useDashboard } from '../../hooks/dashboard';
+import { useDashboard, useHeldUp } from '../../hooks/dashboard';
 import { useFormat, useMe, useToday } from '../../hooks/data';
 import { useLayout } from '../../hooks/ui';
 import { OwnerGuide } from '../onboarding/OwnerGuide';
@@ -20,6 +20,7 @@ const TWO_COLUMNS_FROM = 1200;
 function Figures({ dashboard, onOpen }) {
   const isOwner = useMe().role === 'owner';
   const sideBySide = useLayout().width >= TWO_COLUMNS_FROM;
+  const heldUp = useHeldUp();
 
   return (
     <>
@@ -39,7 +40,11 @@ function Figures({ dashboard, onOpen }) {
           />
         </Stack>
         <Stack flex={sideBySide && 2}>
-          <AttentionCard attention={dashboard.attention} onOpen={onOpen} />
+          <AttentionCard
+            attention={dashboard.attention}
+            heldUp={heldUp}
+            onOpen={onOpen}
+          />
         </Stack>
       </Stack>
 

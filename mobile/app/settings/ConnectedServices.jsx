@@ -2,11 +2,13 @@ import { msg } from '@curbloop/domain/language';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListRow, Menu, Pill, Row, Screen } from '../../components/ui';
+import { useHeldUp } from '../../hooks/dashboard';
 import { useMe } from '../../hooks/data';
 
 const SERVICES = [
   {
     key: 'billing',
+    carries: 'charges',
     icon: 'credit-card-outline',
     title: msg('Card payments'),
     on: msg('Customers keep a card on file, and it is charged for you.'),
@@ -16,6 +18,7 @@ const SERVICES = [
   },
   {
     key: 'email',
+    carries: 'emails',
     icon: 'email-outline',
     title: msg('Email'),
     on: msg('Invites, sign-in codes, invoices and notices go by email.'),
@@ -23,6 +26,7 @@ const SERVICES = [
   },
   {
     key: 'sms',
+    carries: 'texts',
     icon: 'message-text-outline',
     title: msg('Text messages'),
     on: msg('Customers who agreed get reminders and replies by text.'),
@@ -37,16 +41,37 @@ const SERVICES = [
   },
 ];
 
+function describeState({ on, off }, { isOn, waiting, t }) {
+  if (!isOn) {
+    return { tone: 'warning', label: t('Not connected'), hint: t(off) };
+  }
+
+  if (waiting) {
+    return {
+      tone: 'error',
+      label: t('Interrupted'),
+      hint: t('{{waiting}}. We keep trying, and nothing is lost.', { waiting }),
+    };
+  }
+
+  return { tone: 'success', label: t('Connected'), hint: t(on) };
+}
+
 export function ConnectedServices() {
   const { t } = useTranslation();
   const { services } = useMe();
+  const heldUp = useHeldUp();
 
   return (
     <Screen title={t('Connected services')}>
       <Menu>
-        {SERVICES.map(({ key, icon, title, on, off }) => {
-          const isOn = services[key];
-          const tone = isOn ? 'success' : 'warning';
+        {SERVICES.map((service) => {
+          const { key, carries, icon, title } = service;
+          const { tone, label, hint } = describeState(service, {
+            isOn: services[key],
+            waiting: heldUp[carries],
+            t,
+          });
 
           return (
             <ListRow
@@ -54,14 +79,11 @@ export function ConnectedServices() {
               icon={icon}
               tone={tone}
               title={t(title)}
-              hint={t(isOn ? on : off)}
+              hint={hint}
               lines={4}
             >
               <Row>
-                <Pill
-                  tone={tone}
-                  label={isOn ? t('Connected') : t('Not connected')}
-                />
+                <Pill tone={tone} label={label} />
               </Row>
             </ListRow>
           );

@@ -2,24 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
 import { ListRow, Menu } from '../ui';
-import { describeAttention } from './attentionRows';
+import { describeAttention, describeOutages } from './attentionRows';
 import { FigureCard } from './FigureCard';
 import { NothingYet } from './NothingYet';
 
-export function AttentionCard({ attention, onOpen }) {
+export function AttentionCard({ attention, heldUp, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const rows = describeAttention(attention, { t, format });
+  const rows = [
+    ...describeOutages(heldUp, t),
+    ...describeAttention(attention, { t, format }),
+  ];
 
   return (
     <FigureCard title={t('Needs attention')}>
       <Menu plain>
         {rows.map(({ list, ...row }) => (
-          <ListRow
-            key={JSON.stringify(list)}
-            {...row}
-            onPress={() => onOpen(...list)}
-          />
+          <ListRow key={row.hint} {...row} onPress={() => onOpen(...list)} />
         ))}
       </Menu>
 

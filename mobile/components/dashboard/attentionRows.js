@@ -1,3 +1,28 @@
+/** A row for each service that is down. `heldUp` comes from `useHeldUp`. */
+export const describeOutages = (heldUp, t) =>
+  [
+    {
+      icon: 'credit-card-clock-outline',
+      title: heldUp.charges,
+      hint: t('Card payments are interrupted'),
+      list: ['Billing', { status: 'unpaid' }],
+    },
+    {
+      icon: 'email-sync-outline',
+      title: heldUp.emails,
+      hint: t('Email is interrupted'),
+      list: ['Undelivered'],
+    },
+    {
+      icon: 'message-text-clock-outline',
+      title: heldUp.texts,
+      hint: t('Texting is interrupted'),
+      list: ['Undelivered'],
+    },
+  ]
+    .filter(({ title }) => title)
+    .map((row) => ({ ...row, tone: 'error' }));
+
 /** What needs attention in words, most urgent first, less what is at zero. */
 export function describeAttention(attention, { t, format }) {
   const row = (count, describe) => count > 0 && describe(count);

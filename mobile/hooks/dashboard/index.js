@@ -1,2 +1,3 @@
 export { useCompanyExport } from './useCompanyExport';
 export { useDashboard } from './useDashboard';
+export { useHeldUp } from './useHeldUp';

@@ -46,6 +46,7 @@ export {
   startCardSetup,
 } from './payments/card-setups.js';
 export { cardsOf } from './payments/cards.js';
+export { countHeldUpCharges } from './payments/held-up.js';
 export { presentCard } from './presenters.js';
 export { exportBalances } from './reports/exports.js';
 export { totalInvoices } from './reports/invoice-totals.js';

@@ -9,7 +9,11 @@ import { wakeDueLanes, workLane } from './sending.js';
 
 export { alertUsers, markNoticesRead, withdrawAlerts } from './alerts.js';
 export { consentsOf, recordConsents } from './consents.js';
-export { countFailedDeliveries, dismissFailures } from './failures.js';
+export {
+  countFailedDeliveries,
+  countHeldUp,
+  dismissFailures,
+} from './failures.js';
 export { Delivery, Notice } from './models.js';
 export { notifyCustomers, withdrawNotices } from './notices.js';
 export {

@@ -4,6 +4,7 @@ import { route } from '#platform';
 
 import { readDashboard } from './dashboard/read.js';
 import { exportCompany } from './export/archive.js';
+import { readHeldUp } from './held-up.js';
 
 const EXPORTS = { name: 'company-exports', points: 10, seconds: 3600 };
 
@@ -13,6 +14,13 @@ export const routes = [
     roles: OFFICE,
 
     handle: (ctx) => readDashboard(ctx),
+  }),
+
+  route('GET /companies/:companyId/held-up', {
+    summary: 'Count the charges, emails and texts that wait out an outage',
+    roles: OFFICE,
+
+    handle: (ctx) => readHeldUp(ctx),
   }),
 
   route('GET /companies/:companyId/export', {
