@@ -4,6 +4,7 @@ afterEach(wipeApp);
 
 // Jest loads the app afresh for each test file, so all suites share this one.
 describe('screens', () => void require('./suites/screens'));
+describe('outages', () => void require('./suites/outages'));
 describe('session', () => void require('./suites/session'));
 describe('outbox', () => void require('./suites/outbox'));
 describe('shift', () => void require('./suites/shift'));
