@@ -19,13 +19,23 @@ const PRECOMPILED = [
   '/expo/virtual/streams',
 ];
 
-const swc = [
+/** React Native's Flow, less the mocks and views that Babel's plugins rewrite. */
+const PLAIN_FLOW =
+  '/node_modules/@?react-native/(?!jest-preset|.*NativeComponent).*\\.js$';
+
+const FLOW = { syntax: 'flow', all: true, enums: true, components: true };
+
+const swc = (parser = { syntax: 'ecmascript' }) => [
   '@swc/jest',
   {
     jsc: {
       target: 'es2022',
-      parser: { syntax: 'ecmascript', jsx: true },
-      transform: { react: { runtime: 'automatic', development: true } },
+      parser: { ...parser, jsx: true },
+      transform: {
+        // A class field that only declares a type must not be set.
+        useDefineForClassFields: parser !== FLOW,
+        react: { runtime: 'automatic', development: true },
+      },
     },
   },
 ];
@@ -47,8 +57,9 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.js'],
   transform: {
-    '^(?!.*/node_modules/).*\\.jsx?$': swc,
-    [`/node_modules/(${NEEDS_SWC.join('|')}).*\\.js$`]: swc,
+    '^(?!.*/node_modules/).*\\.jsx?$': swc(),
+    [`/node_modules/(${NEEDS_SWC.join('|')}).*\\.js$`]: swc(),
+    [PLAIN_FLOW]: swc(FLOW),
     '\\.[jt]sx?$': babel(platform),
   },
   transformIgnorePatterns: [

@@ -5,6 +5,12 @@ import { format } from 'node:util';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React takes a stack for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
+// The preset's mock would record every one of React's looks at the clock.
+performance.now = Date.now;
+
 // The cache's minutes-long timers must not keep the test process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (run, ms) => timers.setTimeout(run, ms).unref(),
