@@ -62,14 +62,14 @@ export async function createDevServer({
     ...standIns,
 
     /** Gives its address. The app comes from `BUNDLER_URL`, or else the build. */
-    async listen({ port = 0, host } = {}) {
+    async listen({ port = 0, ...options } = {}) {
       const { BUNDLER_URL } = process.env;
       const pages = [
         createDevRoutes({ server, ...standIns }),
         BUNDLER_URL ? proxyToBundler(BUNDLER_URL) : serveWebApp(),
       ];
 
-      const httpServer = await server.listen({ port, host, pages });
+      const httpServer = await server.listen({ ...options, port, pages });
 
       settings.appUrl =
         appUrl ?? `http://localhost:${httpServer.address().port}`;

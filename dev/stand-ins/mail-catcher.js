@@ -38,6 +38,7 @@ export async function startMailCatcher() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
 
     onRcptTo({ address }, _session, answer) {

@@ -58,7 +58,7 @@ export async function createServer(services) {
     ctx,
 
     /** Starts answering, with `pages` after the API, and starts due work. */
-    async listen({ port, host, pages = [] }) {
+    async listen({ port, host, pages = [], sweepsOnTimer = true }) {
       httpServer = createHttpServer(createApp({ ctx, routes, access, pages }));
 
       realtime.attach(httpServer, (token) => access.authenticate(ctx, token));
@@ -67,7 +67,8 @@ export async function createServer(services) {
       await once(httpServer.listen(port, host), 'listening');
 
       queue.startWorkers((id) => (id ? access.enter(ctx, id) : ctx));
-      sweeper.start();
+
+      if (sweepsOnTimer) sweeper.start();
 
       return httpServer;
     },

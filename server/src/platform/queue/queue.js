@@ -101,7 +101,11 @@ export function createQueue({ database, signals, modules, log }) {
 
     /** Resolves once no job is due or running, in any process. */
     async drain() {
-      while (await hasDueJobs()) await pause(10);
+      while (await hasDueJobs()) {
+        const rests = [...workers.values()].map((worker) => worker.rest());
+
+        await Promise.all([pause(10), ...rests]);
+      }
     },
 
     async stop() {

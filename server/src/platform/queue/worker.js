@@ -66,6 +66,13 @@ export function startWorker({ boss, name, concurrency, run, log }) {
   return {
     wake,
 
+    /** Resolves once it has run all the jobs that it has found. */
+    async rest() {
+      while (fetching || running.size > 0) {
+        await Promise.all([fetching, ...running]);
+      }
+    },
+
     async stop() {
       stopped = true;
       clearInterval(poll);
