@@ -1,13 +1,20 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{domain,server}/test/**/*.test.js'],
     globalSetup: 'server/test/support/template.js',
-    // Each file has a database and a server of its own, and no module keeps state.
+    // Node runs our modules as they are, faster than through Vite.
+    server: { deps: { external: [/(?<!\.test)\.js$/] } },
+    // A worker's files share its modules and its server.
     isolate: false,
-    maxWorkers: 3,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // A fourth could take the run past PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    teardownTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

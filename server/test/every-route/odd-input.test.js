@@ -19,7 +19,7 @@ const MALFORMED_BODIES = [
   '{"cut off',
   '[1, 2]',
   `{"a":"${'x'.repeat(2_200_000)}"}`,
-];
+].map((text) => Buffer.from(text));
 
 let demo;
 let clients;
@@ -71,7 +71,10 @@ it.each(routes)('$address takes odd input calmly', async (route) => {
   }
 
   for (const body of route.body ? MALFORMED_BODIES : []) {
-    expectRefusal(await sendRaw(client, request, body), body.slice(0, 20));
+    expectRefusal(
+      await sendRaw(client, request, body),
+      body.toString('utf8', 0, 20),
+    );
   }
 
   for (const field of fields) {

@@ -25,6 +25,7 @@ const TEXT_BY_FORMAT = {
 /** A small demo company, so that every kind of record exists. */
 export async function startDemo() {
   const server = await startTestServer({
+    sweepsOnTimer: false,
     beforeListening: (unstarted) =>
       bringDemoUpToDate(unstarted, { customers: 100, historyDays: 60 }),
   });

@@ -6,11 +6,12 @@ import {
   withLiveMessage,
 } from '@curbloop/domain/messaging/transcript';
 import { io } from 'socket.io-client';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createClient } from '../support/client.js';
 import { hire, signUp } from '../support/people.js';
 import { startTestServer } from '../support/test-server.js';
+import { stopSharedServer } from '../support/use-server.js';
 import { say, textsOf, threadNamed } from './crew.js';
 import { forkServer } from './fork-server.js';
 
@@ -98,6 +99,8 @@ const dropDatabaseConnections = (server) =>
          AND backend_type = 'client backend'`,
     ),
   );
+
+beforeAll(stopSharedServer);
 
 it(
   'gives a reconnecting reader 1,000 messages once and in order, through dropped database connections',

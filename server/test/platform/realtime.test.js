@@ -65,9 +65,10 @@ it('makes apps reconnect after it may have missed events', async () => {
   const socket = await connectSocket(server, await signUp(server));
   const dropped = nextEvent(socket, 'disconnect');
 
+  // The listening connection's last query is its LISTEN, or a later ping.
   await server.ctx.database.sql(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND query LIKE 'LISTEN%'`,
+     WHERE datname = current_database() AND query ~ '^(LISTEN .+|SELECT)$'`,
   );
 
   expect(await dropped).toBe('transport close');

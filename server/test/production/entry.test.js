@@ -18,6 +18,7 @@ import {
 import { createDatabase } from '../support/databases.js';
 import { PASSWORD } from '../support/people.js';
 import { connectSocket } from '../support/sockets.js';
+import { stopSharedServer } from '../support/use-server.js';
 import { runScript } from './support/processes.js';
 import { startWebProxy } from './support/proxies.js';
 import { copyRelease, PROJECT } from './support/release.js';
@@ -44,6 +45,8 @@ const emailTo = (address, subject) =>
       ),
     { timeout: 30_000 },
   );
+
+beforeAll(stopSharedServer);
 
 beforeAll(async () => {
   [release, database, mail] = await Promise.all([

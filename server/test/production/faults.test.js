@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { giveCard } from '../support/cards.js';
 import { createClient, fileForm } from '../support/client.js';
 import { addCustomer, makePhoto, openCompany } from '../support/company.js';
+import { stopSharedServer } from '../support/use-server.js';
 import { startCluster } from './support/cluster.js';
 
 const TUESDAY = '2027-01-12';
@@ -24,6 +25,8 @@ let turn = 0;
 
 /** The owner, who also drives, on each process in turn as behind a proxy. */
 const api = () => createClient(cluster.servers[(turn += 1) % 2].url, owner);
+
+beforeAll(stopSharedServer);
 
 beforeAll(async () => {
   cluster = await startCluster();

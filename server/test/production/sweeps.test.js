@@ -1,5 +1,10 @@
 import { createSweeper } from '@curbloop/server/platform/sweeps';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+
+import { stopSharedServer } from '../support/use-server.js';
+
+// Its timers would be faked too.
+beforeAll(stopSharedServer);
 
 it("sweeps the other companies while one's sweep is stuck", async () => {
   const swept = [];

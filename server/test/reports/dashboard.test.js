@@ -12,7 +12,7 @@ let company;
 let dashboard;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ sweepsOnTimer: false });
   company = await runSmallCompany(server);
   dashboard = await company.owner.get('C/dashboard');
 });

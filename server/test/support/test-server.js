@@ -14,11 +14,19 @@ export const TIME_ZONE = 'America/New_York';
 /** Every test starts at 10 in the morning on Friday, January 8. */
 const START = '2027-01-08 10:00';
 
+const FORGET_ALL = `
+  DELETE FROM pgboss.job; DELETE FROM companies; DELETE FROM emailed_codes;
+  DELETE FROM rate_limits; DELETE FROM answers; DELETE FROM dev.store`;
+
 const toInstant = (wallTime, timeZone = TIME_ZONE) =>
   instantAt(...wallTime.split(' '), timeZone);
 
 /** The real server on a database of its own, with the stand-ins at hand. */
-export async function startTestServer({ beforeListening, ...options } = {}) {
+export async function startTestServer({
+  beforeListening,
+  sweepsOnTimer,
+  ...options
+} = {}) {
   const database = await createDatabase();
   const filesDir = await mkdtemp(join(tmpdir(), 'curbloop-'));
   const loggedErrors = [];
@@ -39,7 +47,7 @@ export async function startTestServer({ beforeListening, ...options } = {}) {
 
   await beforeListening?.(server);
 
-  const url = await server.listen();
+  const url = await server.listen({ sweepsOnTimer });
 
   await server.runDueWork();
 
@@ -87,10 +95,9 @@ export async function startTestServer({ beforeListening, ...options } = {}) {
 
       await ctx.database.exclusively('sweeps', async () => {
         await server.finishJobs();
-        await ctx.database.sidePool.query(
-          `DELETE FROM pgboss.job; DELETE FROM companies;
-           DELETE FROM rate_limits; DELETE FROM answers; DELETE FROM dev.store`,
-        );
+
+        // A transaction tries again if it deadlocks with a last request.
+        await ctx.transaction(() => ctx.database.sequelize.query(FORGET_ALL));
       });
 
       for (const sent of [mail.emails, notifier.texts, notifier.pushes]) {

@@ -1,16 +1,46 @@
-import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { startTestServer } from './test-server.js';
 
+let running;
+
+/** Frees its connections and timers. The next file to need one starts it. */
+export async function stopSharedServer() {
+  const last = running;
+
+  running = null;
+
+  await last?.close();
+}
+
+const inWorker = test.extend({
+  startSharedServer: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest requires a pattern.
+    async ({}, use) => {
+      // Only `travelTo` sweeps, so none lands in the middle of a test.
+      await use(async (options) => {
+        running ??= await startTestServer({ ...options, sweepsOnTimer: false });
+      });
+      await stopSharedServer();
+    },
+    { scope: 'worker' },
+  ],
+});
+
 /**
- * One server for a file of tests, emptied after each. A test fails where the
- * server logged an error that the test didn't take with `takeErrors()`.
+ * The worker's server, emptied after each test. With options, the file gets a
+ * new one. A test fails where the server logged an error that the test didn't
+ * take with `takeErrors()`.
  */
 export function useServer(options) {
   const server = {};
 
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer(options));
+  inWorker.beforeAll(async ({ startSharedServer }) => {
+    if (options) await stopSharedServer();
+
+    await startSharedServer(options);
+
+    Object.assign(server, running);
   });
 
   afterEach(async () => {
@@ -19,7 +49,7 @@ export function useServer(options) {
     expect(server.takeErrors()).toEqual([]);
   });
 
-  afterAll(() => server.close?.());
+  if (options) afterAll(stopSharedServer);
 
   return server;
 }
