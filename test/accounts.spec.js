@@ -16,6 +16,8 @@ const type = (scope, name, text) =>
 const expectScreen = (page, title) =>
   expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
 
+test.use({ serviceWorkers: 'allow' });
+
 test('an owner creates a company, invites a driver and removes them', async ({
   page,
   browser,

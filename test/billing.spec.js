@@ -21,6 +21,9 @@ async function typeCard(page, number) {
   await button(page, 'Save card').click();
 }
 
+// The card page and downloads must get past the service worker.
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance check 8: a declined card fails the invoice and schedules a retry', async ({
   server,
   open,

@@ -38,7 +38,7 @@ test('acceptance check 5: a stop completed offline outlives a restart and reache
 
   const [office, phone] = await Promise.all([
     open(owner, `/jobs/${stops[0].id}`),
-    open(driver, '/today', { ...PHONE, serviceWorkers: 'block' }),
+    open(driver, '/today', PHONE),
   ]);
 
   await button(phone, 'Start').click();

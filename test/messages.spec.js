@@ -126,7 +126,7 @@ test("a customer's words outlive a failed photo, and the office answers by text"
   const { customer } = await addCorrespondent(server, company);
   const [office, portal] = await Promise.all([
     open(company.owner, '/messages?filter=needsReply'),
-    open(customer, '/messages', { serviceWorkers: 'block' }),
+    open(customer, '/messages'),
   ]);
 
   await portal.route('**/media', (upload) =>

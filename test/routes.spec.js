@@ -56,7 +56,7 @@ test('with optimizing down, stops are still dragged, reordered by menu and moved
 
   const stored = async () => streetsOf((await day()).routes[0]);
   const [a, b, c] = await stored();
-  const page = await open(owner, PATH, { serviceWorkers: 'block' });
+  const page = await open(owner, PATH);
 
   await page.route('**/optimize', (request) =>
     request.fulfill({ status: 503 }),

@@ -11,7 +11,7 @@ export const PHONE = { viewport: { width: 390, height: 844 } };
 export const test = base.extend({
   workerServer: [
     async ({ browserName: _browserName }, use) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ sweepsOnTimer: false });
 
       await use(server);
       await server.close();
@@ -61,7 +61,11 @@ export const test = base.extend({
 });
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // Otherwise it opens a second page, for frames from other sites.
+    .setLegacyMode()
+    .analyze();
 
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual(
     [],
