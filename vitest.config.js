@@ -11,7 +11,7 @@ export default defineConfig({
     // A worker's files share its modules and its server.
     isolate: false,
     // A fourth could take the run past PostgreSQL's default 100 connections.
-    maxWorkers: Math.min(3, availableParallelism()),
+    maxWorkers: Math.min(3, availableParallelism() + 1),
     testTimeout: 120_000,
     hookTimeout: 120_000,
     teardownTimeout: 60_000,
