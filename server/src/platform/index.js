@@ -1,4 +1,5 @@
 export { streamCsv, toCsv } from './csv.js';
+export { columnsOf } from './database/company-rows.js';
 export { defineSettings } from './database/company-settings.js';
 export { throughOutage } from './database/outages.js';
 export { decodeCursor, likePattern, toPage } from './database/paging.js';

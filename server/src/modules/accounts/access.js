@@ -1,4 +1,4 @@
-import { notFound, t, unauthorized } from '#platform';
+import { columnsOf, notFound, t, unauthorized } from '#platform';
 
 import { Company, Device } from './models.js';
 
@@ -7,11 +7,15 @@ async function enter(ctx, companyId) {
 }
 
 // Read on every request, so that removing someone takes effect at once.
-const ACTOR = `
-  SELECT devices.id AS "deviceId", devices.used_generation AS "usedGeneration",
-         logins.id AS "userId", logins.role, logins.name,
-         logins.customer_id AS "customerId", members.id AS "memberId"
+const callerSql = (companyColumns) => `
+  SELECT company.*, devices.used_generation AS "usedGeneration",
+    json_build_object(
+      'deviceId', devices.id, 'userId', logins.id, 'role', logins.role,
+      'name', logins.name, 'customerId', logins.customer_id, 'memberId', members.id
+    ) AS actor
   FROM devices
+  JOIN (SELECT ${companyColumns} FROM companies) AS company
+    ON company.id = devices.company_id
   JOIN logins ON logins.id = devices.user_id AND logins.active
   LEFT JOIN members ON members.user_id = logins.id
   WHERE devices.company_id = $companyId AND devices.id = $deviceId`;
@@ -22,14 +26,19 @@ async function authenticate(rootCtx, token) {
   if (!claims) throw unauthorized();
 
   const { companyId, deviceId, generation } = claims;
-  const [ctx, [found]] = await Promise.all([
-    enter(rootCtx, companyId),
-    rootCtx.database.sql(ACTOR, { companyId, deviceId }),
-  ]);
+  const companies = Company.of(rootCtx);
+  const [found] = await rootCtx.database.sql(callerSql(columnsOf(companies)), {
+    companyId,
+    deviceId,
+  });
 
   if (!found) throw unauthorized();
 
-  const { usedGeneration, ...actor } = found;
+  const { usedGeneration, actor, ...company } = found;
+  const ctx = rootCtx.for(
+    companies.build(company, { raw: true, isNewRecord: false }),
+    actor,
+  );
 
   if (generation > usedGeneration) {
     await Device.of(ctx).update(
@@ -38,7 +47,7 @@ async function authenticate(rootCtx, token) {
     );
   }
 
-  return ctx.for(ctx.company, actor);
+  return ctx;
 }
 
 async function visit(ctx, slug) {

@@ -4,6 +4,12 @@ import { v7 as newId } from 'uuid';
 import { notFound } from '../errors.js';
 import { decodeCursor, toPage } from './paging.js';
 
+/** A model's columns under their attributes' names, for a SELECT or RETURNING. */
+export const columnsOf = (model) =>
+  Object.values(model.getAttributes())
+    .map(({ field, fieldName }) => `"${field}" AS "${fieldName}"`)
+    .join(', ');
+
 /**
  * One company's rows of a table. This is the one place that scopes queries:
  * Sequelize's own scopes and hooks can be overridden, or miss some methods.
@@ -174,15 +180,12 @@ export class CompanyRows {
     );
 
     const columns = given.map(({ field }) => `"${field}"`);
-    const returned = attributes.map(
-      ({ field, fieldName }) => `"${field}" AS "${fieldName}"`,
-    );
     const records = rows.map((row) => toRecord(row, given));
 
     const saved = await sequelize.query(
       `INSERT INTO ${tableName} (${columns})
        SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $1)
-       ${onConflict} RETURNING ${returned}`,
+       ${onConflict} RETURNING ${columnsOf(this.#model)}`,
       { bind: [JSON.stringify(records)], type: QueryTypes.SELECT },
     );
 
