@@ -19,6 +19,9 @@ CREATE TABLE routes (
 
 CREATE INDEX routes_by_date ON routes (company_id, date, id);
 
+ALTER TABLE jobs
+  ADD FOREIGN KEY (company_id, route_id) REFERENCES routes (company_id, id);
+
 -- A day that the office or the evening run has planned. Where the office chose
 -- who drives, driver_ids keeps the choice.
 CREATE TABLE planned_days (

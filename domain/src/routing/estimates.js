@@ -16,6 +16,31 @@ const MAIN_ROAD_M_PER_S = 18;
 const SECONDS_PER_STOP = 120;
 const SECONDS_PER_BIN = 60;
 
+// A ZIP code's homes are visited street by street in alphabetical order. These
+// are the usual straight lines between them, measured on real addresses.
+const ALONG_A_STREET_M = 250;
+const ACROSS_A_POSTCODE_M = 1500;
+
+/** A home with no pin, or one that only says which ZIP code it is in. */
+const isUnplaced = (place) => [null, 'postcode'].includes(place?.pinSource);
+
+/** Pins that coincide for want of better ones still have a drive between them. */
+function shortestLikelyM(from, to) {
+  if (!isUnplaced(from) && !isUnplaced(to)) return 0;
+
+  return from?.street && from.street === to?.street
+    ? ALONG_A_STREET_M
+    : ACROSS_A_POSTCODE_M;
+}
+
+/** The straight-line metres from each place to the next. */
+const legsBetween = (places) =>
+  legsTo(places)
+    .slice(1)
+    .map((metres, index) =>
+      Math.max(metres, shortestLikelyM(places[index], places[index + 1])),
+    );
+
 function drivingSeconds(straightM) {
   const roadM = straightM * ROAD_FACTOR;
   const slowM = Math.min(roadM, SIDE_STREET_M);
@@ -30,7 +55,7 @@ const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
 /** The whole route, from the depot and back, cleaning included. */
 export function estimateRoute({ depot, stops }) {
-  const legs = legsTo([depot, ...stops, depot]);
+  const legs = legsBetween([depot, ...stops, depot]);
 
   return {
     distanceM: Math.round(total(legs) * ROAD_FACTOR),
@@ -46,7 +71,7 @@ export function estimateRoute({ depot, stops }) {
  */
 export function estimateArrivals({ depot, stops }, leavesAt) {
   const left = stops.filter((stop) => !isFinished(stop));
-  const legs = legsTo([latestStop(stops) ?? depot, ...left, depot]).slice(1);
+  const legs = legsBetween([latestStop(stops) ?? depot, ...left, depot]);
   const after = (seconds) =>
     new Date(leavesAt.getTime() + Math.round(seconds) * 1000);
 

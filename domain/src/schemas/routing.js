@@ -18,6 +18,14 @@ export const routeQuery = listQuery({
 
 export const dayQuery = z.object({ date });
 
+/** The ids are separated by commas. */
+export const stopsQuery = z.object({
+  jobIds: z
+    .string(NO_STOP)
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(id).max(MAX_STOPS, TOO_MANY)),
+});
+
 export const autoAssignInput = z.object({
   date,
   driverIds: z

@@ -40,7 +40,7 @@ export function Fleet({ route, navigation }) {
   const { isWide } = useLayout();
   const { callPhone } = useLinks();
   const { memberId } = useMe();
-  const { trucks, depot, query, refetch } = useFleet();
+  const { routes, trucks, depot, query, refetch } = useFleet();
   const dots = useAddressDots();
 
   const selectedId = trucks.find(({ id }) => id === route.params?.driverId)?.id;
@@ -72,6 +72,7 @@ export function Fleet({ route, navigation }) {
 
   const map = (
     <FleetMap
+      routes={routes}
       trucks={trucks}
       depot={depot}
       dots={dots}

@@ -1,10 +1,9 @@
-import { isApproximate } from '@curbloop/domain/places/pins';
-import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
+import { idsOf } from '@curbloop/domain/routing/stops';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MapView } from '../../components/map';
+import { MapView, stopMarker } from '../../components/map';
 import { StopRow } from '../../components/routes';
 import {
   Card,
@@ -14,27 +13,22 @@ import {
   useBottomClearance,
 } from '../../components/ui';
 import { useAddressDots } from '../../hooks/places';
+import { useFullStop } from '../../hooks/routes';
 import { space } from '../../styles';
 
 const ZOOM_BUTTONS_WIDTH = 64;
 
 function markersOf(groups, openId, picked) {
-  return groups.flatMap(({ id, isRoute, color, stops }) =>
-    stops.map((stop, index) => {
-      const isPicked = picked?.includes(stop);
+  const ticked = new Set(picked);
 
-      return {
-        id: stop.id,
-        lat: stop.lat,
-        lng: stop.lng,
-        label: stop.streetLine,
+  return groups.flatMap(({ id, isRoute, color, stops }) =>
+    stops.map((stop, index) =>
+      stopMarker(stop, {
         color,
         number: isRoute && id === openId && !picked ? index + 1 : undefined,
-        icon: isPicked ? 'check-bold' : undefined,
-        isDone: isFinished(stop),
-        isApproximate: isApproximate(stop.pinSource),
-      };
-    }),
+        icon: ticked.has(stop) ? 'check-bold' : undefined,
+      }),
+    ),
   );
 }
 
@@ -61,6 +55,7 @@ export function DayMap({ day, board, showsTrucks }) {
   );
   const lines = useMemo(() => linesOf(groups, openId), [groups, openId]);
   const focused = board.locate(focusId);
+  const focusedStop = useFullStop(focused?.stop);
 
   return (
     <Stack flex style={{ marginBottom }}>
@@ -94,7 +89,7 @@ export function DayMap({ day, board, showsTrucks }) {
         {focused && (
           <Card padded={false} style={styles.callout}>
             <StopRow
-              stop={focused.stop}
+              stop={focusedStop}
               number={focused.group.isRoute ? focused.number : undefined}
               color={focused.group.color}
               after={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DragHandle, SortableStops, StopRow } from '../../components/routes';
 import { Button, Checkbox } from '../../components/ui';
-import { useReorder } from '../../hooks/routes';
+import { useFullStops, useReorder } from '../../hooks/routes';
 
 /** Rows that can be dragged are slow to mount, so a long route comes in pages. */
 const PAGE = 50;
@@ -67,12 +67,13 @@ export function StopList({ group, board, scrollRef }) {
     stops,
     pages * PAGE || (isPicking ? PAGE : previewLength(stops, board.groups)),
   );
+  const { inFull } = useFullStops(isRoute ? stops : shown);
   const numberOf = ({ id }) => stops.findIndex((stop) => stop.id === id) + 1;
 
   const renderStop = (stop) => (
     <ListedStop
       key={stop.id}
-      stop={stop}
+      stop={inFull(stop)}
       groupId={group.id}
       number={isRoute ? numberOf(stop) : undefined}
       color={group.color}

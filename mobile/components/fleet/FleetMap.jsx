@@ -1,11 +1,10 @@
-import { isApproximate } from '@curbloop/domain/places/pins';
-import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
+import { idsOf } from '@curbloop/domain/routing/stops';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MapView } from '../map';
+import { MapView, stopMarker } from '../map';
 
-const markerOf = ({ id, shift, signal, color, truckName, driverName }) => ({
+const truckMarker = ({ id, shift, signal, color, truckName, driverName }) => ({
   ...shift?.position,
   id,
   color,
@@ -13,43 +12,48 @@ const markerOf = ({ id, shift, signal, color, truckName, driverName }) => ({
   isStale: signal !== 'live',
 });
 
-const stopsOf = ({ route, color }, isNumbered) =>
-  route.stops.map((stop, index) => ({
-    id: stop.id,
-    lat: stop.lat,
-    lng: stop.lng,
-    label: stop.streetLine,
-    number: isNumbered ? index + 1 : undefined,
-    isDone: isFinished(stop),
-    isApproximate: isApproximate(stop.pinSource),
-    color,
-  }));
+function drawRoutes(routes, selectedId) {
+  const shown = routes.filter(
+    ({ driverId }) => !selectedId || driverId === selectedId,
+  );
+
+  return {
+    stops: shown.flatMap(({ stops, color }) =>
+      stops.map((stop, index) =>
+        stopMarker(stop, { color, number: selectedId && index + 1 }),
+      ),
+    ),
+    lines: shown.map(({ id, stops, color }) => ({
+      id,
+      color,
+      stopIds: idsOf(stops),
+      isFaint: !selectedId,
+    })),
+  };
+}
 
 /** Every truck over its route, or the selected one alone with its stops numbered. */
-export function FleetMap({ trucks, selectedId, ...map }) {
+export function FleetMap({ routes, trucks, selectedId, ...map }) {
   const { t } = useTranslation();
 
-  const content = useMemo(() => {
-    const selected = trucks.find(({ id }) => id === selectedId);
-    const shown = selected ? [selected] : trucks;
-    const routed = shown.filter(({ route }) => route);
-
-    return {
-      trucks: shown.map(markerOf),
-      stops: routed.flatMap((truck) => stopsOf(truck, Boolean(selected))),
-      lines: routed.map(({ id, route, color }) => ({
-        id,
-        color,
-        stopIds: idsOf(route.stops),
-        isFaint: !selected,
-      })),
-    };
-  }, [trucks, selectedId]);
+  // Trucks move far more often than their routes change.
+  const drawn = useMemo(
+    () => drawRoutes(routes, selectedId),
+    [routes, selectedId],
+  );
+  const markers = useMemo(
+    () =>
+      trucks
+        .filter(({ id }) => !selectedId || id === selectedId)
+        .map(truckMarker),
+    [trucks, selectedId],
+  );
 
   return (
     <MapView
       {...map}
-      {...content}
+      {...drawn}
+      trucks={markers}
       label={t('Map of the fleet')}
       selectedId={selectedId}
       fitKey={selectedId}

@@ -3,10 +3,11 @@ import { Text, View } from 'react-native';
 
 import { makeStyles, useTheme } from '../../hooks/ui';
 import { Icon } from '../ui';
+import { WIDEST_TAG } from './truckTags';
 
 /** Each marker is centred in its box, and the box on its point. */
 export const markerBox = ({ kind, isSelected, isLarge }) => {
-  if (kind === 'truck') return { width: 132, height: 92 };
+  if (kind === 'truck') return { width: WIDEST_TAG, height: 92 };
 
   const side = isSelected ? 48 : isLarge || kind === 'depot' ? 32 : 14;
 
@@ -66,7 +67,7 @@ function Depot() {
   );
 }
 
-function Truck({ label, heading, color, isStale }) {
+function Truck({ label, tagSide, heading, color, isStale }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const hasHeading = heading != null && heading >= 0 && !isStale;
@@ -93,8 +94,8 @@ function Truck({ label, heading, color, isStale }) {
           color={isStale ? colors.muted : colors.onBrand}
         />
       </View>
-      {label ? (
-        <View style={styles.tag}>
+      {label && tagSide ? (
+        <View style={[styles.tag, { [tagSide]: 0 }]}>
           <Text
             allowFontScaling={false}
             numberOfLines={1}
@@ -188,7 +189,6 @@ const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
   tag: {
     ...shadow.card,
     position: 'absolute',
-    bottom: 0,
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 1,

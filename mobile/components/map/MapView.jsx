@@ -17,11 +17,12 @@
  * label       its name for screen readers
  * onPressStop(id), onPressTruck(id), onPressMap({lat, lng})
  */
+import { hasPin } from '@curbloop/domain/routing/stops';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapFrame } from './MapFrame';
-import { buildScene, fanOut, isPlaced, markerNear } from './scene';
+import { buildScene, fanOut, markerNear } from './scene';
 import { useFittedView } from './useFittedView';
 
 const NONE = [];
@@ -44,19 +45,22 @@ export function MapView({
   const { t } = useTranslation();
   const [size, setSize] = useState(null);
 
-  const content = useMemo(() => {
-    const placed = stops.filter(isPlaced);
+  const scenery = fitsDots ? dots : NONE;
+  const placed = useMemo(() => stops.filter(hasPin), [stops]);
+  const offsets = useMemo(() => fanOut(placed, depot), [placed, depot]);
 
-    return {
+  const content = useMemo(
+    () => ({
       stops: placed,
-      offsets: fanOut(placed, depot),
-      trucks: trucks.filter(isPlaced),
-      scenery: fitsDots ? dots.map(([lat, lng]) => ({ lat, lng })) : NONE,
+      trucks: trucks.filter(hasPin),
+      scenery: scenery.map(([lat, lng]) => ({ lat, lng })),
+      offsets,
       depot,
       lines,
       selectedId,
-    };
-  }, [stops, trucks, dots, fitsDots, depot, lines, selectedId]);
+    }),
+    [placed, trucks, scenery, offsets, depot, lines, selectedId],
+  );
 
   const { view, setView, fit } = useFittedView(content, size, fitKey);
   const { zoom } = view;

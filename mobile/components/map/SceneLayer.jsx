@@ -1,38 +1,45 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
-import { useTheme } from '../../hooks/ui';
+import { KnownAddresses, RouteLine, StopDots } from './drawings';
 import { MapMarker, markerBox } from './MapMarker';
-import { projector } from './projection';
+import { isWithin, projector } from './projection';
 
-const dotWidth = (zoom) =>
-  Math.min(9, Math.max(1.6, 2.6 * 1.42 ** (zoom - 14)));
-
-const coordinates = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const isDot = ({ marker }) => marker.kind === 'stop' && !marker.isLarge;
 
 /** Draws a scene as one view shows it, and `margin` points beyond each edge. */
 export const SceneLayer = memo(function SceneLayer({
   scene,
-  dots = [],
+  dots,
   view,
   size,
   margin = 0,
 }) {
-  const { colors } = useTheme();
   const project = projector(view);
   const width = size.width + 2 * margin;
   const height = size.height + 2 * margin;
 
-  const isInside = ({ x, y }) =>
-    Math.abs(x) < width / 2 && Math.abs(y) < height / 2;
+  const visible = scene.markers
+    .map((marker) => ({ marker, at: project(marker) }))
+    .filter(({ at }) => isWithin(at, { width, height }));
 
-  // Thousands of dots are one path of very short strokes with round ends.
-  const dotPath = dots
-    .map(([lat, lng]) => project({ lat, lng }))
-    .filter(isInside)
-    .map((at) => `M${coordinates(at)}h.01`)
-    .join('');
+  function renderMarker({ marker, at }) {
+    const box = markerBox(marker);
+
+    return (
+      <MapMarker
+        key={`${marker.kind} ${marker.id}`}
+        marker={marker}
+        style={{
+          position: 'absolute',
+          left: at.x + (width - box.width) / 2,
+          top: at.y + (height - box.height) / 2,
+          zIndex: marker.layer,
+        }}
+      />
+    );
+  }
 
   return (
     <View
@@ -50,50 +57,18 @@ export const SceneLayer = memo(function SceneLayer({
         height={height}
         viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
       >
-        <Path
-          d={dotPath}
-          stroke={colors.outline}
-          strokeOpacity={0.45}
-          strokeWidth={dotWidth(view.zoom)}
-          strokeLinecap="round"
-        />
-        {scene.paths.map(({ id, points, color = colors.brand, isFaint }) => (
-          <Path
-            key={id}
-            d={points
-              .map(
-                (point, index) =>
-                  (index ? 'L' : 'M') + coordinates(project(point)),
-              )
-              .join('')}
-            fill="none"
-            stroke={color}
-            strokeOpacity={isFaint ? 0.6 : 1}
-            strokeWidth={isFaint ? 1.5 : 3}
-            strokeLinejoin="round"
-          />
+        {dots && (
+          <KnownAddresses dots={dots} width={width} height={height} {...view} />
+        )}
+
+        {scene.paths.map(({ id, points, ...look }) => (
+          <RouteLine key={id} offsets={points.map(project)} {...look} />
         ))}
+
+        <StopDots stops={visible.filter(isDot)} size={size} />
       </Svg>
 
-      {scene.markers.map((marker) => {
-        const at = project(marker);
-        const box = markerBox(marker);
-
-        return (
-          isInside(at) && (
-            <MapMarker
-              key={`${marker.kind} ${marker.id}`}
-              marker={marker}
-              style={{
-                position: 'absolute',
-                left: at.x + (width - box.width) / 2,
-                top: at.y + (height - box.height) / 2,
-                zIndex: marker.layer,
-              }}
-            />
-          )
-        );
-      })}
+      {visible.filter((each) => !isDot(each)).map(renderMarker)}
     </View>
   );
 });

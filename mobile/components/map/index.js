@@ -1,2 +1,3 @@
 export { MapView } from './MapView';
 export { PinEditor } from './PinEditor';
+export { stopMarker } from './stopMarker';

@@ -39,6 +39,9 @@ export function projector(view) {
   };
 }
 
+export const isWithin = ({ x, y }, { width, height }) =>
+  Math.abs(x) < width / 2 && Math.abs(y) < height / 2;
+
 export function pointAt(view, { x, y }) {
   const centre = toWorld(view);
   const size = worldSize(view.zoom);

@@ -1,18 +1,20 @@
+import { hasPin } from '@curbloop/domain/routing/stops';
+
 import { pointAt, projector } from './projection';
+import { tagSides } from './truckTags';
 
 const NUMBER_ROOM = 28;
 const DOT_ROOM = 15;
 const NUMBERS_COLLIDE = 19;
 const THUMB_REACH = 24;
 
-export const isPlaced = (point) => point?.lat != null && point.lng != null;
-
-const spotOf = ({ lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)}`;
+const spotOf = ({ lat, lng }) =>
+  `${Math.round(lat * 1e6)} ${Math.round(lng * 1e6)}`;
 const apart = (one, other) => Math.hypot(one.x - other.x, one.y - other.y);
 
 /** Offsets, by id, that wind the stops on one point into a spiral, in order. */
 export function fanOut(stops, depot) {
-  const crowds = new Map(isPlaced(depot) ? [[spotOf(depot), 1]] : []);
+  const crowds = new Map(hasPin(depot) ? [[spotOf(depot), 1]] : []);
   const spirals = new Map();
   const offsets = new Map();
 
@@ -79,7 +81,7 @@ function stopMarkers({ stops, offsets, selectedId, zoom }) {
 export function buildScene({ lines, depot, trucks, ...rest }) {
   const stops = stopMarkers(rest);
   const byId = new Map(stops.map((stop) => [stop.id, stop]));
-  const ends = isPlaced(depot) ? [depot] : [];
+  const ends = hasPin(depot) ? [depot] : [];
 
   const paths = lines
     .map(({ stopIds, ...line }) => ({
@@ -92,12 +94,15 @@ export function buildScene({ lines, depot, trucks, ...rest }) {
     }))
     .sort((one, other) => Boolean(other.isFaint) - Boolean(one.isFaint));
 
+  const sides = tagSides(trucks, rest.zoom);
+
   const markers = [
     ...stops,
     ...ends.map((end) => ({ ...end, id: 'depot', kind: 'depot', layer: 3 })),
-    ...trucks.map((truck) => ({
+    ...trucks.map((truck, index) => ({
       ...truck,
       kind: 'truck',
+      tagSide: sides[index],
       isSelected: truck.id === rest.selectedId,
       layer: truck.id === rest.selectedId ? 5 : 4,
     })),

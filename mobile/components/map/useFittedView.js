@@ -1,7 +1,8 @@
+import { hasPin } from '@curbloop/domain/routing/stops';
 import { useMemo, useState } from 'react';
 
-import { projector, viewOf } from './projection';
-import { isPlaced, shownAt } from './scene';
+import { isWithin, projector, viewOf } from './projection';
+import { shownAt } from './scene';
 
 const EDGE = 32;
 const TRUCK_EDGE = 54;
@@ -17,7 +18,7 @@ function fitEverything(
     width: Math.max(width - edges, 1),
     height: Math.max(height - edges, 1),
   };
-  const others = [...trucks, ...scenery, depot].filter(isPlaced);
+  const others = [...trucks, ...scenery, depot].filter(hasPin);
 
   let view = viewOf([...stops, ...others], box);
 
@@ -44,11 +45,11 @@ function fitContent(content, size) {
     : whole;
 }
 
-function isInView(point, view, { width, height }) {
-  const { x, y } = projector(view)(point);
-
-  return Math.abs(x) < (width - EDGE) / 2 && Math.abs(y) < (height - EDGE) / 2;
-}
+const isInView = (point, view, { width, height }) =>
+  isWithin(projector(view)(point), {
+    width: width - EDGE,
+    height: height - EDGE,
+  });
 
 /** The view that fits the content, until a person chooses another. */
 export function useFittedView(content, measured, fitKey) {

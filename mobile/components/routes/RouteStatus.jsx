@@ -1,5 +1,6 @@
 import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
+import { isApproximate } from '@curbloop/domain/places/pins';
 import { isFinished } from '@curbloop/domain/routing/stops';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,6 +33,9 @@ export function RouteStatus({ route, onFixPins }) {
 
   const total = route.stops.length;
   const finished = route.stops.filter(isFinished).length;
+  const approximate = route.stops.filter((stop) =>
+    isApproximate(stop.pinSource),
+  );
   const wasEmptied = total === 0 && route.needsReoptimize;
   const pills = [
     STATUSES[route.status],
@@ -68,12 +72,12 @@ export function RouteStatus({ route, onFixPins }) {
         </Stack>
       )}
 
-      {route.approximateCount > 0 && (
+      {approximate.length > 0 && (
         <Touchable onPress={onFixPins} style={styles.pins}>
           <Icon name="map-marker-question-outline" size={18} tone="warning" />
           <Text variant="tag" tone="warning" flex style={styles.link}>
             {t('Fix {{count}} approximate pins', {
-              count: route.approximateCount,
+              count: approximate.length,
               defaultValue_one: 'Fix {{count}} approximate pin',
             })}
           </Text>

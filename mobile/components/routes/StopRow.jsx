@@ -11,7 +11,7 @@ import { makeStyles, useLayout } from '../../hooks/ui';
 import { Icon, IconButton, IconDisc, Pill, Row, Text, Touchable } from '../ui';
 import { SMALL_PHONE } from './ViewToggle';
 
-function tagOf({ status, isFirst, kind }, t) {
+function tagOf({ status, isFirst, kind = 'regular' }, t) {
   if (status === 'done') return { label: t('Done'), tone: 'success' };
   if (status === 'skipped') return { label: t('Skipped'), tone: 'warning' };
   if (status === 'in_progress') return { label: t('Cleaning'), tone: 'violet' };
@@ -83,7 +83,7 @@ export function StopRow({
             {dotted(
               isCramped && tag.label,
               time && format.time(time),
-              describeBins(stop.bins, t),
+              stop.bins ? describeBins(stop.bins, t) : '…',
             )}
           </Text>
         </View>

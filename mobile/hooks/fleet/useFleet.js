@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { shiftsApi } from '../../services/api/shifts';
 import { useNow, useToday } from '../data';
 import { useRealtime } from '../realtime';
-import { useRouteDay } from '../routes';
+import { useColoredRoutes, useRouteDay } from '../routes';
 import { useMembers } from '../settings';
 import { useTheme } from '../ui';
 
@@ -41,27 +41,28 @@ function useOpenShifts() {
   });
 }
 
-/** Today's trucks, in the colours that their routes have on the Routes screen. */
+/** Today's routes, and the trucks that are out or due to be. */
 export function useFleet() {
   const { series } = useTheme().colors;
   const now = useNow();
   const queries = [useRouteDay(useToday()), useOpenShifts(), useMembers()];
   const [day, shifts, members] = queries.map(({ data }) => data);
 
-  const trucks = useMemo(() => {
-    if (!day || !shifts || !members) return [];
+  const routes = useColoredRoutes(day);
 
-    const { routes } = day;
+  const trucks = useMemo(() => {
+    if (!shifts || !members) return [];
+
     const fleet = { routes, shifts: shifts.items, members: members.items };
 
-    return trucksOf(fleet, now).map((truck, index) => {
-      const place = truck.route ? routes.indexOf(truck.route) : index;
-
-      return { ...truck, color: series[place % series.length] };
-    });
-  }, [day, shifts, members, now, series]);
+    return trucksOf(fleet, now).map((truck, index) => ({
+      ...truck,
+      color: truck.route?.color ?? series[index % series.length],
+    }));
+  }, [routes, shifts, members, now, series]);
 
   return {
+    routes,
     trucks,
     depot: day?.depot,
     query: queries.find(({ data }) => !data) ?? queries[0],

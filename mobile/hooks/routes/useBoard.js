@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { toggled } from '../../utils/toggled';
 import { useTheme } from '../ui';
+import { useColoredRoutes } from './useColoredRoutes';
 
 const FRESH = {
   openId: undefined,
@@ -11,22 +12,22 @@ const FRESH = {
   sheet: null,
 };
 
-/** The day's routes in their colours, after the stops that have no route. */
-function groupsOn(day, colors) {
-  if (!day) return [];
+/** The day's routes, after the stops that have none. */
+function groupsOn(day, routes, colors) {
+  const routed = routes.map((route) => ({ ...route, isRoute: true }));
+  const stops = day?.unrouted ?? [];
 
-  const routes = day.routes.map((route, index) => ({
-    ...route,
-    isRoute: true,
-    color: colors.series[index % colors.series.length],
-  }));
-  const unassigned = {
-    id: 'unassigned',
-    stops: day.unrouted,
-    color: colors.muted,
-  };
+  return stops.length > 0
+    ? [{ id: 'unassigned', stops, color: colors.muted }, ...routed]
+    : routed;
+}
 
-  return day.unrouted.length > 0 ? [unassigned, ...routes] : routes;
+function pickedOf(groups, pickedIds) {
+  const ids = new Set(pickedIds);
+
+  return groups
+    .flatMap(({ stops }) => stops)
+    .filter((stop) => ids.has(stop.id) && !isFinished(stop));
 }
 
 /** `{group, stop, number}`, or undefined once the stop has left the day. */
@@ -78,17 +79,17 @@ export function useBoard(date, day, showsMap) {
   const [state, setState] = useState(FRESH);
   const { openId, focusId, pickedIds, sheet } = onDate(state, date);
 
-  const groups = useMemo(() => groupsOn(day, colors), [day, colors]);
+  const routes = useColoredRoutes(day);
+  const groups = useMemo(
+    () => groupsOn(day, routes, colors),
+    [day, routes, colors],
+  );
   const actions = useMemo(
     () => createActions(setState, date, showsMap),
     [date, showsMap],
   );
   const picked = useMemo(
-    () =>
-      pickedIds &&
-      groups
-        .flatMap(({ stops }) => stops)
-        .filter((stop) => pickedIds.includes(stop.id) && !isFinished(stop)),
+    () => pickedIds && pickedOf(groups, pickedIds),
     [groups, pickedIds],
   );
 

@@ -4,6 +4,8 @@ const PLANNING = { timeout: 90_000 };
 
 export const routesApi = {
   day: (date) => api.get(company('/routes/day'), { date }),
+  stops: (jobIds) =>
+    api.get(company('/routes/stops'), { jobIds: jobIds.join() }),
   autoAssign: (body) =>
     api.post(company('/routes/auto-assign'), body, PLANNING),
   optimize: (id) => api.post(`/routes/${id}/optimize`, {}, PLANNING),

@@ -1,3 +1,4 @@
+import { idsOf } from '@curbloop/domain/routing/stops';
 import { Plan } from '@curbloop/server/modules/catalog';
 import { createCustomers } from '@curbloop/server/modules/customers';
 import { geocodeMany, parseAddress } from '@curbloop/server/modules/places';
@@ -81,7 +82,14 @@ export async function openTuesday(
     optimize: ({ id }) => owner.post(`/routes/${id}/optimize`),
     publish: ({ id }) => owner.post(`C/routes/${id}/publish`),
     reload: ({ id }) => owner.get(`C/routes/${id}`),
-    day: (date = TUESDAY) => owner.get('C/routes/day', { date }),
+
+    async day(date = TUESDAY) {
+      const day = await owner.get('C/routes/day', { date });
+
+      for (const route of day.routes) route.stopIds = idsOf(route.stops);
+
+      return day;
+    },
 
     move: (jobIds, route, sequence) =>
       owner.post('C/routes/move-stops', {

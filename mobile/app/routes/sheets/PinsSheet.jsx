@@ -10,6 +10,7 @@ import {
   Menu,
   Sheet,
 } from '../../../components/ui';
+import { isOutline, useFullStops } from '../../../hooks/routes';
 import { PinSheet } from '../../places/PinSheet';
 
 /** The list refills as pins are fixed, and a longer one wants an address file. */
@@ -24,7 +25,9 @@ export function PinsSheet({ board, subject: route, onClose }) {
   const stops = board.groups
     .filter((group) => !route || group.id === route.id)
     .flatMap((group) => group.stops)
-    .filter((stop) => isApproximate(stop.pinSource));
+    .filter((stop) => isApproximate(stop.pinSource))
+    .slice(0, MOST_LISTED);
+  const { inFull } = useFullStops(stops);
 
   function openAddresses() {
     onClose();
@@ -56,13 +59,14 @@ export function PinsSheet({ board, subject: route, onClose }) {
           />
 
           <Menu plain>
-            {stops.slice(0, MOST_LISTED).map((stop) => (
+            {stops.map(inFull).map((stop) => (
               <ListRow
                 key={stop.id}
                 icon="map-marker-question-outline"
                 tone="warning"
                 title={stop.streetLine}
                 hint={stop.name}
+                disabled={isOutline(stop)}
                 onPress={() => setCustomer({ ...stop, id: stop.customerId })}
               />
             ))}

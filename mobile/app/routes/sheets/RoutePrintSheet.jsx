@@ -2,7 +2,9 @@ import { routeSheetHtml } from '@curbloop/domain/routing/route-sheet';
 import { useTranslation } from 'react-i18next';
 
 import { PrintSheet } from '../../../components/print';
+import { ErrorState } from '../../../components/ui';
 import { useFormat, useMe } from '../../../hooks/data';
+import { isOutline, useFullStops } from '../../../hooks/routes';
 
 /** One route's sheet, or with no `subject` every route's. */
 export function RoutePrintSheet({ day, subject: route, onClose }) {
@@ -10,16 +12,27 @@ export function RoutePrintSheet({ day, subject: route, onClose }) {
   const format = useFormat();
   const companyName = useMe().company.name;
 
-  const routes = route
-    ? [route]
-    : day.routes.filter(({ stops }) => stops.length > 0);
+  const routes = day.routes.filter(({ id, stops }) =>
+    route ? id === route.id : stops.length > 0,
+  );
+  const stops = routes.flatMap((each) => each.stops);
+  const { inFull, error, refetch } = useFullStops(stops);
+
+  const html =
+    !stops.map(inFull).some(isOutline) &&
+    routeSheetHtml(
+      routes.map((each) => ({ ...each, stops: each.stops.map(inFull) })),
+      { companyName, t, format },
+    );
 
   return (
     <PrintSheet
       title={t('Route sheet')}
       subtitle={format.date(day.date)}
-      html={routeSheetHtml(routes, { companyName, t, format })}
+      html={html}
       onClose={onClose}
-    />
+    >
+      {!html && error && <ErrorState compact error={error} onRetry={refetch} />}
+    </PrintSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PositionSheet } from '../../../components/routes';
 import { ActionSheet } from '../../../components/ui';
-import { useReorder } from '../../../hooks/routes';
+import { isOutline, useFullStop, useReorder } from '../../../hooks/routes';
 import { PinSheet } from '../../places/PinSheet';
 
 /**
@@ -16,7 +16,9 @@ export function StopSheets({ board }) {
   const navigation = useNavigation();
   const reorder = useReorder();
 
-  const { group, stop, number } = board.locate(board.sheet?.subject) ?? {};
+  const located = board.locate(board.sheet?.subject);
+  const { group, number } = located ?? {};
+  const stop = useFullStop(located?.stop);
   const shown = stop && board.sheet.name;
 
   const moveTo = (sequence) => reorder.mutate({ route: group, stop, sequence });
@@ -62,6 +64,7 @@ export function StopSheets({ board }) {
       {
         label: t('Place the pin'),
         icon: 'map-marker-outline',
+        disabled: isOutline(stop),
         onPress: () => board.showSheet('pin', stop.id),
       },
     ];

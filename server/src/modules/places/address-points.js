@@ -29,18 +29,22 @@ export async function pointsByStem(ctx, stems) {
 export async function addressDots(ctx, { lat, lng }) {
   const isNearby = lat != null && lng != null;
 
-  const dots = await ctx.sql(
-    `SELECT lat, lng FROM address_points
-     WHERE company_id = $companyId
-       AND lat BETWEEN $lat::float - $reach AND $lat::float + $reach
-       AND lng BETWEEN $lng::float - $reach AND $lng::float + $reach
-     ORDER BY lot LIMIT ${MAX_DOTS}`,
+  // Five decimals are about a metre.
+  const [{ dots }] = await ctx.sql(
+    `SELECT json_agg(ARRAY[round(lat * 1e5) / 1e5, round(lng * 1e5) / 1e5]) AS dots
+     FROM (
+       SELECT lat, lng FROM address_points
+       WHERE company_id = $companyId
+         AND lat BETWEEN $lat::float - $reach AND $lat::float + $reach
+         AND lng BETWEEN $lng::float - $reach AND $lng::float + $reach
+       ORDER BY lot LIMIT ${MAX_DOTS}
+     ) AS sample`,
     isNearby
       ? { lat, lng, reach: NEARBY_DEGREES }
       : { lat: 0, lng: 0, reach: 180 },
   );
 
-  return dots.map((dot) => [+dot.lat.toFixed(5), +dot.lng.toFixed(5)]);
+  return dots ?? [];
 }
 
 /**

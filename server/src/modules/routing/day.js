@@ -3,14 +3,14 @@ import { findItineraries } from './itineraries.js';
 import { depotsOn, unroutedStops } from './stops.js';
 
 /** All that there is to plan on a date. `driverIds` is a new choice of crew. */
-export async function loadDay(ctx, date, driverIds) {
-  const itineraries = await findItineraries(ctx, { date });
+export async function loadDay(ctx, date, { driverIds, columns } = {}) {
+  const itineraries = await findItineraries(ctx, { date }, columns);
 
   return {
     date,
     itineraries,
     depot: (await depotsOn(ctx, [date])).get(date) ?? null,
-    unrouted: await unroutedStops(ctx, date),
+    unrouted: await unroutedStops(ctx, date, columns),
     ...(await crewOn(ctx, { date, itineraries, driverIds })),
   };
 }

@@ -5,6 +5,7 @@ import { isSettled } from '@curbloop/domain/routing/order';
 
 import { itinerariesOf } from './itineraries.js';
 import { routeSettings } from './models.js';
+import { OUTLINE } from './stops.js';
 
 const NO_ESTIMATE = { arrivals: new Map(), finishAt: null };
 
@@ -35,7 +36,7 @@ export function measureProgress(ctx, itinerary, startTime) {
  */
 export async function progressOf(ctx, routes) {
   const { startTime } = await routeSettings.read(ctx);
-  const itineraries = await itinerariesOf(ctx, routes);
+  const itineraries = await itinerariesOf(ctx, routes, OUTLINE);
 
   return new Map(
     itineraries.map((itinerary) => [

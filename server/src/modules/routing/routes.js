@@ -7,19 +7,20 @@ import {
   routeQuery,
   routeSettingsChanges,
   stopMoveInput,
+  stopsQuery,
 } from '@curbloop/domain/schemas/routing';
 import { Op } from 'sequelize';
 
 import { notFound, route, t } from '#platform';
 
 import { autoAssign } from './auto-assign.js';
+import { readDay, readStops } from './board.js';
 import { loadDay } from './day.js';
 import { findItineraries } from './itineraries.js';
 import { Route, routeSettings } from './models.js';
 import { handOver, moveStops } from './move-stops.js';
 import { optimizeRoute } from './optimize.js';
 import {
-  presentDay,
   presentItineraries,
   presentItinerary,
   presentRoutes,
@@ -60,9 +61,16 @@ export const routes = [
     summary: "Read a date's routes with their stops, and its unassigned stops",
     roles: OFFICE,
     query: dayQuery,
+    handle: (ctx, { query }) => readDay(ctx, query.date),
+  }),
+
+  route('GET /companies/:companyId/routes/stops', {
+    summary: 'Read in full up to 150 stops that a large day only outlines',
+    roles: OFFICE,
+    query: stopsQuery,
 
     async handle(ctx, { query }) {
-      return presentDay(ctx, await loadDay(ctx, query.date));
+      return { items: await readStops(ctx, query.jobIds), nextCursor: null };
     },
   }),
 

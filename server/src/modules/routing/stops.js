@@ -1,78 +1,62 @@
-import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
-
-const COLUMNS = `
-  j.id, j.date, j.status, j.sequence, j.kind,
-  j.route_id AS "routeId", j.driver_id AS "driverId",
-  j.placed_by_hand AS "placedByHand", j.is_first AS "isFirst",
-  j.bin_count AS "binCount", j.zone_id AS "zoneId",
+/** Enough to name a stop, map it, and estimate when the truck gets there. */
+export const OUTLINE = `
+  j.id, j.route_id AS "routeId", j.status, j.bin_count AS "binCount",
+  j.placed_by_hand AS "placedByHand",
   CASE WHEN j.status IN ('done', 'skipped')
     THEN coalesce(j.completed_at, j.edited_at) END AS "finishedAt",
+  c.street_line AS "streetLine", split_part(c.address_key, '|', 2) AS street,
+  c.lat, c.lng, c.pin_source AS "pinSource"`;
+
+export const IN_FULL = `${OUTLINE},
+  j.date, j.sequence, j.kind, j.is_first AS "isFirst",
+  j.driver_id AS "driverId", j.zone_id AS "zoneId",
   z.usual_driver_id AS "usualDriverId",
-  c.id AS "customerId", c.name, c.address, c.street_line AS "streetLine",
-  c.lat, c.lng, c.pin_source AS "pinSource", c.bins, c.placement,
+  c.id AS "customerId", c.name, c.address, c.bins, c.placement,
   c.placement_note AS "placementNote", c.has_dog AS "hasDog",
-  split_part(c.address_key, '|', 2) AS street,
   split_part(c.address_key, '|', 3) AS "houseNumber"`;
 
-const IN_SEQUENCE = 'j.sequence, j.id';
-
-const selectStops = (ctx, condition, values, order = IN_SEQUENCE) =>
+/** In their index's order, so that rows arrive as they are found, with no sort. */
+const selectStops = (ctx, condition, values, columns = IN_FULL) =>
   ctx.sql(
-    `SELECT ${COLUMNS}
+    `SELECT ${columns}
      FROM jobs j
      JOIN customers c ON c.id = j.customer_id
      LEFT JOIN zones z ON z.id = j.zone_id
      WHERE j.company_id = $companyId AND ${condition}
-     ORDER BY ${order}`,
+     ORDER BY j.route_id, j.sequence, j.id`,
     values,
   );
 
 export const stopsById = (ctx, ids) =>
   selectStops(ctx, 'j.id = ANY($ids)', { ids });
 
-/** In their index's order, so that rows arrive as they are found, with no sort. */
-export const stopsOnRoutes = (ctx, routeIds) =>
-  selectStops(
-    ctx,
-    'j.route_id = ANY($routeIds)',
-    { routeIds },
-    `j.route_id, ${IN_SEQUENCE}`,
-  );
-
-/** Only `{stopIds, approximateCount}`, by route id, for lists. */
-export async function stopOutlines(ctx, routeIds) {
-  const rows = await ctx.sql(
-    `WITH approximate AS (
-       SELECT j.route_id AS id, count(*)
-       FROM jobs j
-       JOIN customers c ON c.company_id = $companyId AND c.id = j.customer_id
-       WHERE j.company_id = $companyId AND j.route_id = ANY($routeIds)
-         AND (c.pin_source IS NULL OR c.pin_source <> ALL($exact))
-       GROUP BY j.route_id
-     )
-     SELECT id,
-       to_json(ARRAY(
-         SELECT j.id FROM jobs j
-         WHERE j.company_id = $companyId AND j.route_id = routes.id
-         ORDER BY ${IN_SEQUENCE}
-       )) AS "stopIds",
-       coalesce(approximate.count, 0) AS "approximateCount"
-     FROM unnest($routeIds::uuid[]) AS routes (id)
-     LEFT JOIN approximate USING (id)`,
-    { routeIds, exact: EXACT_SOURCES },
-  );
-
-  return new Map(rows.map(({ id, ...outline }) => [id, outline]));
-}
+export const stopsOnRoutes = (ctx, routeIds, columns) =>
+  selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds }, columns);
 
 /** The visits still to be made on a date that no route has. */
-export const unroutedStops = (ctx, date) =>
+export const unroutedStops = (ctx, date, columns) =>
   selectStops(
     ctx,
     `j.date = $date AND j.route_id IS NULL
      AND j.status IN ('scheduled', 'in_progress')`,
     { date },
+    columns,
   );
+
+/** By route id, the ids of its stops in order. */
+export async function stopIdsOn(ctx, routeIds) {
+  const rows = await ctx.sql(
+    `SELECT id, to_json(ARRAY(
+       SELECT j.id FROM jobs j
+       WHERE j.company_id = $companyId AND j.route_id = routes.id
+       ORDER BY j.sequence, j.id
+     )) AS "stopIds"
+     FROM unnest($routeIds::uuid[]) AS routes (id)`,
+    { routeIds },
+  );
+
+  return new Map(rows.map(({ id, stopIds }) => [id, stopIds]));
+}
 
 /** Where each date's routes start: the depot, or else the stops' centre. */
 export async function depotsOn(ctx, dates) {
