@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitContext } from '../contexts';
 import { TextField } from '../fields/TextField';
-import { IconButton } from './IconButton';
+import { ClearButton } from './ClearButton';
 
 export function SearchBar({ value, onChange, placeholder, ...rest }) {
   const { t } = useTranslation();
@@ -23,15 +23,7 @@ export function SearchBar({ value, onChange, placeholder, ...rest }) {
         autoCorrect={false}
         value={value}
         onChange={onChange}
-        trailing={
-          !!value && (
-            <IconButton
-              icon="close-circle"
-              label={t('Clear')}
-              onPress={() => onChange('')}
-            />
-          )
-        }
+        trailing={!!value && <ClearButton onPress={() => onChange('')} />}
         {...rest}
       />
     </SubmitContext>

@@ -8,9 +8,9 @@ import { Platform } from 'react-native';
 
 import { useDisclosure, useTheme } from '../../../hooks/ui';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
+import { ClearButton } from '../controls/ClearButton';
 import { Sheet } from '../overlays/Sheet';
-import { Field, InputBox } from './Field';
+import { BoxedField, useBoxedInput } from './BoxedField';
 import { formField } from './formField';
 import { PickerButton } from './PickerButton';
 
@@ -59,18 +59,14 @@ function CalendarSheet({ label, onClose, ...choice }) {
 }
 
 export const DateField = formField(function DateField({
-  label,
-  hideLabel,
-  hint,
-  error,
-  flex,
   value,
   onChange,
   min,
   max,
   clearable,
-  disabled,
+  ...field
 }) {
+  const { box } = useBoxedInput(field);
   const { t, i18n } = useTranslation();
   const calendar = useDisclosure();
 
@@ -83,41 +79,29 @@ export const DateField = formField(function DateField({
       ? DateTimePickerAndroid.open(pickerProps(choice))
       : calendar.open();
 
+  const sheet = calendar.visible && (
+    <CalendarSheet {...choice} label={box.label} onClose={calendar.close} />
+  );
+
   return (
-    <Field
-      label={label}
-      hideLabel={hideLabel}
-      hint={hint}
-      error={error}
-      flex={flex}
+    <BoxedField
+      {...box}
+      icon="calendar-outline"
+      focused={calendar.visible}
+      below={sheet}
     >
-      <InputBox
-        icon="calendar-outline"
-        focused={calendar.visible}
-        invalid={Boolean(error)}
-        disabled={disabled}
-      >
-        <PickerButton
-          label={label}
-          text={value ? createFormat(i18n.language).date(value, 'full') : null}
-          placeholder={t('Choose a date')}
-          isOpen={calendar.visible}
-          disabled={disabled}
-          onPress={open}
-        />
+      <PickerButton
+        label={box.label}
+        text={value ? createFormat(i18n.language).date(value, 'full') : null}
+        placeholder={t('Choose a date')}
+        isOpen={calendar.visible}
+        disabled={box.disabled}
+        onPress={open}
+      />
 
-        {clearable && !!value && !disabled && (
-          <IconButton
-            icon="close-circle"
-            label={t('Clear')}
-            onPress={() => onChange(null)}
-          />
-        )}
-      </InputBox>
-
-      {calendar.visible && (
-        <CalendarSheet {...choice} label={label} onClose={calendar.close} />
+      {clearable && !!value && !box.disabled && (
+        <ClearButton onPress={() => onChange(null)} />
       )}
-    </Field>
+    </BoxedField>
   );
 });

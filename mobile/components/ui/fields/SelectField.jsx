@@ -3,34 +3,26 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { makeStyles, useTheme } from '../../../hooks/ui';
-import { Field, InputBox } from './Field';
+import { BoxedField, useBoxedInput } from './BoxedField';
 import { formField } from './formField';
 import { PickerButton } from './PickerButton';
 import { useChoice } from './useChoice';
 
-export const SelectField = formField(function SelectField({
-  label,
-  hideLabel,
-  hint,
-  error,
-  flex,
-  icon,
-  disabled,
-  ...choice
-}) {
+export const SelectField = formField(function SelectField(field) {
+  const { box, rest } = useBoxedInput(field);
   const styles = useStyles();
   const { colors } = useTheme();
   const [isActive, setActive] = useState(false);
-  const { rows, chosen, prompt, choose } = useChoice(choice);
+  const { rows, chosen, prompt, choose } = useChoice(rest);
 
   // On iOS the picker is a wheel, which unfolds under the field.
   const isWheel = Platform.OS === 'ios';
 
   const picker = (
     <Picker
-      accessibilityLabel={label}
-      aria-invalid={Boolean(error)}
-      enabled={!disabled}
+      accessibilityLabel={box.label}
+      aria-invalid={Boolean(box.error)}
+      enabled={!box.disabled}
       selectedValue={chosen?.key ?? ''}
       onValueChange={choose}
       onFocus={() => setActive(true)}
@@ -46,35 +38,24 @@ export const SelectField = formField(function SelectField({
   );
 
   return (
-    <Field
-      label={label}
-      hideLabel={hideLabel}
-      hint={hint}
-      error={error}
-      flex={flex}
+    <BoxedField
+      {...box}
+      focused={isActive}
+      below={isWheel && isActive && picker}
     >
-      <InputBox
-        icon={icon}
-        focused={isActive}
-        invalid={Boolean(error)}
-        disabled={disabled}
-      >
-        {isWheel ? (
-          <PickerButton
-            label={label}
-            text={chosen?.label}
-            placeholder={prompt}
-            isOpen={isActive}
-            disabled={disabled}
-            onPress={() => setActive(!isActive)}
-          />
-        ) : (
-          picker
-        )}
-      </InputBox>
-
-      {isWheel && isActive && picker}
-    </Field>
+      {isWheel ? (
+        <PickerButton
+          label={box.label}
+          text={chosen?.label}
+          placeholder={prompt}
+          isOpen={isActive}
+          disabled={box.disabled}
+          onPress={() => setActive(!isActive)}
+        />
+      ) : (
+        picker
+      )}
+    </BoxedField>
   );
 });
 

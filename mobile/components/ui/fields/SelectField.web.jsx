@@ -1,9 +1,7 @@
-import { useId, useState } from 'react';
-
 import { makeStyles, useTheme } from '../../../hooks/ui';
 import { Icon } from '../display/Icon';
 import { browserInputStyle } from './browserInputStyle';
-import { Field, InputBox } from './Field';
+import { BoxedField, useBoxedInput } from './BoxedField';
 import { formField } from './formField';
 import { useChoice } from './useChoice';
 
@@ -21,60 +19,31 @@ const selectStyle = (theme, { chosen, disabled }) => ({
 });
 
 // The phones' picker would bring all of react-native-web into the first bundle.
-export const SelectField = formField(function SelectField({
-  label,
-  hideLabel,
-  hint,
-  error,
-  flex,
-  icon,
-  disabled,
-  ref,
-  ...choice
-}) {
+export const SelectField = formField(function SelectField({ ref, ...field }) {
+  const { box, input, rest } = useBoxedInput(field);
   const theme = useTheme();
   const styles = useStyles();
-  const noteId = useId();
-  const [isFocused, setFocused] = useState(false);
-  const { rows, chosen, choose } = useChoice(choice);
+  const { rows, chosen, choose } = useChoice(rest);
 
   return (
-    <Field
-      label={label}
-      hideLabel={hideLabel}
-      hint={hint}
-      error={error}
-      noteId={noteId}
-      flex={flex}
-    >
-      <InputBox
-        icon={icon}
-        focused={isFocused}
-        invalid={Boolean(error)}
-        disabled={disabled}
+    <BoxedField {...box}>
+      <select
+        ref={ref}
+        {...input}
+        value={chosen?.key ?? ''}
+        disabled={box.disabled}
+        onChange={({ target }) => choose(target.value)}
+        style={selectStyle(theme, { chosen, disabled: box.disabled })}
       >
-        <select
-          ref={ref}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
-          value={chosen?.key ?? ''}
-          disabled={disabled}
-          onChange={({ target }) => choose(target.value)}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={selectStyle(theme, { chosen, disabled })}
-        >
-          {rows.map((row) => (
-            <option key={row.key} value={row.key}>
-              {row.label}
-            </option>
-          ))}
-        </select>
+        {rows.map((row) => (
+          <option key={row.key} value={row.key}>
+            {row.label}
+          </option>
+        ))}
+      </select>
 
-        <Icon name="chevron-down" tone="muted" style={styles.arrow} />
-      </InputBox>
-    </Field>
+      <Icon name="chevron-down" tone="muted" style={styles.arrow} />
+    </BoxedField>
   );
 });
 

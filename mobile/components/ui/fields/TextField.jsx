@@ -1,10 +1,10 @@
-import { use, useId, useState } from 'react';
+import { use } from 'react';
 import { TextInput } from 'react-native';
 
 import { makeStyles, useTheme } from '../../../hooks/ui';
 import { SubmitContext } from '../contexts';
 import { Text } from '../display/Text';
-import { Field, InputBox } from './Field';
+import { BoxedField, useBoxedInput } from './BoxedField';
 import { formField } from './formField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -29,91 +29,52 @@ const KINDS = {
 };
 
 export const TextField = formField(function TextField({
-  label,
-  hideLabel,
-  hint,
-  error,
-  flex,
   value,
   onChange,
-  onFocus,
-  onBlur,
-  disabled,
   kind,
-  icon,
   prefix,
   suffix,
   trailing,
   multiline,
   round,
   style,
-  ...input
+  ...field
 }) {
+  const { box, input, rest } = useBoxedInput(field);
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const noteId = useId();
   const submit = use(SubmitContext);
-  const [isFocused, setFocused] = useState(false);
-
-  function focus(event) {
-    setFocused(true);
-    onFocus?.(event);
-  }
-
-  function blur(event) {
-    setFocused(false);
-    onBlur?.(event);
-  }
 
   return (
-    <Field
-      label={label}
-      hideLabel={hideLabel}
-      hint={hint}
-      error={error}
-      noteId={noteId}
-      flex={flex}
-    >
-      <InputBox
-        icon={icon}
-        focused={isFocused}
-        invalid={Boolean(error)}
-        disabled={disabled}
-        round={round}
-      >
-        {!!prefix && (
-          <Text variant="lead" tone="muted" style={styles.prefix}>
-            {prefix}
-          </Text>
-        )}
+    <BoxedField {...box} round={round}>
+      {!!prefix && (
+        <Text variant="lead" tone="muted" style={styles.prefix}>
+          {prefix}
+        </Text>
+      )}
 
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
-          value={value ?? ''}
-          onChangeText={onChange}
-          onFocus={focus}
-          onBlur={blur}
-          onSubmitEditing={multiline ? undefined : submit}
-          readOnly={disabled}
-          multiline={multiline}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          {...KINDS[kind]}
-          {...input}
-          style={[styles.input, multiline && styles.multiline, style]}
-        />
+      <TextInput
+        {...input}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onSubmitEditing={multiline ? undefined : submit}
+        readOnly={box.disabled}
+        multiline={multiline}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...KINDS[kind]}
+        {...rest}
+        style={[styles.input, multiline && styles.multiline, style]}
+      />
 
-        {!!suffix && (
-          <Text tone="muted" style={styles.suffix}>
-            {suffix}
-          </Text>
-        )}
-        {trailing}
-      </InputBox>
-    </Field>
+      {!!suffix && (
+        <Text tone="muted" style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+      {trailing}
+    </BoxedField>
   );
 });
 
