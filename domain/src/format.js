@@ -27,6 +27,8 @@ function intl(kind, language, options) {
   return built.get(key);
 }
 
+const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
+
 /** Values in words, for screens, messages and printed pages alike. */
 export function createFormat(language, timeZone) {
   const number = (value, options) =>
@@ -42,6 +44,14 @@ export function createFormat(language, timeZone) {
       currency: 'USD',
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
+    });
+
+  const date = (day, style = 'long') =>
+    moment(toLocalNoon(day), DATE_STYLES[style]);
+
+  const weekday = (day, width = 'long') =>
+    moment(new Date(A_SUNDAY.year, A_SUNDAY.month, A_SUNDAY.day + day), {
+      weekday: width,
     });
 
   return {
@@ -69,14 +79,14 @@ export function createFormat(language, timeZone) {
       number(share, { style: 'percent', maximumFractionDigits }),
 
     /** A calendar date: "Tuesday, January 12" */
-    date: (date, style = 'long') =>
-      moment(toLocalNoon(date), DATE_STYLES[style]),
+    date,
 
     /** 0 is "Sunday". The width is `long`, `short` or `narrow`. */
-    weekday: (weekday, width = 'long') =>
-      moment(new Date(A_SUNDAY.year, A_SUNDAY.month, A_SUNDAY.day + weekday), {
-        weekday: width,
-      }),
+    weekday,
+
+    /** Spanish days and months take a capital only where they begin a label. */
+    dateLabel: (day, style) => capitalized(date(day, style)),
+    weekdayLabel: (day, width) => capitalized(weekday(day, width)),
 
     /** An instant, on the company's clock: "3:05 PM" */
     time: (instant) => moment(new Date(instant), { ...TIME_STYLE, timeZone }),
