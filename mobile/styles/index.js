@@ -1,2 +1,2 @@
-export { radius, size, space } from './metrics';
+export { radius, size, space, type } from './metrics';
 export { themes } from './themes';

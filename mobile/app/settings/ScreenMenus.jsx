@@ -27,7 +27,7 @@ function ScreenRow({ screen }) {
       tone={tone}
       title={label}
       hint={hint && t(hint)}
-      trailing={<Badge count={badge} />}
+      trailing={badge > 0 && <Badge count={badge} />}
       onPress={onPress}
     />
   );

@@ -29,6 +29,7 @@ export { ProgressBar } from './display/ProgressBar';
 export { StatTile } from './display/StatTile';
 export { Text } from './display/Text';
 export { Timeline } from './display/Timeline';
+export { Titles } from './display/Titles';
 export { WizardSteps } from './display/WizardSteps';
 
 export { CheckboxField } from './fields/CheckboxField';

@@ -1,3 +1,4 @@
+export { useAgreesToDiscard } from './useAgreesToDiscard';
 export { useDebounced } from './useDebounced';
 export { useDisclosure } from './useDisclosure';
 export { useConfirm, useToast } from './useFeedback';

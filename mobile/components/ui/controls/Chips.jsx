@@ -6,6 +6,7 @@ import { OnHeaderContext } from '../contexts';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
+import { useChosenInView } from './useChosenInView';
 
 function paintOf(selected, colors, isOnHeader) {
   if (isOnHeader) {
@@ -61,6 +62,7 @@ export function Chips({
 }) {
   const styles = useStyles();
   const { isWide } = useLayout();
+  const { scrollerRef, rowRef, chosenRef } = useChosenInView(value);
   const chosen = multiple ? (value ?? []) : [value];
 
   // A mouse has no easy way to scroll sideways.
@@ -75,6 +77,7 @@ export function Chips({
 
   const chips = (
     <View
+      ref={rowRef}
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.chips, wraps ? styles.wrapped : styles.inLine]}
@@ -82,6 +85,7 @@ export function Chips({
       {options.map((option) => (
         <Chip
           key={String(option.value)}
+          ref={option.value === value ? chosenRef : undefined}
           role={multiple ? 'checkbox' : 'radio'}
           aria-checked={chosen.includes(option.value)}
           selected={chosen.includes(option.value)}
@@ -99,6 +103,7 @@ export function Chips({
 
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { makeStyles } from '../../../hooks/ui';
-import { Figure } from '../display/Figure';
 import { IconDisc } from '../display/IconDisc';
 import { Titles } from '../display/Titles';
 import { Surface } from '../layout/Surface';
@@ -21,6 +20,7 @@ export function ChoiceCard({
   const styles = useStyles();
   const checked = Boolean(selected);
   const tick = <Tick checked={checked} round={!multiple} />;
+  const figure = { variant: 'title', value, hint: valueHint };
 
   return (
     <Touchable
@@ -33,11 +33,10 @@ export function ChoiceCard({
       <Surface selected={checked} style={[styles.shape, styles.card]}>
         {icon ? <IconDisc icon={icon} tone={tone} /> : tick}
 
-        <Titles title={title} hint={hint}>
+        <Titles title={title} hint={hint} figure={figure}>
           {children}
         </Titles>
 
-        <Figure variant="title" value={value} hint={valueHint} />
         {icon && tick}
       </Surface>
     </Touchable>

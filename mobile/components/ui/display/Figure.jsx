@@ -2,12 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
-/** The amount at the end of a row, over its small print. */
-export function Figure({ value, hint, tone, variant }) {
-  if (value == null && !hint) return null;
-
+/** An amount over its small print, or `inLine` with it. */
+export function Figure({ value, hint, tone, variant, inLine }) {
   return (
-    <View style={styles.figure}>
+    <View style={inLine ? styles.inLine : styles.stacked}>
       {value != null && (
         <Text variant={variant} tone={tone} align="right">
           {value}
@@ -24,5 +22,12 @@ export function Figure({ value, hint, tone, variant }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: '40%', gap: 2 },
+  stacked: { maxWidth: 140, gap: 2 },
+  inLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
 });

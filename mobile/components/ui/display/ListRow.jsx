@@ -6,7 +6,6 @@ import { space } from '../../../styles';
 import { RowInsetContext } from '../contexts';
 import { Touchable } from '../controls/Touchable';
 import { Surface } from '../layout/Surface';
-import { Figure } from './Figure';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Titles } from './Titles';
@@ -56,17 +55,12 @@ export function ListRow({
         hint={hint}
         tone={danger ? 'error' : undefined}
         lines={lines}
+        figure={{ variant: 'strong', value, hint: valueHint, tone: valueTone }}
+        aside={!!trailing && <View style={styles.trailing}>{trailing}</View>}
       >
         {children}
       </Titles>
 
-      <Figure
-        variant="strong"
-        value={value}
-        hint={valueHint}
-        tone={valueTone}
-      />
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       {chevron && (
         <Icon name="chevron-right" tone="muted" style={styles.chevron} />
       )}
@@ -131,6 +125,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     paddingVertical: space.md,
     outlineOffset: -2,
   },
-  trailing: { maxWidth: '42%' },
+  trailing: { flexShrink: 1 },
   chevron: { marginHorizontal: -space.xs },
 }));

@@ -34,6 +34,12 @@ export function Card({
   const floatsAction = Boolean(onPress && action);
   const bodyStyle = [styles.body, { gap: space[gap] }, padded && styles.padded];
 
+  const aside = !!action && !floatsAction && (
+    <Row gap="xs" style={styles.action}>
+      {action}
+    </Row>
+  );
+
   const body = (
     <RowInsetContext value={padded ? 0 : null}>
       {Boolean(title || action) && (
@@ -50,12 +56,8 @@ export function Card({
             hint={subtitle}
             variant="heading"
             level={onPress ? undefined : 2}
+            aside={aside}
           />
-          {!!action && !floatsAction && (
-            <Row gap="xs" style={styles.action}>
-              {action}
-            </Row>
-          )}
         </Row>
       )}
 
@@ -103,7 +105,7 @@ const useStyles = makeStyles(({ radius, size }) => ({
   padded: { padding: space.lg },
   clipped: { overflow: 'hidden' },
   ownPadding: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  action: { marginVertical: -10 },
+  action: { flexShrink: 1, minHeight: size.touch, marginVertical: -10 },
   floating: {
     position: 'absolute',
     top: space.sm,

@@ -2,37 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles } from '../../../hooks/ui';
+import { makeStyles, useLayout } from '../../../hooks/ui';
 import { space } from '../../../styles';
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../display/Text';
 import { Gradient } from './Gradient';
+import { Heading } from './Heading';
 import { Row, Stack } from './Stack';
 import { Surface } from './Surface';
-
-function Heading({ eyebrow, title, subtitle, centered, level, style }) {
-  const align = centered ? 'center' : undefined;
-
-  return (
-    <View style={style}>
-      {!!eyebrow && (
-        <Text tone="muted" align={align} numberOfLines={1}>
-          {eyebrow}
-        </Text>
-      )}
-      {!!title && (
-        <Text variant="title" level={level} align={align} numberOfLines={2}>
-          {title}
-        </Text>
-      )}
-      {!!subtitle && (
-        <Text tone="muted" align={align} numberOfLines={2}>
-          {subtitle}
-        </Text>
-      )}
-    </View>
-  );
-}
 
 export function ScreenHeader({
   onBack,
@@ -47,6 +23,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useLayout();
   const hasActions = Boolean(actions || bell);
 
   return (
@@ -57,7 +34,7 @@ export function ScreenHeader({
         { paddingTop: insets.top + space.lg },
       ]}
     >
-      <Stack style={[styles.content, column]}>
+      <Stack style={[styles.content, isNarrow && styles.narrow, column]}>
         <Row gap="sm" style={styles.bar}>
           {onBack && (
             <IconButton
@@ -77,7 +54,7 @@ export function ScreenHeader({
           <Heading {...heading} level={1} style={styles.heading} />
 
           {hasActions && (
-            <Row gap="sm">
+            <Row gap={isNarrow ? 'xs' : 'sm'}>
               {actions}
               {bell}
             </Row>
@@ -119,6 +96,7 @@ const useStyles = makeStyles(({ radius, size }) => ({
   },
   home: { paddingBottom: space.xl + radius.lg },
   content: { paddingHorizontal: space.xl },
+  narrow: { paddingHorizontal: space.lg },
   bar: { minHeight: size.control },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   balance: { width: size.touch - space.lg },

@@ -8,8 +8,13 @@ export function Section({ title, hint, action, gap, children }) {
   return (
     <Stack gap="sm">
       <Row style={styles.heading}>
-        <Titles title={title} hint={hint} variant="heading" level={2} />
-        {action}
+        <Titles
+          title={title}
+          hint={hint}
+          variant="heading"
+          level={2}
+          aside={action}
+        />
       </Row>
 
       <Stack gap={gap}>{children}</Stack>

@@ -11,7 +11,7 @@ import { Toast } from './Toast';
 const FOOTER_ROOM = 76;
 
 /** The root has one host and each modal layer another. Only the top one draws. */
-export function FeedbackHost({ layer, bottomInset = 0 }) {
+export function FeedbackHost({ layer, toastsOnTop, bottomInset = 0 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toasts, question, layers } = useFeedback();
@@ -20,8 +20,7 @@ export function FeedbackHost({ layer, bottomInset = 0 }) {
 
   const covered = Math.max(bottomInset, insets.bottom + FOOTER_ROOM);
 
-  // A sheet's buttons are at the bottom, so its toasts go to the top.
-  const edge = layer
+  const edge = toastsOnTop
     ? { top: insets.top + space.lg }
     : { bottom: covered + space.lg };
 

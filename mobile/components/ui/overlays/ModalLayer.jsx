@@ -19,6 +19,7 @@ export function ModalLayer({
   label,
   onClose,
   onDismiss,
+  toastsOnTop,
   children,
 }) {
   const id = useId();
@@ -52,7 +53,7 @@ export function ModalLayer({
           </ClearanceContext>
         </RowInsetContext>
 
-        <FeedbackHost layer={id} />
+        <FeedbackHost layer={id} toastsOnTop={toastsOnTop} />
       </OnHeaderContext>
     </Modal>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,7 @@ import { ModalLayer } from './ModalLayer';
 import { useGuardedClose } from './useGuardedClose';
 
 const DIALOG_WIDTHS = { small: 400, regular: 540, large: 880 };
+const TOAST_ROOM = 96;
 
 function Panel({
   title,
@@ -22,6 +24,7 @@ function Panel({
   size = 'regular',
   scroll = true,
   onClose,
+  onHeadroom,
   children,
 }) {
   const { t } = useTranslation();
@@ -32,6 +35,9 @@ function Panel({
   const shape = isWide
     ? [styles.dialog, { maxWidth: DIALOG_WIDTHS[size] }]
     : [styles.drawer, { paddingBottom: insets.bottom }];
+
+  const measure = ({ nativeEvent }) =>
+    onHeadroom(nativeEvent.layout.y - insets.top);
 
   return (
     <KeyboardAvoider
@@ -46,6 +52,7 @@ function Panel({
       <Entrance
         distance={isWide ? 16 : 160}
         onAccessibilityEscape={onClose}
+        onLayout={measure}
         style={[styles.panel, shape, !scroll && styles.tall]}
       >
         <Row style={styles.heading}>
@@ -82,14 +89,22 @@ export function Sheet({ visible = true, onClose, onDismiss, dirty, ...panel }) {
   const { t } = useTranslation();
   const close = useGuardedClose(dirty, onClose);
 
+  // Toasts stand above a low sheet. On a tall one they would hide its title.
+  const [isLow, setLow] = useState(true);
+
   return (
     <ModalLayer
       visible={Boolean(visible)}
       label={panel.title ?? t('Details')}
       onClose={close}
       onDismiss={onDismiss}
+      toastsOnTop={isLow}
     >
-      <Panel {...panel} onClose={close} />
+      <Panel
+        {...panel}
+        onClose={close}
+        onHeadroom={(room) => setLow(room >= TOAST_ROOM)}
+      />
     </ModalLayer>
   );
 }
