@@ -8,13 +8,12 @@ import {
   date,
   flag,
   id,
+  keyOf,
   listQuery,
-  mediaPath,
-  optional,
   requiredText,
   text,
 } from './fields.js';
-import { bulkMessage } from './messaging.js';
+import { bulkMessage, post } from './messaging.js';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -24,14 +23,12 @@ export const reportQuery = listQuery({
   routeId: id.optional(),
 });
 
-export const reportInput = z
-  .object({
-    id: id.optional(),
-    reason: z.enum(Object.keys(REPORT_REASONS), msg('Choose one')),
+export const reportInput = post
+  .extend({
+    reason: keyOf(REPORT_REASONS, msg('Choose one')),
     jobId: id.optional(),
     routeId: id.optional(),
     note: text(MAX_NOTE_LENGTH).default(''),
-    photoPath: optional(mediaPath),
     bins: binsInput.optional(),
   })
   .refine(

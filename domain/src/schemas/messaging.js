@@ -10,6 +10,7 @@ import {
 import {
   flag,
   id,
+  keyOf,
   listQuery,
   mediaPath,
   optional,
@@ -61,12 +62,16 @@ export const searchQuery = listQuery(
   { limit: 30 },
 );
 
-export const messageInput = z
-  .object({
-    id: id.optional(),
+/** A post with an id of its sender's making arrives once, however often sent. */
+export const post = z.object({
+  id: id.optional(),
+  photoPath: optional(mediaPath),
+});
+
+export const messageInput = post
+  .extend({
     kind: z.enum(['text', 'note', 'announcement']).default('text'),
     text: text(MAX_MESSAGE_LENGTH).default(''),
-    photoPath: optional(mediaPath),
     channel,
     replyToId: optional(id),
   })
@@ -83,7 +88,7 @@ export const messageInput = z
 export const messageChanges = z.object({ text: text(MAX_MESSAGE_LENGTH) });
 
 export const reactionInput = switchInput.extend({
-  reaction: z.enum(Object.keys(REACTIONS)),
+  reaction: keyOf(REACTIONS),
 });
 
 const addressedText = requiredText(MAX_TEXTED_LENGTH, NO_TEXT).refine(

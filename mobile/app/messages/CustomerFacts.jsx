@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Row, Stack, Text } from '../../components/ui';
+import { Button, Row, Stack, Text } from '../../components/ui';
 import { useCustomer } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 import { useSetNeedsReply } from '../../hooks/messages';
@@ -29,15 +29,9 @@ export function CustomerFacts({ thread }) {
   const setNeedsReply = useSetNeedsReply();
   const { isNarrow } = useLayout();
 
-  const dismissal = {
-    label: t('No reply needed'),
-    disabled: setNeedsReply.isPending,
-    onPress: () => setNeedsReply.mutate({ id: thread.id, on: false }),
-  };
-
   function nextVisit({ subscription }) {
     return subscription?.nextVisit
-      ? format.date(subscription.nextVisit, 'medium')
+      ? format.dateLabel(subscription.nextVisit, 'medium')
       : t('None');
   }
 
@@ -63,12 +57,15 @@ export function CustomerFacts({ thread }) {
         />
       </Row>
 
-      {thread.needsReply &&
-        (isNarrow ? (
-          <IconButton icon="message-check-outline" {...dismissal} />
-        ) : (
-          <Button size="small" variant="outline" {...dismissal} />
-        ))}
+      {thread.needsReply && !isNarrow && (
+        <Button
+          size="small"
+          variant="outline"
+          label={t('No reply needed')}
+          disabled={setNeedsReply.isPending}
+          onPress={() => setNeedsReply.mutate({ id: thread.id, on: false })}
+        />
+      )}
     </Row>
   );
 }

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useWords } from '../../components/messages';
+import { FoundMessage } from '../../components/messages';
 import {
   Button,
   Card,
   EmptyState,
-  ListRow,
   Menu,
   Pill,
   QueryState,
-  Text,
 } from '../../components/ui';
 import { useCustomerThread, useTranscript } from '../../hooks/messages';
 
@@ -24,7 +22,6 @@ const LOOKS = {
 
 function Latest({ thread }) {
   const { t } = useTranslation();
-  const words = useWords();
   const navigation = useNavigation();
   const { query, messages } = useTranscript(thread);
 
@@ -58,19 +55,16 @@ function Latest({ thread }) {
               .slice(-MOST_SHOWN)
               .reverse()
               .map((message) => (
-                <ListRow
+                <FoundMessage
                   key={message.id}
                   {...LOOKS[message.kind]}
-                  onPress={() => open(message.seq)}
+                  message={message}
+                  onPress={({ seq }) => open(seq)}
                 >
-                  <Text variant="caption" tone="muted" numberOfLines={1}>
-                    {`${words.senderOf(message)} · ${words.whenOf(message.sentAt)}`}
-                  </Text>
-                  <Text numberOfLines={2}>{words.summaryOf(message)}</Text>
                   {message.deliveryStatus === 'failed' && (
                     <Pill tone="error" label={t('Not delivered')} />
                   )}
-                </ListRow>
+                </FoundMessage>
               ))}
           </Menu>
         )}

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWords } from '../../components/messages';
+import { FoundMessage, useWords } from '../../components/messages';
 import { Icon, Menu, Sheet, Text, Touchable } from '../../components/ui';
 import { usePins } from '../../hooks/messages';
 import { makeStyles, useDisclosure } from '../../hooks/ui';
-import { FoundMessage } from './SearchResults';
 
 /** The latest pin, leading to its message, or to the list where there are more. */
 export function PinnedBar({ thread, onJump }) {

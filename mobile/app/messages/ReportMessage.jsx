@@ -114,8 +114,8 @@ export function ReportMessage({ message, openSheet }) {
       report={report}
       onOpen={isOffice(me.role) && date ? openSubject : undefined}
       heading={
-        <Row justify="between">
-          <Text variant="tag" tone="brand">
+        <Row>
+          <Text flex variant="tag" tone="brand" numberOfLines={1}>
             {words.senderOf(message)}
           </Text>
           <Text variant="caption" tone="muted">

@@ -27,10 +27,10 @@ function CustomerMenu({ thread }) {
       icon: 'phone-outline',
       onPress: () => callPhone(phone),
     },
-    !needsReply && {
-      label: t('Mark as needing a reply'),
-      icon: 'message-alert-outline',
-      onPress: () => setNeedsReply.mutate({ id, on: true }),
+    {
+      label: needsReply ? t('No reply needed') : t('Mark as needing a reply'),
+      icon: needsReply ? 'message-check-outline' : 'message-alert-outline',
+      onPress: () => setNeedsReply.mutate({ id, on: !needsReply }),
     },
     {
       label: muted ? t('Unmute') : t('Mute'),

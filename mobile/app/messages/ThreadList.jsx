@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import { REPORT_REASONS } from '@curbloop/domain/messaging/reports';
 import { isOffice } from '@curbloop/domain/roles';
@@ -63,8 +64,8 @@ function OpenReports({ onOpen }) {
           key={report.id}
           {...REASON_LOOKS[report.reason]}
           title={t(REPORT_REASONS[report.reason].label)}
-          hint={`${report.driverName} · ${placeOfReport(report, t)}`}
-          lines={1}
+          hint={dotted(placeOfReport(report, t), report.driverName)}
+          lines={2}
           onPress={() => onOpen({ threadId: report.threadId, seq: report.seq })}
         >
           {!!report.claimedBy && <ReportStatus report={report} />}

@@ -16,7 +16,7 @@ import { PinnedBar } from './PinnedBar';
 import { ThreadActions } from './ThreadActions';
 import { Transcript } from './Transcript';
 
-function useSubtitle({ type, personId, streetLine }, people) {
+function useSubtitle({ type, personId, streetLine, participantIds }, people) {
   const { t } = useTranslation();
   const me = useMe();
   const person = people.find(({ userId }) => userId === personId);
@@ -34,7 +34,7 @@ function useSubtitle({ type, personId, streetLine }, people) {
       ]
     : [
         t('{{count}} people', {
-          count: people.length,
+          count: participantIds.length,
           defaultValue_one: '{{count}} person',
         }),
         onShift > 0 && t('{{number}} on shift', { number: onShift }),

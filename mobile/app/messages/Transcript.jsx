@@ -2,7 +2,11 @@ import { rowsOf } from '@curbloop/domain/messaging/rows';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageList, Typists } from '../../components/messages';
+import {
+  MessageList,
+  THREAD_PURPOSES,
+  Typists,
+} from '../../components/messages';
 import { EmptyState, QueryState, Stack } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { useReadMark, useTypists } from '../../hooks/messages';
@@ -10,7 +14,6 @@ import { now } from '../../services/clock';
 import { MessageRow } from './MessageRow';
 import { AllAnswersSheet, AnswerSheet } from './ReportMessage';
 import { AcknowledgementsSheet } from './sheets/AcknowledgementsSheet';
-import { THREAD_PURPOSES } from './sheets/DetailsSheet';
 import { MessageSheet } from './sheets/MessageSheet';
 
 const SHORT_TEXT = 160;

@@ -53,13 +53,13 @@ export function Bubble({
       {isNote && (
         <Row gap="xs">
           <Icon name="lock" size={14} tone="warning" />
-          <Text variant="tag" tone="warning">
+          <Text variant="tag" tone="warning" numberOfLines={1}>
             {t('Internal note · {{name}}', { name: senderName })}
           </Text>
         </Row>
       )}
       {!isNote && !isObvious && !isInRun && (
-        <Text variant="tag" tone="brand" color={ink}>
+        <Text variant="tag" tone="brand" color={ink} numberOfLines={1}>
           {senderName}
         </Text>
       )}

@@ -1,3 +1,4 @@
+import { greetingName } from '@curbloop/domain/names';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -24,7 +25,7 @@ export function CrewStrip({ people, onPick }) {
         >
           <Avatar name={name} size={48} online={onShift} />
           <Text variant="tag" numberOfLines={1} style={styles.name}>
-            {name.split(' ')[0]}
+            {greetingName(name)}
           </Text>
           {onShift && (
             <Text variant="caption" tone="brand" numberOfLines={1}>

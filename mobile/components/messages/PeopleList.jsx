@@ -5,6 +5,19 @@ import { useLinks } from '../../hooks/ui';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { Avatar, IconButton, ListRow, Menu, Stack, Text } from '../ui';
 
+export function PersonRow({ person: { name, role, onShift }, ...row }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      {...row}
+      leading={<Avatar name={name} online={onShift} />}
+      title={name}
+      hint={onShift ? t('On shift') : t(ROLE_LABELS[role])}
+    />
+  );
+}
+
 /** Members of the team under a heading, each with a button to call them. */
 export function PeopleList({ title, people }) {
   const { t } = useTranslation();
@@ -13,6 +26,17 @@ export function PeopleList({ title, people }) {
 
   if (people.length === 0) return null;
 
+  const callButton = ({ id, name, phone }) =>
+    Boolean(phone) &&
+    id !== memberId && (
+      <IconButton
+        icon="phone-outline"
+        variant="tinted"
+        label={t('Call {{name}}', { name })}
+        onPress={() => callPhone(phone)}
+      />
+    );
+
   return (
     <Stack gap="none">
       <Text variant="label" tone="muted">
@@ -20,23 +44,11 @@ export function PeopleList({ title, people }) {
       </Text>
 
       <Menu plain>
-        {people.map(({ id, name, role, phone, onShift }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={name} online={onShift} />}
-            title={name}
-            hint={onShift ? t('On shift') : t(ROLE_LABELS[role])}
-            action={
-              Boolean(phone) &&
-              id !== memberId && (
-                <IconButton
-                  icon="phone-outline"
-                  variant="tinted"
-                  label={t('Call {{name}}', { name })}
-                  onPress={() => callPhone(phone)}
-                />
-              )
-            }
+        {people.map((person) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            action={callButton(person)}
           />
         ))}
       </Menu>

@@ -1,5 +1,5 @@
+import { greetingName } from '@curbloop/domain/names';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Badge, Icon, ListRow, Pill, Row, Text } from '../ui';
 import { ThreadAvatar } from './ThreadAvatar';
@@ -26,7 +26,7 @@ function Preview({ thread, draft }) {
   if (kind === 'note') return t('Note: {{text}}', { text: summary });
   if (!senderId || (senderId === personId && type !== 'route')) return summary;
 
-  return `${words.senderOf(lastMessage).split(' ')[0]}: ${summary}`;
+  return `${greetingName(words.senderOf(lastMessage))}: ${summary}`;
 }
 
 export function ThreadRow({ thread, draft, isOnShift, selected, onPress }) {
@@ -42,8 +42,8 @@ export function ThreadRow({ thread, draft, isOnShift, selected, onPress }) {
       selected={selected}
       onPress={onPress}
     >
-      <Row gap="xs">
-        <Text variant="strong" flex numberOfLines={1}>
+      <Row gap="xs" align="baseline">
+        <Text variant="strong" flex numberOfLines={2}>
           {words.titleOf(thread)}
         </Text>
         {muted && (
@@ -58,7 +58,6 @@ export function ThreadRow({ thread, draft, isOnShift, selected, onPress }) {
           <Text
             variant={isLoud ? 'tag' : 'caption'}
             tone={isLoud ? 'brand' : 'muted'}
-            style={styles.time}
           >
             {words.whenOf(lastMessage.sentAt)}
           </Text>
@@ -87,5 +86,3 @@ export function ThreadRow({ thread, draft, isOnShift, selected, onPress }) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexShrink: 0 } });

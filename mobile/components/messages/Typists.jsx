@@ -1,3 +1,4 @@
+import { greetingName } from '@curbloop/domain/names';
 import { useTranslation } from 'react-i18next';
 
 import { makeStyles } from '../../hooks/ui';
@@ -14,7 +15,7 @@ export function Typists({ names }) {
     <Text variant="caption" tone="brand" numberOfLines={1} style={styles.line}>
       {t('{{count}} people are typing…', {
         count: names.length,
-        name: names[0],
+        name: greetingName(names[0]),
         defaultValue_one: '{{name}} is typing…',
       })}
     </Text>

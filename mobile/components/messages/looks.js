@@ -1,5 +1,14 @@
 import { msg } from '@curbloop/domain/language';
 
+export const THREAD_PURPOSES = {
+  everyone: msg('The whole team is here.'),
+  office: msg('Only the owner and office staff are here.'),
+  drivers: msg('Only drivers are here.'),
+  route: msg('One driver and the office, with route news and stop reports.'),
+  group: msg('Only the people in this group can read it.'),
+  direct: msg('Only the two of you can read this.'),
+};
+
 export const REACTION_LOOKS = {
   like: { icon: 'thumb-up', tone: 'info' },
   done: { icon: 'check-bold', tone: 'brand' },

@@ -25,7 +25,7 @@ export function useWords() {
     if (date === today) return t('Today');
     if (date === addDays(today, -1)) return t('Yesterday');
 
-    return format.date(date, date > addDays(today, -300) ? style : 'full');
+    return format.dateLabel(date, date > addDays(today, -300) ? style : 'full');
   }
 
   function whenOf(instant) {

@@ -17,7 +17,7 @@ export {
   useReports,
   useReportsOn,
 } from './useReports';
-export { useTeam } from './useTeam';
+export { useTeam, useTeamQuery } from './useTeam';
 export {
   useCustomerThread,
   useFindThread,

@@ -6,14 +6,13 @@ import { useMe } from '../data';
 
 const NOBODY = [];
 
-/** The team's members, offline too. A customer gets none. */
-export function useTeam() {
-  const { data } = useQuery({
+export const useTeamQuery = () =>
+  useQuery({
     queryKey: ['members', 'team'],
     queryFn: membersApi.list,
     enabled: Boolean(useMe().memberId),
     ...KEEP_OFFLINE,
   });
 
-  return data?.items ?? NOBODY;
-}
+/** The team's members, offline too. A customer gets none. */
+export const useTeam = () => useTeamQuery().data?.items ?? NOBODY;

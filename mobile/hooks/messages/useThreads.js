@@ -42,28 +42,29 @@ export function useCustomerThread(customerId) {
 
   return useQuery({
     queryKey: ['threads', 'customer', customerId],
-    queryFn: async () => (await threadsApi.list({ customerId })).items[0],
+    queryFn: () => threadsApi.ofCustomer(customerId),
     ...(isOwn && KEEP_OFFLINE),
   });
 }
 
 /** Takes `{customerId}` or `{memberId}`, and gives the thread with them. */
 export const useFindThread = () =>
-  useAction(async ({ customerId, memberId }) =>
+  useAction(({ customerId, memberId }) =>
     memberId
       ? threadsApi.openDirect(memberId)
-      : (await threadsApi.list({ customerId })).items[0],
+      : threadsApi.ofCustomer(customerId),
   );
 
+/** Counts of `messages`, `customers` and `needsReply`, once they are known. */
 export const useUnread = () =>
   useQuery({
     queryKey: ['threads', 'unread'],
     queryFn: threadsApi.unread,
     ...KEEP_OFFLINE,
-  }).data ?? { messages: 0, customers: 0, needsReply: 0 };
+  }).data ?? {};
 
 export function useMessagesBadge() {
-  const { messages, customers } = useUnread();
+  const { messages = 0, customers = 0 } = useUnread();
 
   return messages + customers;
 }

@@ -4,6 +4,8 @@ const at = (id, rest = '') => company(`/threads/${id}${rest}`);
 
 export const threadsApi = {
   list: (query) => api.get(company('/threads'), query),
+  ofCustomer: async (customerId) =>
+    (await threadsApi.list({ customerId })).items[0],
   get: (id) => api.get(at(id)),
   unread: () => api.get(company('/threads/unread')),
   openDirect: (memberId) => api.post(company('/threads/direct'), { memberId }),

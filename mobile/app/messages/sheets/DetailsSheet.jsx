@@ -1,22 +1,16 @@
-import { msg } from '@curbloop/domain/language';
 import { canManageGroup } from '@curbloop/domain/messaging/threads';
 import { useTranslation } from 'react-i18next';
 
-import { PeopleList, useWords } from '../../../components/messages';
+import {
+  PeopleList,
+  THREAD_PURPOSES,
+  useWords,
+} from '../../../components/messages';
 import { ListRow, Menu, Sheet, SwitchField } from '../../../components/ui';
 import { useMe } from '../../../hooks/data';
 import { useLeaveGroup, useMute } from '../../../hooks/messages';
 import { useConfirm, useDisclosure } from '../../../hooks/ui';
 import { GroupSheet } from './GroupSheet';
-
-export const THREAD_PURPOSES = {
-  everyone: msg('The whole team is here.'),
-  office: msg('Only the owner and office staff are here.'),
-  drivers: msg('Only drivers are here.'),
-  route: msg('One driver and the office, with route news and stop reports.'),
-  group: msg('Only the people in this group can read it.'),
-  direct: msg('Only the two of you can read this.'),
-};
 
 function GroupActions({ thread, onLeft }) {
   const { t } = useTranslation();

@@ -2,25 +2,25 @@ import { isOffice } from '@curbloop/domain/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PersonRow } from '../../../components/messages';
 import {
-  Avatar,
   EmptyState,
   ListRow,
   Menu,
+  QueryState,
   Segmented,
   Sheet,
 } from '../../../components/ui';
 import { useMe } from '../../../hooks/data';
-import { useTeam } from '../../../hooks/messages';
+import { useTeamQuery } from '../../../hooks/messages';
 import { useDisclosure } from '../../../hooks/ui';
-import { ROLE_LABELS } from '../../../utils/roleLabels';
 import { CustomerPicker } from '../../customers/CustomerPicker';
 import { GroupSheet } from './GroupSheet';
 
-function Teammates({ onPick }) {
+function Teammates({ team, onPick }) {
   const { t } = useTranslation();
   const { memberId } = useMe();
-  const others = useTeam().filter(({ id }) => id !== memberId);
+  const others = team.filter(({ id }) => id !== memberId);
   const group = useDisclosure();
 
   if (others.length === 0) {
@@ -43,13 +43,11 @@ function Teammates({ onPick }) {
           title={t('New group')}
           onPress={group.open}
         />
-        {others.map(({ id, name, role, onShift }) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={name} online={onShift} />}
-            title={name}
-            hint={onShift ? t('On shift') : t(ROLE_LABELS[role])}
-            onPress={() => onPick({ memberId: id })}
+        {others.map((person) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            onPress={() => onPick({ memberId: person.id })}
           />
         ))}
       </Menu>
@@ -67,6 +65,7 @@ function Teammates({ onPick }) {
 export function NewMessageSheet({ startsWithCustomers, onPick, onClose }) {
   const { t } = useTranslation();
   const { role } = useMe();
+  const team = useTeamQuery();
   const [isForCustomer, setForCustomer] = useState(startsWithCustomers);
 
   function pick(target) {
@@ -91,7 +90,9 @@ export function NewMessageSheet({ startsWithCustomers, onPick, onClose }) {
       {isForCustomer ? (
         <CustomerPicker onPick={({ id }) => pick({ customerId: id })} />
       ) : (
-        <Teammates onPick={pick} />
+        <QueryState query={team} compact>
+          {({ items }) => <Teammates team={items} onPick={pick} />}
+        </QueryState>
       )}
     </Sheet>
   );
