@@ -1,8 +1,6 @@
-import {
-  PRINT_FORMATS,
-  printDocument,
-} from '@curbloop/domain/campaigns/postcard/documents';
+import { printDocument } from '@curbloop/domain/campaigns/postcard/documents';
 import { drawPostcard } from '@curbloop/domain/campaigns/postcard/draw';
+import { PRINT_FORMATS } from '@curbloop/domain/campaigns/postcard/formats';
 import { LAYOUTS, startingDesign } from '@curbloop/domain/campaigns/postcards';
 import { createFormat } from '@curbloop/domain/format';
 import { renderTemplate } from '@curbloop/domain/notices/templates';

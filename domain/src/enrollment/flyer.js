@@ -1,9 +1,13 @@
 import Mustache from 'mustache';
 
+import { typableLink } from '../paper.js';
 import { BILLING_MODES } from '../plans.js';
 import { qrSvg } from '../qr.js';
 
 const MOST_PLANS = 3;
+
+/** With a longer company or plan name, names are set in smaller type. */
+const SHORT_NAME = 36;
 
 const TEMPLATE = `<!doctype html>
 <html>
@@ -29,18 +33,22 @@ const TEMPLATE = `<!doctype html>
   ol { padding-left: 22pt; font-size: 16pt; line-height: 1.7 }
   li::marker { color: #0B7954; font-weight: 700 }
   footer { padding-top: 14pt; border-top: 1pt solid #78909C; font-size: 13pt; line-height: 1.5; text-align: center }
+  .long .brand { font-size: 15pt }
+  .long .plans b, .long footer { font-size: 11pt }
 </style>
 </head>
 <body>
-<main>
+<main{{#hasLongName}} class="long"{{/hasLongName}}>
   <header>
     <div class="brand">{{#logo}}<img src="{{.}}" alt="">{{/logo}}{{name}}</div>
     <h1>{{headline}}</h1>
     <p>{{pitch}}</p>
   </header>
+  {{#plans.length}}
   <section class="plans">
     {{#plans}}<div><b>{{name}}</b><strong>{{price}}</strong>{{unit}}</div>{{/plans}}
   </section>
+  {{/plans.length}}
   <section class="join">
     <div class="code" aria-hidden="true">{{{code}}}</div>
     <div><h2>{{call}}</h2><ol>{{#steps}}<li>{{.}}</li>{{/steps}}</ol></div>
@@ -55,6 +63,9 @@ export const flyerHtml = ({ company, logo, plans, url }, { t, format }) =>
   Mustache.render(TEMPLATE, {
     name: company.name,
     logo,
+    hasLongName: [company, ...plans.slice(0, MOST_PLANS)].some(
+      ({ name }) => name.length > SHORT_NAME,
+    ),
     headline: t('Clean bins, without lifting a finger.'),
     pitch: t('We wash your trash and recycling bins right at your curb.'),
     plans: plans.slice(0, MOST_PLANS).map((plan) => ({
@@ -73,7 +84,7 @@ export const flyerHtml = ({ company, logo, plans, url }, { t, format }) =>
       t('See your price and first date'),
       t('Leave your bins out'),
     ],
-    link: url.replace(/^https?:\/\//, ''),
+    link: typableLink(url),
     companyCode: t('Company code: {{code}}', { code: company.slug }),
     phone: company.phone && format.phone(company.phone),
   });

@@ -8,6 +8,8 @@ export const MAX_ONLINE_BINS = 20;
 
 export const MAX_SOURCE_LENGTH = 100;
 
+export const joinPath = (slug) => `/join/${slug}`;
+
 /**
  * The last day that can no longer be booked. Sign-ups for a day close at `hour`
  * o'clock, `days` before it, or with no cutoff when that day begins.

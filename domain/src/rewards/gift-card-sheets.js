@@ -1,7 +1,12 @@
 import Mustache from 'mustache';
 
+import { joinPath } from '../enrollment/signup.js';
+import { inGroupsOf, typableLink } from '../paper.js';
 import { qrSvg } from '../qr.js';
 import { CARDS_A_SHEET, groupCode } from './gift-cards.js';
+
+/** A longer name would not fit two lines, so it is set in smaller type. */
+const SHORT_NAME = 32;
 
 // Avery 5371. Each face stands 7pt inside its card, which hides a printer's drift.
 const TEMPLATE = `<!doctype html>
@@ -26,6 +31,7 @@ const TEMPLATE = `<!doctype html>
   header { display: flex; align-items: center; gap: 5pt; margin-bottom: auto }
   .logo { flex: none; width: 22pt; height: 22pt; border: 1.5pt solid #ffffff; border-radius: 5pt; background: #ffffff url("{{{logo}}}") center / contain no-repeat }
   h2 { display: -webkit-box; overflow: hidden; font-size: 10.5pt; line-height: 1.15; overflow-wrap: anywhere; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
+  h2.long { font-size: 7pt; -webkit-line-clamp: 4 }
   .label { font-weight: bold; letter-spacing: 1pt; text-transform: uppercase }
   .amount { font-size: 28pt; font-weight: bold; line-height: 1.05 }
   .qr { flex: none; align-self: center; width: 74pt; height: 74pt; overflow: hidden; border-radius: 6pt }
@@ -44,7 +50,7 @@ const TEMPLATE = `<!doctype html>
   <article><div class="face">
     <div class="front">
       <div class="words">
-        <header>{{#logo}}<span class="logo"></span>{{/logo}}<h2>{{companyName}}</h2></header>
+        <header>{{#logo}}<span class="logo"></span>{{/logo}}<h2{{#hasLongName}} class="long"{{/hasLongName}}>{{companyName}}</h2></header>
         <p class="label">{{label}}</p>
         <p class="amount">{{amount}}</p>
       </div>
@@ -75,11 +81,10 @@ export async function giftCardSheets(
     qr: qrSvg(link),
   });
 
-  const left = [...cards];
   const sheets = [];
 
-  while (left.length > 0) {
-    sheets.push({ cards: left.splice(0, CARDS_A_SHEET).map(faceOf) });
+  for (const sheet of inGroupsOf(CARDS_A_SHEET, cards)) {
+    sheets.push({ cards: sheet.map(faceOf) });
 
     await afterSheet?.();
   }
@@ -90,10 +95,11 @@ export async function giftCardSheets(
     logo: logo && encodeURI(logo),
     title: t('Gift cards'),
     companyName: company.name,
+    hasLongName: company.name.length > SHORT_NAME,
     label: t('Gift card'),
     lifetime: t('Never expires'),
     directions: t('Scan, or go to {{address}}', {
-      address: `${appUrl.replace(/^https?:\/\//, '')}/join/${company.slug}`,
+      address: typableLink(appUrl + joinPath(company.slug)),
     }),
   });
 }

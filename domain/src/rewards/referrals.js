@@ -1,4 +1,5 @@
 import { isServed } from '../customers.js';
+import { joinPath } from '../enrollment/signup.js';
 import { msg } from '../language.js';
 
 export const DEFAULT_REWARDS = { referrerCents: 1000, refereeCents: 1000 };
@@ -29,7 +30,7 @@ export const isSameHousehold = (one, other) =>
     (detail) => Boolean(one[detail]) && one[detail] === other[detail],
   );
 
-export const referralPath = (slug, code) => `/join/${slug}?ref=${code}`;
+export const referralPath = (slug, code) => `${joinPath(slug)}?ref=${code}`;
 
 /** The offer in a few words, as the customer who shares it reads it. */
 export function describeOffer({ referrerCents, refereeCents }, { t, format }) {

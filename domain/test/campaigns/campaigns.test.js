@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { identifySteps, STEP_FIELDS } from '../../src/campaigns/drips.js';
-import { fitText, widthOf } from '../../src/campaigns/postcard/lettering.js';
+import { fitText, widthOf } from '../../src/campaigns/postcard/fitting.js';
 import { paletteOf } from '../../src/campaigns/postcard/palette.js';
 import { READY_MADE } from '../../src/campaigns/ready-made.js';
 import { templateProblem } from '../../src/notices/templates.js';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShowMore } from '../../components/lists';
-import { Chips, IconButton, QueryState, Screen } from '../../components/ui';
+import { HeaderButton } from '../../components/navigation';
+import { Chips, Screen } from '../../components/ui';
 import { useCampaigns, useCreateCampaign } from '../../hooks/campaigns';
 import { useDisclosure } from '../../hooks/ui';
-import { DripGallery } from './drips/DripGallery';
 import { SetupSheet } from './drips/SetupSheet';
-import { newPostcard, PostcardGallery } from './postcards/PostcardGallery';
+import { Gallery } from './Gallery';
+import { newPostcard } from './postcards/PostcardLayouts';
 
 export function Campaigns({ route, navigation }) {
   const { t } = useTranslation();
@@ -21,15 +21,13 @@ export function Campaigns({ route, navigation }) {
   const startFrom = (draft) =>
     !create.isPending && create.mutate(draft, { onSuccess: open });
 
-  const Gallery = isPostcards ? PostcardGallery : DripGallery;
-
   return (
     <Screen
       title={t('Campaigns')}
       width="wide"
       onRefresh={campaigns.refetch}
       actions={
-        <IconButton
+        <HeaderButton
           icon="plus"
           label={isPostcards ? t('New postcard') : t('New drip')}
           loading={create.isPending}
@@ -56,17 +54,12 @@ export function Campaigns({ route, navigation }) {
         />
       }
     >
-      <QueryState query={campaigns}>
-        {() => (
-          <Gallery
-            campaigns={campaigns.items}
-            onOpen={open}
-            onStart={startFrom}
-          >
-            <ShowMore query={campaigns} />
-          </Gallery>
-        )}
-      </QueryState>
+      <Gallery
+        kind={kind}
+        query={campaigns}
+        onOpen={open}
+        onStart={startFrom}
+      />
 
       <SetupSheet
         visible={newDrip.visible}

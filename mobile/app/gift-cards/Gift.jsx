@@ -1,7 +1,9 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { isOffice } from '@curbloop/domain/roles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LanguageSwitch } from '../../components/auth';
 import {
   FACE_WIDTH,
   GiftCardFace,
@@ -40,7 +42,7 @@ function WaysToUse({ slug, code, role }) {
     <>
       <Button
         label={t('Book my first clean')}
-        onPress={() => openPath(`/join/${slug}?gift=${code}`)}
+        onPress={() => openPath(`${joinPath(slug)}?gift=${code}`)}
       />
       {!role && (
         <Button
@@ -139,6 +141,8 @@ export function Gift({ route }) {
             )}
           </QueryState>
         )}
+
+        {!me && <LanguageSwitch variant="quiet" />}
       </Stack>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { ReasonSheet } from '../../components/billing';
 import { BatchCard, BatchSheet } from '../../components/gift-cards';
 import { PagedList } from '../../components/lists';
 import { HeaderButton } from '../../components/navigation';
-import { EmptyState, ErrorState, Screen } from '../../components/ui';
+import { EmptyState, Screen } from '../../components/ui';
 import {
   useBatch,
   useBatches,
@@ -19,9 +19,13 @@ function PrintBatch({ batch, onClose }) {
   const { data, error, refetch } = useBatch(batch.id);
 
   return (
-    <CardsPrintSheet title={batch.name} cards={data?.cards} onClose={onClose}>
-      {error && <ErrorState compact error={error} onRetry={refetch} />}
-    </CardsPrintSheet>
+    <CardsPrintSheet
+      title={batch.name}
+      cards={data?.cards}
+      error={error}
+      onRetry={refetch}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { TRIGGERS } from '@curbloop/domain/campaigns/drips';
 import { useTranslation } from 'react-i18next';
 
+import { usePostcardArt } from '../../hooks/campaigns';
 import { Card, Pill, Text } from '../ui';
 import { Figures } from './Figures';
 import { STATUS_LOOKS, TRIGGER_LOOKS } from './looks';
@@ -42,12 +43,14 @@ export function DripCard({ campaign, onPress }) {
   );
 }
 
-export function PostcardCard({ campaign: { name, batches }, front, onPress }) {
+export function PostcardCard({ campaign, onPress }) {
   const { t } = useTranslation();
+  const { name, design, photoUrl, batches } = campaign;
+  const { draw } = usePostcardArt({ photoUrl });
 
   return (
     <Card onPress={onPress} style={FILLS_CELL}>
-      <PostcardFace drawing={front} />
+      <PostcardFace drawing={draw(design).front} />
       <Text variant="heading">{name}</Text>
 
       <Figures

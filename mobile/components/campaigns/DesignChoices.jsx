@@ -89,7 +89,12 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   },
   round: { borderRadius: radius.round },
   chosen: { borderColor: colors.brand },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  swatches: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    maxWidth: 320,
+    marginHorizontal: -space.xs,
+  },
   swatch: {
     width: 36,
     height: 36,

@@ -46,7 +46,7 @@ function Outcomes({ counts, onPress }) {
   const styles = useStyles();
 
   const shown = Object.entries(OUTCOME_LOOKS).filter(
-    ([status]) => status !== 'queued' || counts.queued > 0,
+    ([status]) => status === 'sent' || counts[status] > 0,
   );
 
   return (
@@ -104,6 +104,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.touch,
+    paddingVertical: space.sm,
     marginBottom: -space.sm,
   },
   pills: { flexShrink: 1 },

@@ -1,13 +1,12 @@
+import { LETTER } from '@curbloop/domain/paper';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useLayout, useToast } from '../../hooks/ui';
 import { printHtml, savePdf } from '../../services/device/print';
-import { Button, Row, Sheet, Skeleton } from '../ui';
+import { Button, ErrorState, Row, Sheet, Skeleton } from '../ui';
 import { PrintPreview } from './PrintPreview';
-
-const LETTER = { width: 612, height: 792 };
 
 // A browser prints and saves from the same dialog.
 const IS_WEB = Platform.OS === 'web';
@@ -17,6 +16,8 @@ export function PrintSheet({
   html,
   page = LETTER,
   fileName = title,
+  error,
+  onRetry,
   children,
   ...sheet
 }) {
@@ -58,6 +59,12 @@ export function PrintSheet({
     </Row>
   );
 
+  const standIn = error ? (
+    <ErrorState compact error={error} onRetry={onRetry} />
+  ) : (
+    <Skeleton height={180} />
+  );
+
   return (
     <Sheet
       {...sheet}
@@ -68,11 +75,7 @@ export function PrintSheet({
     >
       {children}
 
-      {html ? (
-        <PrintPreview title={title} html={html} page={page} />
-      ) : (
-        <Skeleton height={180} />
-      )}
+      {html ? <PrintPreview title={title} html={html} page={page} /> : standIn}
     </Sheet>
   );
 }

@@ -2,12 +2,13 @@ import { msg } from '@curbloop/domain/language';
 import { useQuery } from '@tanstack/react-query';
 
 import { campaignsApi } from '../../services/api/campaigns';
+import { serverFailed } from '../../services/queryClient';
 import { useAction, usePagedQuery } from '../data';
 
 const refetch = ['campaigns'];
 
 // The server doesn't announce each message of a large send, so screens look.
-const WHILE_SENDING_MS = 3000;
+const LOOK_AGAIN_MS = 3000;
 
 const isSending = (campaign) =>
   Boolean(campaign?.steps.some(({ counts }) => counts.queued > 0));
@@ -21,7 +22,8 @@ export const useCampaign = (id) =>
   useQuery({
     queryKey: ['campaigns', id],
     queryFn: () => campaignsApi.get(id),
-    refetchInterval: ({ state }) => isSending(state.data) && WHILE_SENDING_MS,
+    refetchInterval: (query) =>
+      (isSending(query.state.data) || serverFailed(query)) && LOOK_AGAIN_MS,
   });
 
 export const useCreateCampaign = () =>

@@ -1,4 +1,5 @@
 import { drawPostcard } from '@curbloop/domain/campaigns/postcard/draw';
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { msg } from '@curbloop/domain/language';
 import { batchInput } from '@curbloop/domain/schemas/campaigns';
 import { useQuery } from '@tanstack/react-query';
@@ -35,13 +36,13 @@ export function usePostcardArt({ photoUrl, link } = {}) {
   const pictures = [useInlineImage(photoUrl), useInlineImage(company.logoUrl)];
   const [photo, logo] = pictures.map(({ data }) => data);
   const aspect = useAspect(company.logoUrl, logo).data ?? 1;
-  const failed = pictures.find(({ isError }) => isError);
+  const failedPicture = pictures.find(({ isError }) => isError);
 
   const draw = useCallback(
     (design) =>
       drawPostcard(design, {
         company,
-        link: link ?? `${appUrl}/join/${company.slug}`,
+        link: link ?? appUrl + joinPath(company.slug),
         photo: photo && { href: photo },
         logo: logo && { href: logo, aspect },
         t,
@@ -52,8 +53,8 @@ export function usePostcardArt({ photoUrl, link } = {}) {
 
   return {
     draw,
-    isComplete: !failed && !pictures.some(({ isLoading }) => isLoading),
-    retry: failed && (() => failed.refetch()),
+    isComplete: !failedPicture && !pictures.some(({ isLoading }) => isLoading),
+    failedPicture,
   };
 }
 

@@ -1,19 +1,15 @@
-import { addressBlock, lettering } from './lettering.js';
+import { ADDRESS_BOX } from './address.js';
+import { lettering } from './lettering.js';
 import { qrTile } from './parts.js';
-import { BLACK, group, path, rect } from './shapes.js';
+import { band, BLACK, path, rect } from './shapes.js';
 
 const GRAY = '#5F6B70';
 
 // It ends above the strip that the post office keeps for its barcode.
 const PANEL = 'M-9-9H198V220Q198 238 180 238H-9Z';
-
-/** The size of a mailing label, and inside the postal limits at 9 × 6 too. */
-const ADDRESS_BOX = { x: 216, y: 160, width: 180, height: 72 };
+const PANEL_WIDTH = 207;
 
 const STAMP = { x: 360, y: 18, width: 54, height: 62 };
-
-export const addressedTo = (recipient, side) =>
-  group(side, addressBlock(recipient, ADDRESS_BOX));
 
 function pitch(card) {
   const { colors, t } = card;
@@ -22,8 +18,11 @@ function pitch(card) {
 
   return [
     path(PANEL, colors.pale),
-    rect({ x: -9, y: -9, width: 207, height: 71 }, colors.main),
-    rect({ x: -9, y: 62, width: 207, height: 3 }, colors.accent),
+    rect({ ...band({ bottom: 62 }), width: PANEL_WIDTH }, colors.main),
+    rect(
+      { ...band({ top: 62, bottom: 65 }), width: PANEL_WIDTH },
+      colors.accent,
+    ),
     lettering(
       card.backHeadline || card.companyName,
       { ...column, y: 15, height: 40 },
@@ -72,7 +71,7 @@ function postage({ companyName, returnAddress, colors, t }) {
     }),
     lettering(
       t('Place stamp here'),
-      { ...STAMP, x: STAMP.x + 10, width: STAMP.width - 20 },
+      { ...STAMP, x: STAMP.x + 8, width: STAMP.width - 16 },
       { size: 7, leading: 1.3, fill: GRAY, isBold: false, across: 'middle' },
     ),
   ];

@@ -1,3 +1,4 @@
+import { typableLink } from '../../paper.js';
 import { back } from './back.js';
 import { makeover } from './layouts/makeover.js';
 import { spotlight } from './layouts/spotlight.js';
@@ -19,7 +20,6 @@ export function drawPostcard(
   design,
   { company, link, photo, logo, t, format },
 ) {
-  const site = link.replace(/^https?:\/\/|\?.*/g, '');
   const phone = company.phone && unbroken(format.phone(company.phone));
 
   const card = {
@@ -39,7 +39,7 @@ export function drawPostcard(
       : t('Curbside bin cleaning'),
     otherWay: phone
       ? t('or call {{phone}}', { phone })
-      : t('or visit {{site}}', { site }),
+      : t('or visit {{site}}', { site: typableLink(link) }),
   };
 
   return { front: group(FRONTS[design.layout](card)), back: group(back(card)) };

@@ -1,6 +1,8 @@
+/** What several layouts show. Each part takes the `card` of draw.js first. */
 import { qrOutline } from '../../qr.js';
 import { rosette, sparkle } from './drawings.js';
-import { fitText, lettering, widthOf } from './lettering.js';
+import { fitText, widthOf } from './fitting.js';
+import { lettering } from './lettering.js';
 import { BLACK, circle, path, picture, placed, rect, WHITE } from './shapes.js';
 
 const MARK_HEIGHT = 32;

@@ -2,9 +2,9 @@
  * A card is drawn as a tree of SVG elements, so that the app can show the very
  * drawing that is printed. Lengths are points from the card's top left corner.
  */
-import Mustache from 'mustache';
-
 export const CARD = { width: 432, height: 288 };
+
+/** How far the artwork runs past the edges, where the card is trimmed. */
 export const BLEED = 9;
 
 export const WHITE = '#FFFFFF';
@@ -41,27 +41,9 @@ export const picture = ({ href }, box, fit = 'slice') =>
   shape('image', { ...box, href, preserveAspectRatio: `xMidYMid ${fit}` });
 
 /** A box across the whole card, running off its edges into the bleed. */
-export const band = (top = -BLEED, bottom = CARD.height + BLEED) => ({
+export const band = ({ top = -BLEED, bottom = CARD.height + BLEED } = {}) => ({
   x: -BLEED,
   y: top,
   width: CARD.width + 2 * BLEED,
   height: bottom - top,
 });
-
-const CAMEL_CASED = ['viewBox', 'preserveAspectRatio'];
-
-const attributeName = (name) =>
-  CAMEL_CASED.includes(name)
-    ? name
-    : name.replace(/[A-Z]/g, '-$&').toLowerCase();
-
-export function toMarkup(node) {
-  if (typeof node === 'string') return Mustache.escape(node);
-
-  const { tag, attributes, children } = node;
-  const pairs = Object.entries(attributes).map(
-    ([name, value]) => ` ${attributeName(name)}="${Mustache.escape(value)}"`,
-  );
-
-  return `<${tag}${pairs.join('')}>${children.map(toMarkup).join('')}</${tag}>`;
-}

@@ -1,4 +1,5 @@
 import { linkValues, STEP_FIELDS } from '@curbloop/domain/campaigns/drips';
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { withSender } from '@curbloop/domain/notices/texts';
 import { stepInput } from '@curbloop/domain/schemas/campaigns';
 import { useWatch } from 'react-hook-form';
@@ -90,7 +91,7 @@ export function StepSheet({ campaign, step, onClose }) {
         bodyName="template"
         company={company}
         fields={STEP_FIELDS}
-        sample={linkValues(`${appUrl}/join/${company.slug}`, 'SAMPLE')}
+        sample={linkValues(appUrl + joinPath(company.slug), 'SAMPLE')}
         channels={[channel]}
         underPreview={
           <Button

@@ -1,8 +1,6 @@
-import {
-  inGroupsOf,
-  PRINT_FORMATS,
-  printDocument,
-} from '@curbloop/domain/campaigns/postcard/documents';
+import { printDocument } from '@curbloop/domain/campaigns/postcard/documents';
+import { PRINT_FORMATS } from '@curbloop/domain/campaigns/postcard/formats';
+import { inGroupsOf } from '@curbloop/domain/paper';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +20,7 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
   const [choice, setChoice] = useState({ paper: 'card', part: 0 });
 
   const details = useBatch(batch.id);
-  const { draw, isComplete, retry } = usePostcardArt({
+  const { draw, isComplete, failedPicture } = usePostcardArt({
     photoUrl: campaign.photoUrl,
     link: batch.link,
   });
@@ -67,7 +65,7 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
     addressOptions.push({ value: UNADDRESSED, label: t('Blank, for labels') });
   }
 
-  const tryAgain = details.isError ? () => details.refetch() : retry;
+  const failed = details.isError ? details : failedPicture;
   const addresses = addressOptions.find(({ value }) => value === choice.part);
 
   return (
@@ -77,6 +75,8 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
       fileName={[title, t(paper.label), addresses?.label].join(' - ')}
       html={html}
       page={paper.page}
+      error={failed?.error}
+      onRetry={failed?.refetch}
       onClose={onClose}
     >
       <Grid columns={2}>
@@ -105,14 +105,6 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
             'This batch takes {{number}} files. Print each range of addresses in turn.',
             { number: parts.length },
           )}
-        />
-      )}
-
-      {tryAgain && (
-        <Banner
-          tone="error"
-          message={t("We couldn't prepare the document. Try again.")}
-          action={{ label: t('Retry'), onPress: tryAgain }}
         />
       )}
     </PrintSheet>

@@ -1,4 +1,4 @@
-import { addressedTo } from '@curbloop/domain/campaigns/postcard/back';
+import { addressedTo } from '@curbloop/domain/campaigns/postcard/address';
 import { LONGEST } from '@curbloop/domain/campaigns/postcards';
 import { hexColor } from '@curbloop/domain/schemas/campaigns';
 import { useCallback, useDeferredValue, useMemo } from 'react';
@@ -119,7 +119,12 @@ export function Designer({ campaign, form, upload }) {
 
           <Stack>
             <TextField {...wording('backHeadline')} label={t('Heading')} />
-            <TextField {...wording('message')} label={t('Message')} multiline />
+            <TextField
+              {...wording('message')}
+              label={t('Message')}
+              multiline
+              rows={6}
+            />
             <Text variant="caption" tone="muted">
               {t(
                 "Each batch gets its own QR code, so you can see who signed up from it. The strip along the bottom stays clear for the post office's barcode.",

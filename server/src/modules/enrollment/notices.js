@@ -1,12 +1,11 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { msg } from '@curbloop/domain/language';
 
 import { defineNotice } from '../notifications/index.js';
 
-export const joinPath = (ctx) => `/join/${ctx.company.slug}`;
-
 /** Signs its reader in, and opens the form filled from their own record. */
 export const filledInLink = (ctx) => ({
-  path: `${joinPath(ctx)}?resume=1`,
+  path: `${joinPath(ctx.company.slug)}?resume=1`,
   signIn: true,
 });
 

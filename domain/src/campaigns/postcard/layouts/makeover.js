@@ -5,7 +5,7 @@ import { brandMark, offerSeal } from '../parts.js';
 import { band, BLACK, circle, path, picture, rect, WHITE } from '../shapes.js';
 
 const SUDS_LINE = 200;
-const SCENE = band(undefined, SUDS_LINE + 6);
+const SCENE = band({ bottom: SUDS_LINE + 6 });
 const MURK = '#DDD6C1';
 
 const caption = (text, fill, across) =>
@@ -31,13 +31,14 @@ const beforeAndAfter = ({ colors, t }) => [
   caption(t('After'), colors.onMain, 'end'),
 ];
 
+/** A dirty bin and a clean one, or the photo, over a bank of suds. */
 export function makeover(card) {
   const { colors, photo } = card;
 
   return [
     photo ? picture(photo, SCENE) : beforeAndAfter(card),
     foam(SUDS_LINE),
-    rect(band(SUDS_LINE + 4), WHITE),
+    rect(band({ top: SUDS_LINE + 4 }), WHITE),
     offerSeal(
       card,
       photo ? { x: 364, y: 68, tilt: 8 } : { x: 216, y: 98, tilt: -8 },

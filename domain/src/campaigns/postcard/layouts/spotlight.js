@@ -19,6 +19,7 @@ const twoBins = (colors) => [
   sparkle(342, 56, 6, colors.accent),
 ];
 
+/** The headline beside a round window, which shows two bins or the photo. */
 export function spotlight(card) {
   const { colors, photo } = card;
 

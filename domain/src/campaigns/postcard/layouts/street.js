@@ -32,6 +32,7 @@ const snapshot = (photo) =>
     picture(photo, { x: -79, y: -47, width: 158, height: 94 }),
   );
 
+/** A row of houses with their bins out. A photo takes the last two lots. */
 export function street(card) {
   const { colors, photo } = card;
   const lots = photo ? LOTS.slice(0, 2) : LOTS;
@@ -39,8 +40,8 @@ export function street(card) {
   return [
     rect(band(), colors.pale),
     path('M-9 196Q70 160 170 188T441 172V240H-9Z', colors.soft),
-    rect(band(LAWN), WHITE),
-    rect(band(CURB), colors.deep),
+    rect(band({ top: LAWN }), WHITE),
+    rect(band({ top: CURB }), colors.deep),
     lots.map((x, index) => lot(x, index, colors)),
     photo && snapshot(photo),
 

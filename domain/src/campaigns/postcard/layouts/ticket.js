@@ -22,6 +22,7 @@ const mascot = (colors) => [
   bubble(398, 108, 6, WHITE),
 ];
 
+/** A ticket whose stub has the QR code. The offer leads, if there is one. */
 export function ticket(card) {
   const { colors, photo, offer, headline, t } = card;
   const column = { x: 40, width: 232 };

@@ -1,5 +1,7 @@
 import { stillMatches, writeStep } from '@curbloop/domain/campaigns/drips';
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { createFormat } from '@curbloop/domain/format';
+import { addHours } from 'date-fns/addHours';
 
 import { refused, t } from '#platform';
 
@@ -15,10 +17,13 @@ import { passDueSteps, planRuns, refOf, stopRuns } from './runs.js';
 /** Few enough that writing their messages holds up no request. */
 const RUNS_A_TURN = 250;
 
+/** A step that an outage has made later than this is skipped. */
+const LATEST_DAYS = 7;
+
 export const letterhead = (ctx) => ({
   company: ctx.company,
   format: createFormat('en', ctx.company.timeZone),
-  signUpLink: ctx.appLink(`/join/${ctx.company.slug}`),
+  signUpLink: ctx.appLink(joinPath(ctx.company.slug)),
 });
 
 const customersDue = (ctx, campaignId) =>
@@ -39,13 +44,17 @@ async function sendSteps(ctx, campaign, customers) {
 
   const messagesTo = (customer) =>
     campaign.steps
-      .filter(({ id }) => due.get(customer.id)?.includes(id))
+      .filter(({ id }) => due.get(customer.id)?.ids.includes(id))
       .map((step) => ({
         ...writeStep(step, customer, sender),
         customer,
         channel: step.channel,
         marketing: true,
         atOnce: campaign.trigger === 'enrolled' && step.delayDays === 0,
+        expiresAt: addHours(
+          due.get(customer.id).startedAt,
+          (step.delayDays + LATEST_DAYS) * 24,
+        ),
         key: refOf(campaign, step),
         ref: refOf(campaign, step),
       }));

@@ -1,3 +1,4 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import {
   enrollmentInput,
   publicCardSetupInput,
@@ -11,7 +12,6 @@ import {
 } from '../../billing/index.js';
 import { enroll } from '../enroll.js';
 import { CARD_PAGES, ENROLLMENTS, PAGE_VIEWS } from '../limits.js';
-import { joinPath } from '../notices.js';
 import { presentEnrollment } from '../presenters.js';
 import { signInCustomer } from '../returning.js';
 import { askingForProof, visitorRoute } from './visitor-route.js';
@@ -24,7 +24,9 @@ export const bookingRoutes = [
     status: 201,
 
     handle: (ctx, { body }) =>
-      startCardSetup(ctx, { returnPath: body.returnPath ?? joinPath(ctx) }),
+      startCardSetup(ctx, {
+        returnPath: body.returnPath ?? joinPath(ctx.company.slug),
+      }),
   }),
 
   visitorRoute('GET /public/:slug/card-setups/:id', {
