@@ -93,7 +93,7 @@ function Capacity() {
               <ListRow
                 key={zone.id}
                 title={zone.name}
-                hint={format.weekday(zone.serviceWeekday)}
+                hint={format.weekdayLabel(zone.serviceWeekday)}
                 value={
                   zone.dailyCapacity
                     ? format.number(zone.dailyCapacity)

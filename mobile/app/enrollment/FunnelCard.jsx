@@ -30,13 +30,26 @@ const STEP_LABELS = {
   done: msg('Booked'),
 };
 
-/** "truck-qr" is "Truck QR". */
-const nameSource = (source, t) =>
-  source
-    ? source
-        .replace(/[-_]+/g, ' ')
-        .replace(/\bqr\b|^./g, (letters) => letters.toUpperCase())
-    : t('Plain link');
+/** The sources that Curbloop puts in links itself. */
+const OWN_SOURCES = new Map([
+  [null, msg('Plain link')],
+  ['flyer', msg('Flyer')],
+  ['referral', msg('Referrals')],
+  ['gift-card', msg('Gift cards')],
+]);
+
+/** An owner's "truck-qr" is "Truck QR". */
+function nameSource(source, t) {
+  if (OWN_SOURCES.has(source)) return t(OWN_SOURCES.get(source));
+
+  const number = /^postcard-(\d+)$/.exec(source)?.[1];
+
+  if (number) return t('Postcard batch {{number}}', { number });
+
+  return source
+    .replace(/[-_]+/g, ' ')
+    .replace(/\bqr\b|^./g, (letters) => letters.toUpperCase());
+}
 
 function Steps({ reached }) {
   const { t } = useTranslation();

@@ -1,4 +1,7 @@
-import { MAX_SOURCE_LENGTH } from '@curbloop/domain/enrollment/signup';
+import {
+  joinPath,
+  MAX_SOURCE_LENGTH,
+} from '@curbloop/domain/enrollment/signup';
 import { searchWords } from '@curbloop/domain/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -6,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PrintSheet } from '../../components/print';
 import { LinkCard } from '../../components/qr';
-import { Button, Row, TextField } from '../../components/ui';
+import { Button, Grid, TextField } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { useFlyer } from '../../hooks/enrollment';
 import { useDisclosure } from '../../hooks/ui';
@@ -25,7 +28,7 @@ export function ShareCard({ plans }) {
   const flyer = useDisclosure();
   const [place, setPlace] = useState('');
 
-  const url = `${appUrl}/join/${company.slug}`;
+  const url = appUrl + joinPath(company.slug);
   const source = encodeURIComponent(searchWords(place).join('-'));
 
   return (
@@ -37,22 +40,20 @@ export function ShareCard({ plans }) {
         company: company.name,
       })}
     >
-      <Row gap="sm">
+      <Grid minWidth={140} maxColumns={2} gap="sm">
         <Button
-          flex
           variant="tinted"
           icon="printer-outline"
           label={t('Flyer')}
           onPress={flyer.open}
         />
         <Button
-          flex
           variant="tinted"
           icon="eye-outline"
           label={t('Preview')}
           onPress={() => navigation.navigate('EnrollmentPreview')}
         />
-      </Row>
+      </Grid>
 
       <TextField
         label={t('Where will you share it? (optional)')}

@@ -49,7 +49,7 @@ export function ReferralRow({ referral, ...row }) {
       {...(rewardCents > 0 && progress !== 'left' && reward)}
       leading={<Avatar name={refereeName} />}
       title={refereeName}
-      lines={1}
+      lines={2}
       chevron={false}
     >
       <Progress progress={progress} />

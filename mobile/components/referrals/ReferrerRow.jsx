@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
@@ -22,8 +23,8 @@ export function ReferrerRow({ referrer, ...row }) {
       card
       leading={<Avatar name={name} />}
       title={name}
-      hint={`${code} · ${streetLine}`}
-      lines={1}
+      hint={dotted(code, streetLine)}
+      lines={2}
     >
       <Text variant="caption" tone="muted">
         {signups === 0

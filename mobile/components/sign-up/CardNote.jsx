@@ -29,6 +29,7 @@ export function CardOutcome({ card, onChange }) {
         message={t(
           "You can still book. We'll email you a link to add your card.",
         )}
+        action={{ label: t('Retry'), onPress: onChange }}
       />
     );
   }

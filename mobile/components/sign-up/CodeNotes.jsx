@@ -30,7 +30,8 @@ export function CodeNotes({ codes, format, isRemovable }) {
   const { t } = useTranslation();
 
   return codes.map((each) => {
-    const { field, code, cents, problem, onRemove } = each;
+    const { field, code, cents, problem, isUnchecked, onRetry, onRemove } =
+      each;
 
     if (problem) {
       return (
@@ -40,6 +41,20 @@ export function CodeNotes({ codes, format, isRemovable }) {
           title={code}
           message={problem}
           action={{ label: t('Remove the code'), onPress: onRemove }}
+        />
+      );
+    }
+
+    if (isUnchecked) {
+      return (
+        <Banner
+          key={field}
+          title={code}
+          message={t(
+            "We couldn't check this code yet. It stays on your order.",
+          )}
+          action={{ label: t('Retry'), onPress: onRetry }}
+          onDismiss={isRemovable ? onRemove : undefined}
         />
       );
     }

@@ -7,7 +7,7 @@ import { IconDisc, Row, Stack, Text } from '../ui';
 
 const LOGO = 64;
 
-export function CompanyIntro({ company }) {
+export function CompanyIntro({ company, isOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -25,9 +25,15 @@ export function CompanyIntro({ company }) {
       )}
 
       <Stack gap="none" flex>
-        <Text variant="strong">{t('Clean bins, booked in a minute')}</Text>
+        <Text variant="strong">
+          {isOpen
+            ? t('Clean bins, booked in a minute')
+            : t("We aren't taking sign-ups yet")}
+        </Text>
         <Text tone="muted">
-          {t('See your price and first date before you give a card.')}
+          {isOpen
+            ? t('See your price and first date before you give a card.')
+            : t('Join the waitlist, and hear first when we start.')}
         </Text>
       </Stack>
     </Row>

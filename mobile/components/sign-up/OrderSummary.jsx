@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { describeBins } from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +13,8 @@ export function OrderSummary({ wizard, plan, firstDate }) {
     <Menu>
       <ListRow
         icon="calendar-check-outline"
-        title={format.date(firstDate)}
-        hint={[t('First visit'), plan.name, describeBins(draft.bins, t)].join(
-          ' · ',
-        )}
+        title={format.dateLabel(firstDate)}
+        hint={dotted(t('First visit'), plan.name, describeBins(draft.bins, t))}
         onPress={() => backTo(1)}
       />
       <ListRow
@@ -28,7 +27,7 @@ export function OrderSummary({ wizard, plan, firstDate }) {
       <ListRow
         icon="account-outline"
         tone="violet"
-        title={draft.name}
+        title={draft.name || t('Your details')}
         hint={draft.email || draft.phone}
         onPress={() => backTo(2)}
       />

@@ -10,17 +10,32 @@ export function StepPage({
   onSubmit,
   submitLabel,
   isBusy,
+  isBlocked,
   price,
   children,
   ...heading
 }) {
   const { t } = useTranslation();
-  const { company, index, backTo, waitReason } = wizard;
+  const { company, index, backTo, waitReason, isOpen } = wizard;
 
-  const submit = form.submit(onSubmit);
-  const steps = waitReason
-    ? [t('Address'), t('Waitlist')]
-    : [t('Address'), t('Bins and plan'), t('Details'), t('Review')];
+  const submit = form.submit(async () => {
+    try {
+      await onSubmit();
+    } catch (error) {
+      throw error.status >= 500
+        ? new Error(
+            t(
+              "That didn't go through. Your answers are saved, so try again in a minute.",
+            ),
+          )
+        : error;
+    }
+  });
+
+  const steps =
+    waitReason || !isOpen
+      ? [t('Address'), t('Waitlist')]
+      : [t('Address'), t('Bins and plan'), t('Details'), t('Review')];
   const current = Math.min(index, steps.length - 1);
 
   // A refusal stands by the button, where it is seen however long the page is.
@@ -42,6 +57,7 @@ export function StepPage({
           label={submitLabel ?? t('Continue')}
           flex
           loading={form.isSubmitting || isBusy}
+          disabled={isBlocked}
           onPress={submit}
         />
       </Row>

@@ -19,13 +19,19 @@ export function useCodes({ draft, change, asking }) {
     })),
   });
 
-  return fields.map((field, index) => ({
-    field,
-    code: draft[field],
-    cents: checks[index].data?.cents,
-    problem: checks[index].error?.message,
-    onRemove: () => change({ [field]: null }),
-  }));
+  return fields.map((field, index) => {
+    const { data, error, refetch } = checks[index];
+
+    return {
+      field,
+      code: draft[field],
+      cents: data?.cents,
+      problem: error?.isRefusal && error.message,
+      isUnchecked: Boolean(error) && !data,
+      onRetry: refetch,
+      onRemove: () => change({ [field]: null }),
+    };
+  });
 }
 
 /**

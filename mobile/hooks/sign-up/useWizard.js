@@ -43,6 +43,7 @@ export function useWizard(slug, mode) {
 
   const page = useQuery(asking('page'));
   const plans = page.data?.plans;
+  const isOpen = plans?.length !== 0;
   const steps = useSteps(
     { ...draft, reached: furthestStep(draft, plans) },
     change,
@@ -58,9 +59,9 @@ export function useWizard(slug, mode) {
     ...steps,
     ...page.data,
     home: home.data,
-    waitReason:
-      needsHome && (plans?.length === 0 ? 'not_open' : home.data?.waitReason),
+    waitReason: needsHome && (isOpen ? home.data?.waitReason : 'not_open'),
     format: useFormat(page.data?.company.timeZone),
+    isOpen,
     isOnline,
     isPhoneOrder,
     isReturning: isReturning(),

@@ -21,7 +21,7 @@ const MOST_SUGGESTIONS = 4;
 /** Zones that share a weekday are told apart by their names. */
 const dayOptions = (zones, format) =>
   zones.map(({ id, name, serviceWeekday }) => {
-    const day = format.weekday(serviceWeekday);
+    const day = format.weekdayLabel(serviceWeekday);
     const isShared = zones.some(
       (other) => other.id !== id && other.serviceWeekday === serviceWeekday,
     );
@@ -55,7 +55,7 @@ function HomePin({ wizard, locate }) {
 
 export function AddressStep({ wizard }) {
   const { t } = useTranslation();
-  const { company, format, isPhoneOrder } = wizard;
+  const { company, format, isOpen, isPhoneOrder } = wizard;
   const me = useMe();
   const form = useStepForm(wizard);
   const codes = useCodes(wizard);
@@ -81,7 +81,13 @@ export function AddressStep({ wizard }) {
       }
       onSubmit={submit}
     >
-      {!isPhoneOrder && <CompanyIntro company={company} />}
+      {!isPhoneOrder && <CompanyIntro company={company} isOpen={isOpen} />}
+      {isPhoneOrder && !isOpen && (
+        <Banner
+          tone="warning"
+          message={t('With no plan to sell yet, callers join the waitlist.')}
+        />
+      )}
       <CodeNotes codes={codes} format={format} />
 
       <Card gap="lg">

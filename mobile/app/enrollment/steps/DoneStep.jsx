@@ -1,3 +1,5 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { ReferralInvite } from '../../../components/sign-up';
@@ -113,8 +115,8 @@ function Booked({ wizard, outcome }) {
       <Result
         icon="check-bold"
         eyebrow={t('First visit')}
-        title={format.date(job.date)}
-        message={`${customer.streetLine} · ${subscription.planName}`}
+        title={format.dateLabel(job.date)}
+        message={dotted(customer.streetLine, subscription.planName)}
       >
         {!isPhoneOrder && (
           <Button
@@ -146,7 +148,7 @@ function Booked({ wizard, outcome }) {
 function Footer({ wizard, outcome }) {
   const { t } = useTranslation();
   const startAgain = leaveFor(
-    wizard.isPhoneOrder ? '/phone-order' : `/join/${wizard.company.slug}`,
+    wizard.isPhoneOrder ? '/phone-order' : joinPath(wizard.company.slug),
   );
 
   if (wizard.isPhoneOrder) {

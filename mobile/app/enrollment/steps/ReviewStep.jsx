@@ -26,7 +26,7 @@ import {
   useStepForm,
 } from '../../../hooks/sign-up';
 import { useFormField } from '../../../hooks/ui';
-import { openPath } from '../../../stores/destination';
+import { endOfPreview } from './endOfPreview';
 
 /** The tick belongs to one wording, so a new price or date clears it. */
 function Terms({ wizard, form, terms }) {
@@ -80,7 +80,6 @@ export function ReviewStep({ wizard }) {
 
   const plan = wizard.plans.find(({ id }) => id === draft.planId);
   const charge = quote && firstCharge({ quote, plan, codes }, { t, format });
-  const label = card.isNeeded ? t('Add a card') : t('Confirm');
 
   const unticked = form.formState.errors.agreedTerms;
 
@@ -88,10 +87,12 @@ export function ReviewStep({ wizard }) {
     if (unticked) scroller.current?.scrollToEnd();
   }, [unticked]);
 
-  async function submit() {
-    if (isPreview) return openPath('/enrollment', { replace: true });
-    if (!quote) return quoting.refetch();
+  // Its banner says why the button has changed from Add a card to Confirm.
+  useEffect(() => {
+    if (card.isDown) scroller.current?.scrollTo({ y: 0 });
+  }, [card.isDown]);
 
+  async function submit() {
     if (draft.agreedTerms !== quote.terms) {
       const message = t('Agree to the terms to book');
 
@@ -108,9 +109,11 @@ export function ReviewStep({ wizard }) {
       title={t('Review and book')}
       scrollRef={scroller}
       price={charge}
-      submitLabel={isPreview ? t('End preview') : label}
+      submitLabel={card.isNeeded ? t('Add a card') : t('Confirm')}
       isBusy={card.isBusy || quoting.isLoading}
+      isBlocked={quoting.isLoadingError}
       onSubmit={proof.guard(submit)}
+      {...(isPreview && endOfPreview(t))}
     >
       <QueryState query={quoting}>
         {({ firstDate, terms }) => (

@@ -12,7 +12,7 @@ import {
   useEmailProof,
   useStepForm,
 } from '../../../hooks/sign-up';
-import { openPath } from '../../../stores/destination';
+import { endOfPreview } from './endOfPreview';
 
 const REASONS = {
   outside_zones: msg("We don't come to {{postcode}} yet"),
@@ -22,22 +22,21 @@ const REASONS = {
 
 export function WaitlistStep({ wizard }) {
   const { t } = useTranslation();
-  const { home, isPreview } = wizard;
+  const { home, isPhoneOrder, isPreview } = wizard;
   const form = useStepForm(wizard);
   const proof = useEmailProof(wizard, form);
-
-  const endPreview = () => openPath('/enrollment', { replace: true });
 
   return (
     <StepPage
       wizard={wizard}
       form={form}
-      title={t('Be first to know')}
+      title={isPhoneOrder ? t('Their details') : t('Be first to know')}
       subtitle={home.address}
-      submitLabel={isPreview ? t('End preview') : t('Join the waitlist')}
-      onSubmit={
-        isPreview ? endPreview : proof.guard(() => joinWaitlist(wizard))
+      submitLabel={
+        isPhoneOrder ? t('Add to the waitlist') : t('Join the waitlist')
       }
+      onSubmit={proof.guard(() => joinWaitlist(wizard))}
+      {...(isPreview && endOfPreview(t))}
     >
       <Card
         icon="map-clock-outline"
