@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { LANGUAGES, msg } from '../language.js';
+import { msg } from '../language.js';
 import {
+  address,
   email,
   id,
+  language,
   latitude,
   longitude,
   mediaPath,
@@ -30,7 +32,7 @@ const timeZone = requiredText(60, NOT_A_ZONE)
   .refine(isTimeZone, NOT_A_ZONE);
 
 const companyName = requiredText(80, msg("Enter your company's name"));
-const language = z.enum(LANGUAGES);
+
 const token = requiredText(200, msg('This link is not complete'));
 
 const password = z
@@ -104,7 +106,7 @@ export const passwordChangeInput = z.object({
 });
 
 export const depotInput = z.object({
-  address: requiredText(300, msg('Enter the street address and ZIP code')),
+  address,
   lat: latitude.nullish(),
   lng: longitude.nullish(),
 });

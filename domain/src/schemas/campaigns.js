@@ -11,6 +11,7 @@ import { msg } from '../language.js';
 import { customerFilter } from './customers.js';
 import {
   id,
+  keyOf,
   listQuery,
   mediaPath,
   optional,
@@ -19,17 +20,15 @@ import {
   wholeNumber,
 } from './fields.js';
 
-const oneOf = (values) => z.enum(values, msg('Choose one'));
-
-const kind = oneOf(['drip', 'postcard']);
-const status = oneOf(['draft', 'active', 'stopped']);
-const trigger = oneOf(Object.keys(TRIGGERS));
+const kind = z.enum(['drip', 'postcard']);
+const status = z.enum(['draft', 'active', 'stopped']);
+const trigger = keyOf(TRIGGERS);
 
 // A misspelled condition must not widen the audience to everyone.
 const audienceFilter = customerFilter.strict();
 
 export const stepMessage = z.object({
-  channel: oneOf(['email', 'sms']),
+  channel: z.enum(['email', 'sms']),
   subject: optional(text(150)),
   template: requiredText(2000, msg('Enter a message')),
 });
@@ -58,7 +57,7 @@ export const hexColor = requiredText(7, NOT_A_COLOR)
   .transform((typed) => `#${typed.replace('#', '').toUpperCase()}`);
 
 export const designInput = z.object({
-  layout: oneOf(Object.keys(LAYOUTS)),
+  layout: keyOf(LAYOUTS),
   headline: requiredText(LONGEST.headline, msg('Enter a headline')),
   offer: text(LONGEST.offer).default(''),
   color: hexColor,
@@ -97,12 +96,12 @@ export const runsQuery = listQuery();
 
 export const sentMessagesQuery = listQuery({
   stepId: id.optional(),
-  status: oneOf(['queued', 'sent', 'skipped', 'failed']).optional(),
+  status: z.enum(['queued', 'sent', 'skipped', 'failed']).optional(),
 });
 
 /** For neighbors, `filter` picks the customers whom they must live near. */
 export const batchInput = z.object({
-  audience: oneOf(Object.keys(BATCH_AUDIENCES)),
+  audience: keyOf(BATCH_AUDIENCES),
   filter: audienceFilter.optional(),
   metres: wholeNumber(15, 1610).default(76),
   skipMailed: z.boolean().default(false),

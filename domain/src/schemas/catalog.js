@@ -12,6 +12,7 @@ import {
   cents,
   flag,
   id,
+  keyOf,
   listQuery,
   optional,
   postcode,
@@ -22,7 +23,7 @@ import {
 } from './fields.js';
 
 const bin = z.object({
-  type: z.enum(Object.keys(BIN_TYPES), msg('Choose a kind of bin')),
+  type: keyOf(BIN_TYPES, msg('Choose a kind of bin')),
   count: wholeNumber(0, MAX_BINS_OF_A_TYPE),
 });
 
@@ -38,8 +39,8 @@ export const binsInput = z
 
 export const planInput = z.object({
   name: requiredText(60, msg('Enter a name')),
-  frequency: z.enum(Object.keys(FREQUENCIES), msg('Choose how often')),
-  billingMode: z.enum(Object.keys(BILLING_MODES)).optional(),
+  frequency: keyOf(FREQUENCIES, msg('Choose how often')),
+  billingMode: keyOf(BILLING_MODES).optional(),
   binsIncluded: wholeNumber(0, MAX_BINS_OF_A_TYPE).optional(),
   priceCents: cents,
   extraBinCents: cents.optional(),

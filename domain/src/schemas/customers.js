@@ -6,13 +6,16 @@ import {
   SEGMENTS,
   uniqueTags,
 } from '../customers.js';
-import { LANGUAGES, msg } from '../language.js';
+import { msg } from '../language.js';
 import { CANCEL_REASONS } from '../schedule/cancel-reasons.js';
 import { binsInput } from './catalog.js';
 import {
+  address,
   date,
   email,
   id,
+  keyOf,
+  language,
   latitude,
   listQuery,
   longitude,
@@ -29,8 +32,6 @@ export const MAX_TAGS = 30;
 
 const MAX_PICKED = 2000;
 
-const address = requiredText(300, msg('Enter the street address and ZIP code'));
-
 const tag = requiredText(40, msg('Enter a tag'));
 
 const tags = z
@@ -40,7 +41,7 @@ const tags = z
 
 /** Where the bins stand, and how to reach them. */
 export const placementInput = z.object({
-  placement: optional(z.enum(Object.keys(PLACEMENTS), msg('Choose one'))),
+  placement: optional(keyOf(PLACEMENTS)),
   placementNote: optional(text(500)),
   placementPhotoPath: optional(mediaPath),
   gateCode: optional(text(40)),
@@ -55,7 +56,7 @@ const details = z.object({
   zoneId: optional(id),
   bins: binsInput.optional(),
   smsConsent: z.boolean().optional(),
-  language: z.enum(LANGUAGES).optional(),
+  language: language.optional(),
   tags: tags.optional(),
   notes: text(5000).optional(),
   taxExempt: z.boolean().optional(),
@@ -86,16 +87,14 @@ export const pinInput = z.object({
 /** Which customers a list, a bulk action or a campaign is for. */
 export const customerFilter = z.object({
   q: optional(text(200)),
-  status: optional(z.enum(Object.keys(CUSTOMER_STATUSES), msg('Choose one'))),
+  status: optional(keyOf(CUSTOMER_STATUSES)),
   zoneId: optional(id),
   planId: optional(id),
   tag: optional(tag),
   postcode: optional(postcode),
   referredBy: optional(id),
-  cancelReason: optional(
-    z.enum(Object.keys(CANCEL_REASONS), msg('Choose one')),
-  ),
-  segment: optional(z.enum(Object.keys(SEGMENTS), msg('Choose one'))),
+  cancelReason: optional(keyOf(CANCEL_REASONS)),
+  segment: optional(keyOf(SEGMENTS)),
 });
 
 export const customersQuery = listQuery({

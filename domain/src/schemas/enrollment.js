@@ -2,14 +2,16 @@ import { z } from 'zod';
 
 import { ONE_BIN } from '../customers.js';
 import { MAX_SOURCE_LENGTH, STEPS } from '../enrollment/signup.js';
-import { LANGUAGES, msg } from '../language.js';
+import { msg } from '../language.js';
 import { emailedCode } from './accounts.js';
 import { binsInput } from './catalog.js';
 import { pinInput, placementInput } from './customers.js';
 import {
+  address,
   date,
   email,
   id,
+  language,
   optional,
   personName,
   phone,
@@ -18,11 +20,9 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
-import { geocodeInput } from './places.js';
 
 const MAX_TERMS_LENGTH = 5000;
 
-const { address } = geocodeInput.shape;
 const code = requiredText(60, msg('Enter a code'));
 const source = optional(text(MAX_SOURCE_LENGTH));
 
@@ -64,7 +64,7 @@ export const enrollmentInput = quoteInput.extend({
 /** A caller may have no email, and never gives the office a card. */
 export const phoneOrderInput = enrollmentInput
   .omit({ cardSetupId: true, position: true })
-  .extend({ email: optional(email), language: optional(z.enum(LANGUAGES)) });
+  .extend({ email: optional(email), language: optional(language) });
 
 export const returningInput = z.object({
   email,

@@ -1,7 +1,7 @@
 /** The fields that request schemas are built from, for form and server. */
 import { z } from 'zod';
 
-import { msg } from '../language.js';
+import { LANGUAGES, msg } from '../language.js';
 import { MAX_CENTS } from '../money.js';
 
 const TOO_LONG = msg('This is too long');
@@ -20,6 +20,11 @@ function plainMessage({ code, origin }) {
 z.config({ customError: plainMessage });
 
 export const id = z.guid(msg('Choose one'));
+
+/** One of a table's keys. */
+export const keyOf = (table, message) => z.enum(Object.keys(table), message);
+
+export const language = z.enum(LANGUAGES);
 
 export const text = (max) =>
   z.string(msg('Enter some text')).trim().max(max, TOO_LONG);
@@ -55,6 +60,11 @@ const NOT_A_PHONE = msg('Enter a 10-digit phone number');
 export const phone = requiredText(40, NOT_A_PHONE)
   .refine(parsePhone, NOT_A_PHONE)
   .transform(parsePhone);
+
+export const address = requiredText(
+  300,
+  msg('Enter the street address and ZIP code'),
+);
 
 const NOT_A_ZIP = msg('Enter a 5-digit ZIP code');
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { msg } from '../language.js';
-import { date, flag, id, optional } from './fields.js';
+import { date, flag, id, keyOf, optional, wholeNumber } from './fields.js';
 
 export const CUSTOMER_FILE_LIMITS = {
   megabytes: 25,
@@ -70,14 +70,10 @@ const mapping = z
   .string(NOT_A_MAPPING)
   .max(10_000, NOT_A_MAPPING)
   .transform((fields) => fields.split(',').map((field) => field || null))
-  .pipe(z.array(z.enum(Object.keys(IMPORT_FIELDS), NOT_A_MAPPING).nullable()));
+  .pipe(z.array(keyOf(IMPORT_FIELDS, NOT_A_MAPPING).nullable()));
 
 const count = (min, max) =>
-  z.coerce
-    .number(msg('Enter a whole number'))
-    .int(msg('Enter a whole number'))
-    .min(min, msg('This is too small'))
-    .max(max, msg('This is too large'));
+  z.coerce.number(msg('Enter a whole number')).pipe(wholeNumber(min, max));
 
 /** Sent beside the file, so every value arrives as text. */
 export const customerImportInput = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { LANGUAGES, msg } from '../language.js';
-import { flag, id, listQuery, requiredText } from './fields.js';
+import { msg } from '../language.js';
+import { flag, id, language, listQuery, requiredText } from './fields.js';
 
 export const notificationQuery = listQuery({ unread: flag.optional() });
 
@@ -12,7 +12,7 @@ export const deliveryQuery = listQuery();
 
 export const messageParams = z.object({
   kind: z.string().max(60),
-  language: z.enum(LANGUAGES),
+  language,
 });
 
 export const messageSwitch = z.object({ enabled: z.boolean() });

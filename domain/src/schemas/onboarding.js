@@ -7,6 +7,7 @@ import {
   date,
   email,
   id,
+  keyOf,
   listQuery,
   optional,
   phone,
@@ -26,7 +27,7 @@ export const queueQuery = listQuery({
   stage: z.enum([...Object.keys(STAGES), 'snoozed']).optional(),
 });
 
-export const itemParams = z.object({ item: z.enum(Object.keys(ITEMS)) });
+export const itemParams = z.object({ item: keyOf(ITEMS) });
 
 export const waiverInput = z.object({
   reason: requiredText(200, msg('Enter a reason')),

@@ -1,20 +1,17 @@
 import { z } from 'zod';
 
-import { msg } from '../language.js';
 import {
+  address,
   latitude,
   longitude,
   optional,
   postcode,
-  requiredText,
   text,
 } from './fields.js';
 
 export const ADDRESS_FILE_LIMITS = { megabytes: 1024, points: 2_000_000 };
 
-export const geocodeInput = z.object({
-  address: requiredText(300, msg('Enter the street address and ZIP code')),
-});
+export const geocodeInput = z.object({ address });
 
 export const suggestionQuery = z.object({
   q: text(300),

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { msg } from '../language.js';
 import { binsInput } from './catalog.js';
 import {
+  address,
   cents,
   email,
   id,
   optional,
   personName,
   phone,
-  requiredText,
 } from './fields.js';
 
 /** `quotedCents` is the price that the customer was shown for these bins. */
@@ -18,9 +18,7 @@ export const binChange = z.object({
   quotedCents: cents.optional(),
 });
 
-export const moveQuery = z.object({
-  address: requiredText(300, msg('Enter the street address and ZIP code')),
-});
+export const moveQuery = z.object({ address });
 
 /** `joinWaitlist` agrees to end the plan, where no zone has the address. */
 export const moveInput = moveQuery.extend({

@@ -7,6 +7,7 @@ import {
   cents,
   email,
   id,
+  keyOf,
   listQuery,
   optional,
   positiveCents,
@@ -72,7 +73,7 @@ export const resendInput = z.object({ recipientEmail: optional(email) });
 export const giftCardQuery = listQuery({
   q: text(300).optional(),
   status: z.enum(['issued', 'active', 'redeemed', 'void']).optional(),
-  stage: z.enum(Object.keys(GIFT_STAGES)).optional(),
+  stage: keyOf(GIFT_STAGES).optional(),
   batchId: id.optional(),
   customerId: id.optional(),
 });
