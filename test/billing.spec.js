@@ -81,7 +81,7 @@ test('the owner records a check, refunds part of it and exports the refund', asy
   const page = await open(story.owner, `/billing?id=${invoice.id}`);
   const dialog = page.getByRole('dialog');
 
-  await button(page, 'Cash or check').click();
+  await button(page, 'Record a payment').click();
   await dialog.getByLabel('Amount').fill('25');
   await expect(
     dialog.getByText('The extra $5.00 becomes credit.'),

@@ -57,7 +57,7 @@ test('an owner maps, previews, imports and undoes a customer file', async ({
     { name: 'Ann Lee', status: 'active' },
   ]);
 
-  await button(page, 'Undo').click();
+  await button(page, 'Undo this import').click();
   await button(page, 'Undo import').click();
   await expect(page.getByText('This import was undone')).toBeVisible();
   expect(await customers()).toEqual([]);

@@ -155,9 +155,8 @@ export function BillingPanel({ customer: { id, erasedAt } }) {
             {!erasedAt && <RedeemButton size="small" customerId={id} />}
           </Card>
 
-          {!erasedAt && <WalletCard wallet={wallet} cardUpdate={cardUpdate} />}
-
           <Invoices customerId={id} />
+          {!erasedAt && <WalletCard wallet={wallet} cardUpdate={cardUpdate} />}
           <BalanceChanges customerId={id} />
         </>
       )}

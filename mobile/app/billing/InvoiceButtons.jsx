@@ -60,7 +60,7 @@ export function InvoiceButtons({ invoice, onSheet }) {
     if (dueCents > 0) {
       return [
         {
-          label: t('Cash or check'),
+          label: t('Record a payment'),
           onPress: () => onSheet({ name: 'payment' }),
         },
         chargeCard(status === 'failed' ? t('Retry') : t('Charge card')),
@@ -85,7 +85,7 @@ export function InvoiceButtons({ invoice, onSheet }) {
   if (buttons.length === 0) return null;
 
   return (
-    <Grid minWidth={128} maxColumns={buttons.length} gap="sm">
+    <Grid minWidth={152} maxColumns={buttons.length} gap="sm">
       {buttons.map((button) => (
         <Button
           key={button.label}

@@ -12,11 +12,14 @@ export const LIST_WIDTH = 340;
 
 function StatusChips({ summary, value, onChange }) {
   const { t } = useTranslation();
+  const format = useFormat();
 
   const option = (status, label = t(INVOICE_STATUSES[status])) => ({
     value: status,
     label,
-    count: summary?.[status]?.count || undefined,
+    count: summary?.[status]?.count
+      ? format.number(summary[status].count)
+      : undefined,
   });
 
   const options = [
@@ -80,7 +83,7 @@ export function InvoiceFilters({ list, summary }) {
       <ListToolbar
         list={list}
         listWidth={LIST_WIDTH}
-        placeholder={t('Customer or invoice number')}
+        placeholder={t('Name or invoice no.')}
         action={{
           icon: 'calendar-range-outline',
           label: t('Filter by date'),

@@ -9,6 +9,7 @@ import {
   NumberField,
   QueryState,
   Screen,
+  Stack,
 } from '../../components/ui';
 import { useSalesTax, useSaveSalesTax } from '../../hooks/billing';
 import { useZones } from '../../hooks/catalog';
@@ -56,13 +57,14 @@ function RatesForm({ tax, zones }) {
         >
           <Grid minWidth={150} maxColumns={3}>
             {zones.map(({ id, name }) => (
-              <NumberField
-                key={id}
-                {...rate}
-                name={`zonePercents.${id}`}
-                label={name}
-                placeholder={t('Usual rate')}
-              />
+              <Stack key={id} justify="end" style={{ flexGrow: 1 }}>
+                <NumberField
+                  {...rate}
+                  name={`zonePercents.${id}`}
+                  label={name}
+                  placeholder={t('Usual rate')}
+                />
+              </Stack>
             ))}
           </Grid>
         </Card>

@@ -24,6 +24,7 @@ import {
   useWallet,
 } from '../../hooks/billing';
 import { useFormat, useMe } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { RedeemButton } from '../gift-cards/RedeemButton';
 import { WalletCard } from './WalletCard';
 
@@ -76,6 +77,7 @@ function Owed({ wallet, cardUpdate }) {
 function Overview({ wallet, cardUpdate }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useLayout();
 
   return (
     <>
@@ -84,6 +86,7 @@ function Overview({ wallet, cardUpdate }) {
 
       <Grid columns={2}>
         <StatTile
+          stacked={isNarrow}
           icon="gift-outline"
           tone="warning"
           value={format.money(wallet.giftBalanceCents)}
@@ -91,6 +94,7 @@ function Overview({ wallet, cardUpdate }) {
           hint={t('Spent first')}
         />
         <StatTile
+          stacked={isNarrow}
           icon="wallet-outline"
           value={format.money(wallet.creditBalanceCents)}
           label={t('Credit')}

@@ -16,7 +16,7 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { useSaveDepot } from '../../hooks/catalog';
+import { useAddSheet, useSaveDepot } from '../../hooks/catalog';
 import { useMe } from '../../hooks/data';
 import { useAddressDots } from '../../hooks/places';
 import { useDisclosure, useZodForm } from '../../hooks/ui';
@@ -138,7 +138,7 @@ function DepotCard({ depot, isOwner, onEdit }) {
 export function DepotSection() {
   const { t } = useTranslation();
   const { role, company } = useMe();
-  const sheet = useDisclosure();
+  const sheet = useAddSheet('depot');
   const isOwner = role === 'owner';
 
   return (

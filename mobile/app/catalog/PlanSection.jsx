@@ -10,8 +10,8 @@ export function PlanSection({ customerCounts = {} }) {
   const plans = usePlans();
 
   const editor = useCatalogEditor({
+    kind: 'plan',
     save: useSavePlan(),
-    filter: 'planId',
     archiveMessage: t(
       'Nobody new can choose it. Its customers keep their visits and prices.',
     ),

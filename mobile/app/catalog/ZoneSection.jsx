@@ -11,8 +11,8 @@ export function ZoneSection({ customerCounts = {} }) {
   const members = useMembers().data?.items ?? [];
 
   const { editing, ...editor } = useCatalogEditor({
+    kind: 'zone',
     save: useSaveZone(),
-    filter: 'zoneId',
     archiveMessage: t(
       'Sign-ups stop here, and its customers move to another zone that has their ZIP code.',
     ),
@@ -45,7 +45,7 @@ export function ZoneSection({ customerCounts = {} }) {
         )}
       />
 
-      {editing && (
+      {editing && zones.data && (
         <ZoneSheet
           zone={editing}
           others={zones.data.items.filter(

@@ -73,6 +73,9 @@ export function AddCustomerSheet({ onOpen, onClose }) {
   const dates = zone?.firstDates ?? [];
   const firstDate = dates.find((date) => date === typed.firstDate);
   const isOutside = Boolean(check?.postcode) && !zone;
+  const saveLabel = typed.planId
+    ? t('Save customer')
+    : t('Save without a plan');
 
   function leaveFor(id) {
     onClose();
@@ -104,7 +107,7 @@ export function AddCustomerSheet({ onOpen, onClose }) {
     <FormSheet
       title={t('New customer')}
       form={form}
-      submitLabel={isOutside ? t('Add to the waitlist') : t('Save customer')}
+      submitLabel={isOutside ? t('Add to the waitlist') : saveLabel}
       onSubmit={save}
       onClose={onClose}
     >
@@ -127,7 +130,7 @@ export function AddCustomerSheet({ onOpen, onClose }) {
           label={t('First visit')}
           options={dates.map((value) => ({
             value,
-            label: format.date(value, 'medium'),
+            label: format.dateLabel(value, 'medium'),
           }))}
           value={firstDate ?? dates[0]}
           onChange={(date) => form.setValue('firstDate', date)}

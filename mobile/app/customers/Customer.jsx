@@ -64,7 +64,7 @@ function Sections({ tab, onTab, ...panel }) {
         value={shown}
         onChange={onTab}
       />
-      <Panel {...panel} />
+      <Panel {...panel} onTab={onTab} />
     </>
   );
 }

@@ -9,11 +9,11 @@ import { ListToolbar } from '../../components/lists';
 import { Button, ChipsField, Row, Sheet } from '../../components/ui';
 import { useFilterFields } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
-import { useDisclosure } from '../../hooks/ui';
+import { useDisclosure, useLayout } from '../../hooks/ui';
 
 export const LIST_WIDTH = 360;
 
-function FilterSheet({ list, fields, total = 0, ...sheet }) {
+function FilterSheet({ list, fields, total, ...sheet }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -27,11 +27,15 @@ function FilterSheet({ list, fields, total = 0, ...sheet }) {
           <Button variant="outline" label={t('Clear')} onPress={list.clear} />
           <Button
             flex
-            label={t('Show {{number}} customers', {
-              count: total,
-              number: format.number(total),
-              defaultValue_one: 'Show {{number}} customer',
-            })}
+            label={
+              total === undefined
+                ? t('Show customers')
+                : t('Show {{number}} customers', {
+                    count: total,
+                    number: format.number(total),
+                    defaultValue_one: 'Show {{number}} customer',
+                  })
+            }
             onPress={sheet.onClose}
           />
         </Row>
@@ -59,6 +63,7 @@ function FilterSheet({ list, fields, total = 0, ...sheet }) {
 /** Search and filters. `summary` is the list's first page, with its counts. */
 export function CustomerToolbar({ list, summary }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { filter, change } = list;
   const fields = useFilterFields(filter);
   const sheet = useDisclosure();
@@ -68,7 +73,9 @@ export function CustomerToolbar({ list, summary }) {
       <ListToolbar
         list={list}
         listWidth={LIST_WIDTH}
-        placeholder={t('Name, address, phone, email')}
+        placeholder={
+          isNarrow ? t('Search customers') : t('Name, address, phone, email')
+        }
         action={{
           icon: 'tune-variant',
           label: t('Filter and sort'),

@@ -2,87 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '../../components/customers';
 import { PagedList } from '../../components/lists';
-import { HeaderButton } from '../../components/navigation';
-import {
-  ActionMenu,
-  Button,
-  EmptyState,
-  Screen,
-  SplitView,
-} from '../../components/ui';
+import { Button, EmptyState, Screen, SplitView } from '../../components/ui';
 import {
   useCustomerParams,
   useCustomers,
-  useExportCustomers,
   useSelection,
 } from '../../hooks/customers';
 import { useFormat } from '../../hooks/data';
 import { useDisclosure, useLayout } from '../../hooks/ui';
-import { openPath } from '../../stores/destination';
+import { CatalogFirstBanner } from '../catalog/CatalogFirstBanner';
 import { AddCustomerSheet } from './AddCustomerSheet';
 import { BulkActions } from './BulkActions';
 import { CustomerPage } from './Customer';
 import { CustomerToolbar, LIST_WIDTH } from './CustomerToolbar';
-
-function HeaderActions({ filter, selection, onAdd, onImport }) {
-  const { t } = useTranslation();
-  const { isWide } = useLayout();
-  const exportCustomers = useExportCustomers();
-
-  if (selection.isPicking) {
-    return (
-      <Button
-        size="small"
-        variant="onHeader"
-        label={selection.isEveryone ? t('Select none') : t('Select all')}
-        onPress={selection.isEveryone ? selection.pickNone : selection.pickAll}
-      />
-    );
-  }
-
-  const add = { label: t('Add customer'), icon: 'plus', onPress: onAdd };
-  const select = {
-    label: t('Select'),
-    icon: 'checkbox-multiple-marked-outline',
-    onPress: selection.pickNone,
-  };
-
-  return (
-    <>
-      {isWide && <Button size="small" variant="onHeader" {...select} />}
-      <HeaderButton {...add} />
-
-      <ActionMenu
-        label={t('More for this list')}
-        title={t('Customers')}
-        actions={[
-          !isWide && {
-            ...select,
-            hint: t('Tag, message or export several at once'),
-          },
-          {
-            label: t('Take a phone order'),
-            hint: t('Quote a price and a date, then book it'),
-            icon: 'phone-plus-outline',
-            onPress: () => openPath('/phone-order'),
-          },
-          {
-            label: t('Export this list'),
-            hint: t('As a spreadsheet'),
-            icon: 'tray-arrow-down',
-            onPress: () => exportCustomers.mutate({ filter }),
-          },
-          {
-            label: t('Import customers'),
-            hint: t('From a spreadsheet or another app'),
-            icon: 'tray-arrow-up',
-            onPress: onImport,
-          },
-        ]}
-      />
-    </>
-  );
-}
+import { ListActions } from './ListActions';
 
 function NoCustomers({ list, onAdd, onImport }) {
   const { t } = useTranslation();
@@ -173,16 +106,24 @@ export function Customers({ navigation }) {
   return (
     <Screen
       title={t('Customers')}
-      subtitle={summary && describeTotal(summary.total)}
+      subtitle={summary && !hasNobody && describeTotal(summary.total)}
       width="full"
-      scroll={false}
+      scroll={hasNobody}
       actions={
-        <HeaderActions filter={filter} selection={selection} {...ways} />
+        <ListActions
+          filter={filter}
+          hasRows={summary?.total > 0}
+          selection={selection}
+          {...ways}
+        />
       }
       footer={selection.isPicking && <BulkActions selection={selection} />}
     >
       {hasNobody ? (
-        <NoCustomers list={list} {...ways} />
+        <>
+          <CatalogFirstBanner />
+          <NoCustomers list={list} {...ways} />
+        </>
       ) : (
         <>
           <CustomerToolbar list={list} summary={summary} />

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { BinsCard, ContactCard, NotesCard } from '../../components/customers';
+import {
+  BinsCard,
+  ContactCard,
+  NotesCard,
+  OutsideZonesBanner,
+} from '../../components/customers';
 import { Banner, Grid, Stack } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { OnboardingPanel } from '../onboarding/OnboardingPanel';
@@ -8,7 +13,7 @@ import { ReferralsPanel } from '../referrals/ReferralsPanel';
 import { PlanCard } from '../schedule/PlanCard';
 import { AddressCard } from './AddressCard';
 
-export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
+export function OverviewPanel({ customer, openSheet, onTab, onOpenCustomer }) {
   const { t } = useTranslation();
   const { services } = useMe();
   const { zone, postcode, subscription, onboarding } = customer;
@@ -20,9 +25,14 @@ export function OverviewPanel({ customer, openSheet, onOpenCustomer }) {
   return (
     <>
       {!zone?.postcodes.includes(postcode) && (
+        <OutsideZonesBanner postcode={postcode} />
+      )}
+
+      {subscription?.status === 'past_due' && (
         <Banner
-          tone="warning"
-          message={t('None of your zones has ZIP {{postcode}}.', { postcode })}
+          tone="error"
+          message={t('Their card was declined.')}
+          action={{ label: t('See invoices'), onPress: () => onTab('billing') }}
         />
       )}
 

@@ -27,7 +27,9 @@ function Figures({ dashboard, onOpen }) {
       {dashboard.hasPlans ? (
         <OwnerGuide />
       ) : (
-        <FirstPlanCard onAdd={isOwner ? () => onOpen('Plans') : undefined} />
+        <FirstPlanCard
+          onAdd={isOwner ? () => onOpen('Plans', { add: 'plan' }) : undefined}
+        />
       )}
 
       <KeyFigures dashboard={dashboard} onOpen={onOpen} />
@@ -49,21 +51,21 @@ function Figures({ dashboard, onOpen }) {
       </Stack>
 
       {dashboard.hasPlans && (
-        <WorkCard work={dashboard.work30d} sideBySide={sideBySide} />
-      )}
+        <Stack>
+          <WorkCard work={dashboard.work30d} sideBySide={sideBySide} />
 
-      {dashboard.hasPlans && (
-        <Grid minWidth={260} maxColumns={3}>
-          <ZoneRevenueCard zones={dashboard.revenueByZone} onOpen={onOpen} />
-          <CancelReasonsCard
-            reasons={dashboard.cancelReasons}
-            onOpen={onOpen}
-          />
-          <WaitlistByZipCard
-            postcodes={dashboard.waitlistByPostcode}
-            onOpen={onOpen}
-          />
-        </Grid>
+          <Grid minWidth={260} maxColumns={3}>
+            <ZoneRevenueCard zones={dashboard.revenueByZone} onOpen={onOpen} />
+            <CancelReasonsCard
+              reasons={dashboard.cancelReasons}
+              onOpen={onOpen}
+            />
+            <WaitlistByZipCard
+              postcodes={dashboard.waitlistByPostcode}
+              onOpen={onOpen}
+            />
+          </Grid>
+        </Stack>
       )}
     </>
   );
@@ -81,7 +83,7 @@ export function Dashboard({ navigation }) {
     <Screen
       variant="home"
       width="wide"
-      eyebrow={format.date(today)}
+      eyebrow={format.dateLabel(today)}
       title={company.name}
       onRefresh={dashboard.refetch}
       header={

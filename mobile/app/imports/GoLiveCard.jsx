@@ -14,7 +14,7 @@ export function GoLiveCard({ record: { id, goLiveDate }, isOwner }) {
   const form = useZodForm(goLiveInput, { goLiveDate });
   const changeGoLive = useChangeGoLive();
   const isLive = goLiveDate <= today;
-  const date = format.date(goLiveDate, 'medium');
+  const date = format.date(goLiveDate, isLive ? 'full' : 'medium');
 
   return (
     <Card

@@ -11,13 +11,13 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import { usePlans, useZones } from '../../hooks/catalog';
 import { useFormat, useMe } from '../../hooks/data';
 import {
   useImportTemplate,
   useImportWizard,
   usePickFile,
 } from '../../hooks/imports';
+import { CatalogFirstBanner } from '../catalog/CatalogFirstBanner';
 import { EarlyVisitsCard } from './EarlyVisitsCard';
 import { ImportWizard } from './ImportWizard';
 import { PastImports } from './PastImports';
@@ -26,10 +26,6 @@ export function Import({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useMe();
-  const catalog = [
-    usePlans({ archived: false }),
-    useZones({ archived: false }),
-  ];
   const template = useImportTemplate();
   const pickFile = usePickFile(CUSTOMER_FILE_LIMITS);
 
@@ -49,17 +45,7 @@ export function Import({ navigation }) {
       title={t('Import customers')}
       subtitle={t('Move in from another system')}
     >
-      {catalog.some(({ data }) => data?.items.length === 0) && (
-        <Banner
-          tone="warning"
-          title={t('Set up plans and zones first')}
-          message={t('Customers need both to get their visits.')}
-          action={{
-            label: t('Plans & Zones'),
-            onPress: () => navigation.navigate('Plans'),
-          }}
-        />
-      )}
+      <CatalogFirstBanner />
 
       <Card gap="lg">
         <Stack align="center" gap="sm" padding="sm">
@@ -77,7 +63,7 @@ export function Import({ navigation }) {
         {wizard.error && (
           <Banner
             tone="error"
-            title={t("We couldn't use that file")}
+            title={wizard.error.isRefusal && t("We couldn't use that file")}
             message={wizard.error.message}
           />
         )}

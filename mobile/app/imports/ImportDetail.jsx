@@ -9,6 +9,8 @@ import {
   Menu,
   QueryState,
   Screen,
+  Stack,
+  Text,
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useCustomerImport, useUndoImport } from '../../hooks/imports';
@@ -35,13 +37,20 @@ function UndoButton({ id }) {
   }
 
   return (
-    <Button
-      label={t('Undo')}
-      variant="onHeader"
-      size="small"
-      loading={undo.isPending}
-      onPress={ask}
-    />
+    <Stack gap="none">
+      <Button
+        label={t('Undo this import')}
+        icon="undo-variant"
+        variant="dangerQuiet"
+        loading={undo.isPending}
+        onPress={ask}
+      />
+      <Text variant="caption" tone="muted" align="center">
+        {t(
+          'Possible until one of its customers has a visit, a message, a payment or a change.',
+        )}
+      </Text>
+    </Stack>
   );
 }
 
@@ -89,7 +98,7 @@ export function ImportDetail({ navigation, route }) {
       icon="undo-variant"
       title={t('This import was undone')}
       message={t('Its customers were removed on {{time}}.', {
-        time: format.dateTime(record.undoneAt),
+        time: format.dateTime(record.undoneAt, 'full'),
       })}
       action={{
         label: t('Import another file'),
@@ -114,6 +123,7 @@ export function ImportDetail({ navigation, route }) {
       <GoLiveCard record={record} isOwner={isOwner} />
       {isOwner && <EarlyVisitsCard />}
       <NextSteps navigation={navigation} />
+      {isOwner && <UndoButton id={record.id} />}
     </>
   );
 
@@ -121,10 +131,8 @@ export function ImportDetail({ navigation, route }) {
     <Screen
       title={t('Import')}
       subtitle={
-        record && `${record.fileName} · ${format.dateTime(record.createdAt)}`
-      }
-      actions={
-        isOwner && record && !record.undoneAt && <UndoButton id={record.id} />
+        record &&
+        `${format.dateTime(record.createdAt, 'full')} · ${record.fileName}`
       }
       onRefresh={query.refetch}
     >

@@ -1,3 +1,4 @@
+import { msg } from '@curbloop/domain/language';
 import { missingColumn } from '@curbloop/domain/schemas/imports';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,12 @@ import {
 import { usePlans, useZones } from '../../hooks/catalog';
 import { useFormat, useToday } from '../../hooks/data';
 import { IMPORT_STEPS, useProblemRows } from '../../hooks/imports';
+
+const TITLES = [
+  msg('Check the columns'),
+  msg('Choose defaults'),
+  msg('Preview the import'),
+];
 
 function NextButton({ wizard }) {
   const { t } = useTranslation();
@@ -98,7 +105,7 @@ export function ImportWizard({ wizard }) {
     <Screen
       key={step}
       centered
-      title={t('Import customers')}
+      title={t(TITLES[step])}
       subtitle={draft.file.name}
       header={
         <WizardSteps

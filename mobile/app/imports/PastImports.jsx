@@ -23,10 +23,11 @@ export function PastImports({ onOpen }) {
                 icon="file-table-outline"
                 tone={record.undoneAt ? 'muted' : 'info'}
                 title={record.fileName}
+                lines={3}
                 hint={t('{{created}} new, {{updated}} updated · {{time}}', {
                   created: format.number(record.created),
                   updated: format.number(record.updated),
-                  time: format.dateTime(record.createdAt),
+                  time: format.dateTime(record.createdAt, 'full'),
                 })}
                 trailing={
                   record.undoneAt && <Pill tone="muted" label={t('Undone')} />

@@ -46,7 +46,7 @@ export function InvoiceHistory({ invoice: { history, nextRetryAt } }) {
       id,
       title: t(title),
       hint: dotted(...details),
-      time: format.dateTime(at),
+      time: format.dateTime(at, 'full'),
     };
   });
 
@@ -56,7 +56,7 @@ export function InvoiceHistory({ invoice: { history, nextRetryAt } }) {
       title: t('Next retry'),
       icon: 'update',
       tone: 'muted',
-      time: format.dateTime(nextRetryAt),
+      time: format.dateTime(nextRetryAt, 'full'),
     });
   }
 

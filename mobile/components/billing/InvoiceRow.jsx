@@ -2,6 +2,7 @@ import { INVOICE_STATUSES } from '@curbloop/domain/billing/words';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat, useToday } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { ListRow, Pill, Stack, Text } from '../ui';
 import { STATUS_LOOKS } from './looks';
 
@@ -22,6 +23,7 @@ export function InvoiceStatus({ invoice: { status, refundedCents } }) {
 export function InvoiceRow({ invoice, byCustomer, ...row }) {
   const format = useFormat();
   const today = useToday();
+  const { isNarrow } = useLayout();
   const { number, issueDate, customerName, lines } = invoice;
 
   const isThisYear = issueDate.slice(0, 4) === today.slice(0, 4);
@@ -34,7 +36,7 @@ export function InvoiceRow({ invoice, byCustomer, ...row }) {
   return (
     <ListRow
       {...row}
-      {...STATUS_LOOKS[invoice.status]}
+      {...(!isNarrow && STATUS_LOOKS[invoice.status])}
       title={byCustomer ? customerName : date}
       hint={number ? `#${number} · ${about}` : about}
       lines={1}

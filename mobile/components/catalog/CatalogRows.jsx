@@ -86,7 +86,7 @@ function DayTile({ zone }) {
       }}
     >
       <Text variant="label" tone={tone}>
-        {format.weekday(zone.serviceWeekday, 'short')}
+        {format.weekdayLabel(zone.serviceWeekday, 'short')}
       </Text>
     </Stack>
   );

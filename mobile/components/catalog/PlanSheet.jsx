@@ -81,6 +81,7 @@ export function PlanSheet({ plan, ...sheet }) {
         control={control}
         name="name"
         label={t('Plan name')}
+        hint={t('Customers see it at sign-up and on invoices.')}
         autoComplete="off"
       />
 

@@ -136,9 +136,10 @@ export function ZoneSheet({ zone, others, members, customerCount, ...sheet }) {
         control={control}
         name="serviceWeekday"
         label={t('Service day')}
+        hint={t('Usually their trash day, when the bins are empty.')}
         options={WEEKDAYS.map((value) => ({
           value,
-          label: format.weekday(value),
+          label: format.weekdayLabel(value),
         }))}
       />
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/data';
 import { LANGUAGE_OPTIONS } from '../../localization';
 import { Banner, CheckboxField, Chip, ChipsField, Row, TextField } from '../ui';
+import { OutsideZonesBanner } from './OutsideZonesBanner';
 
 const LIKENESSES = {
   address: msg('{{name}} has the same address'),
@@ -20,7 +21,7 @@ function AddressFields({ form, check }) {
   const { zones = [], suggestions = [], postcode } = check ?? {};
 
   const dayOf = (zone) =>
-    `${format.weekday(zone.serviceWeekday)} · ${zone.name}`;
+    `${format.weekdayLabel(zone.serviceWeekday)} · ${zone.name}`;
   const zoneId = useWatch({ control, name: 'zoneId' });
 
   const fill = (address) =>
@@ -66,10 +67,7 @@ function AddressFields({ form, check }) {
       )}
 
       {Boolean(postcode) && zones.length === 0 && (
-        <Banner
-          tone="warning"
-          message={t('None of your zones has ZIP {{postcode}}.', { postcode })}
-        />
+        <OutsideZonesBanner postcode={postcode} />
       )}
     </>
   );

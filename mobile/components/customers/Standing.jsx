@@ -19,7 +19,7 @@ export function Standing({ customer }) {
       {zone && (
         <Pill
           tone="muted"
-          label={`${format.weekday(zone.serviceWeekday)} · ${zone.name}`}
+          label={`${format.weekdayLabel(zone.serviceWeekday)} · ${zone.name}`}
         />
       )}
       {owedCents > 0 && (

@@ -6,5 +6,6 @@ export { CustomerStatus } from './CustomerStatus';
 export { BinsCard, ContactCard, EditableCard, NotesCard } from './DetailCards';
 export { DetailLine } from './DetailLine';
 export { FilterFields } from './FilterFields';
+export { OutsideZonesBanner } from './OutsideZonesBanner';
 export { Standing } from './Standing';
 export { StatusChips } from './StatusChips';

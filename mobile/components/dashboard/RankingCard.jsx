@@ -23,7 +23,7 @@ function Bar({ label, text, share, tone, onPress }) {
   return (
     <Frame style={styles.row} {...(onPress && { onPress, feedback: 'fill' })}>
       <Row>
-        <Text flex numberOfLines={1}>
+        <Text flex numberOfLines={2}>
           {label}
         </Text>
         <Text variant="label">{text}</Text>

@@ -26,7 +26,10 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
 
   const { date: from, cents } = months[chosen];
   const to = addDays(addMonths(from, 1), -1);
-  const month = format.date(from, 'monthYear');
+  const period =
+    chosen === latest
+      ? t('{{month}} so far', { month: format.date(from, 'monthYear') })
+      : format.dateLabel(from, 'monthYear');
 
   return (
     <FigureCard
@@ -41,9 +44,7 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
       <Row justify="between">
         <Stack gap="none" flex>
           <Text variant="title">{format.money(cents)}</Text>
-          <Text tone="muted">
-            {chosen === latest ? t('{{month}} so far', { month }) : month}
-          </Text>
+          <Text tone="muted">{period}</Text>
         </Stack>
 
         <Button

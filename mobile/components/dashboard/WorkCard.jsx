@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { Grid, ListRow, Menu, Text } from '../ui';
 import { Explanation } from './Explanation';
 import { FigureCard } from './FigureCard';
@@ -51,12 +52,13 @@ function describeWork(work, { t, format }) {
 export function WorkCard({ work, sideBySide }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useLayout();
 
   const rows = describeWork(work, { t, format }).map(
     ({ icon, tone, ...figure }) => (
       <ListRow
         key={icon}
-        icon={icon}
+        icon={isNarrow ? undefined : icon}
         tone={tone}
         title={figure.title}
         hint={figure.working}

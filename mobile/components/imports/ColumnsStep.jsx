@@ -28,7 +28,11 @@ export function ColumnsStep({ columns, product, onChange }) {
   return (
     <>
       {missing ? (
-        <Banner tone="warning" message={t(missing)} />
+        <Banner
+          tone="warning"
+          title={t(missing)}
+          message={t('Choose it below, or go back for another file.')}
+        />
       ) : (
         <Banner
           tone="success"

@@ -41,7 +41,7 @@ export function DefaultsStep({ defaults, plans, zones, today, onChange }) {
             { value: null, label: t('Leave the row out') },
             ...weekdays.map((value) => ({
               value,
-              label: format.weekday(value),
+              label: format.weekdayLabel(value),
             })),
           ]}
           {...field('trashDay')}

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
-import { Button, ListRow, Menu, Pill, Text } from '../ui';
+import { Button, ListRow, Menu, Text } from '../ui';
 
 const ROWS_AT_A_TIME = 25;
 
@@ -50,12 +50,9 @@ export function PreviewRows({ rows, total, tone }) {
           <ListRow
             key={row.row}
             title={row.name || t('No name')}
-            hint={row.address}
-            trailing={
-              <Pill tone={tone} label={t('Row {{row}}', { row: row.row })} />
-            }
+            hint={dotted(t('Row {{row}}', { row: row.row }), row.address)}
           >
-            <Text variant={row.message ? 'body' : 'caption'}>
+            <Text tone={tone} variant={row.message ? 'body' : 'caption'}>
               {row.message ?? detailsOf(row)}
             </Text>
           </ListRow>

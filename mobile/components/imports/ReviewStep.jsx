@@ -24,13 +24,11 @@ export function ReviewStep({ result, onDownloadProblems }) {
     },
     {
       label: t('New'),
-      tone: 'brand',
       rows: examples.created,
       total: result.created,
     },
     {
       label: t('Updated'),
-      tone: 'info',
       rows: examples.updated,
       total: result.updated,
     },
@@ -69,11 +67,12 @@ export function ReviewStep({ result, onDownloadProblems }) {
       {groups.length > 0 && (
         <>
           <Chips
+            wrap
             label={t('Rows to show')}
             options={groups.map(({ label, rows, total }, value) => ({
               value,
               label,
-              count: total ?? rows.length,
+              count: format.number(total ?? rows.length),
             }))}
             value={shown}
             onChange={setShown}

@@ -78,7 +78,10 @@ export function useRetryFailed() {
 }
 
 export const useOneOffCharge = (options) =>
-  useMoneyAction(invoicesApi.create, { ...options, done: msg('Invoice sent') });
+  useMoneyAction(invoicesApi.create, {
+    ...options,
+    done: msg('Invoice issued'),
+  });
 
 export const useIssueDraft = () =>
   useMoneyAction(invoicesApi.issue, { done: msg('Invoice sent') });

@@ -1,3 +1,4 @@
+export { useAddSheet } from './useAddSheet';
 export {
   usePlans,
   useSaveDepot,

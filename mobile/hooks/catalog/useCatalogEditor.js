@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../data';
 import { useConfirm } from '../ui';
+import { useAddSheet } from './useAddSheet';
 
-/**
- * What can be done with plans or with zones. `filter` is the customer list's
- * parameter for one of them. Staff may only look.
- */
-export function useCatalogEditor({
-  save,
-  filter,
-  archiveMessage,
-  moreActions,
-}) {
+const NEW_RECORD = {};
+
+/** What can be done with a `kind`, `plan` or `zone`. Staff may only look. */
+export function useCatalogEditor({ kind, save, archiveMessage, moreActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isOwner = useMe().role === 'owner';
-  const [editing, setEditing] = useState(null);
+  const addSheet = useAddSheet(kind);
+  const [opened, setOpened] = useState(null);
+  const editing = addSheet.visible ? NEW_RECORD : opened;
 
   async function archive({ id, name }) {
     const agreed = await confirm({
@@ -35,7 +32,7 @@ export function useCatalogEditor({
     {
       label: t('Edit'),
       icon: 'pencil-outline',
-      onPress: () => setEditing(record),
+      onPress: () => setOpened(record),
     },
     ...(moreActions?.(record) ?? []),
     record.archived
@@ -58,7 +55,7 @@ export function useCatalogEditor({
         label: t('See customers'),
         icon: 'account-group-outline',
         onPress: () =>
-          navigation.navigate('Customers', { [filter]: record.id }),
+          navigation.navigate('Customers', { [`${kind}Id`]: record.id }),
       },
     ];
 
@@ -70,11 +67,11 @@ export function useCatalogEditor({
     rowProps,
 
     addAction: (label) =>
-      isOwner ? { label, onPress: () => setEditing({}) } : undefined,
+      isOwner ? { label, onPress: addSheet.open } : undefined,
 
     sheetProps: {
       onSubmit: (values) => save.mutateAsync({ ...values, id: editing.id }),
-      onClose: () => setEditing(null),
+      onClose: addSheet.visible ? addSheet.close : () => setOpened(null),
     },
   };
 }

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -16,15 +17,21 @@ export function useHeldUp() {
     enabled: useIsFocused(),
   });
 
-  const { charges, emails, texts } = data ?? {};
+  const { charges, refunds, emails, texts } = data ?? {};
 
   return {
-    charges:
+    charges: dotted(
       charges > 0 &&
-      t('{{count}} charges are waiting', {
-        count: charges,
-        defaultValue_one: '{{count}} charge is waiting',
-      }),
+        t('{{count}} charges are waiting', {
+          count: charges,
+          defaultValue_one: '{{count}} charge is waiting',
+        }),
+      refunds > 0 &&
+        t('{{count}} refunds are waiting', {
+          count: refunds,
+          defaultValue_one: '{{count}} refund is waiting',
+        }),
+    ),
     emails:
       emails > 0 &&
       t('{{count}} emails are waiting', {
