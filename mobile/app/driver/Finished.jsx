@@ -25,7 +25,7 @@ export function Finished({ route: { params = {} }, navigation }) {
   return (
     <Screen
       title={t('Finished')}
-      subtitle={route && dotted(format.date(route.date), route.truckName)}
+      subtitle={route && dotted(format.dateLabel(route.date), route.truckName)}
       scroll={false}
     >
       <QueryState query={query}>

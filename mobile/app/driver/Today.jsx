@@ -1,10 +1,9 @@
 import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
-import { DayChips, LocationBanner } from '../../components/driver';
+import { DayChips, LocationBanner, NoRoute } from '../../components/driver';
 import {
   Banner,
-  EmptyState,
   IconButton,
   QueryState,
   Screen,
@@ -80,8 +79,8 @@ export function Today({ route: { params = {} }, navigation }) {
       variant={isDriver ? 'home' : 'page'}
       width={hasStopsLeft ? 'wide' : 'readable'}
       scroll={false}
-      eyebrow={dotted(route?.truckName, shiftWords)}
-      title={isLater ? format.date(route.date, 'medium') : t('Today')}
+      eyebrow={query.data && dotted(route?.truckName, shiftWords)}
+      title={isLater ? format.dateLabel(route.date, 'medium') : t('Today')}
       actions={route && <IconButton {...action} />}
       header={query.data && <TodayHeader day={day} />}
     >
@@ -100,17 +99,9 @@ export function Today({ route: { params = {} }, navigation }) {
                 <ReportCards route={route} />
               </>
             ) : (
-              <EmptyState
-                icon="map-marker-path"
-                title={t('No route yet')}
-                message={t(
-                  'Your stops show here as soon as the office publishes your route.',
-                )}
-                action={
-                  !isDriver && {
-                    label: t('Plan routes'),
-                    onPress: () => navigation.navigate('Routes'),
-                  }
+              <NoRoute
+                onPlan={
+                  isDriver ? undefined : () => navigation.navigate('Routes')
                 }
               />
             )}

@@ -40,7 +40,7 @@ export function TodayHeader({ day }) {
         <Progress {...day.progress} />
       ) : (
         <Text flex tone="muted">
-          {t('The office sees your truck only while you are on shift.')}
+          {t('Location is shared only on shift.')}
         </Text>
       )}
 

@@ -18,6 +18,7 @@ import { useFormat, useMe } from '../../hooks/data';
 import { PinSheet } from '../places/PinSheet';
 import { PlanCard } from '../schedule/PlanCard';
 import { MoreMenus } from '../settings/ScreenMenus';
+import { NoVisitCard } from './NoVisitCard';
 import { BinsSheet } from './sheets/BinsSheet';
 import { ConsentSheet } from './sheets/ConsentSheet';
 import { ContactSheet } from './sheets/ContactSheet';
@@ -137,7 +138,7 @@ export function Account({ navigation, route }) {
           {(customer) => (
             <Stack>
               <ContactMenu customer={customer} edit={edit} />
-              <PlanCard customer={customer} />
+              <PlanCard customer={customer} empty={<NoVisitCard />} />
               <HomeMenu customer={customer} edit={edit} />
             </Stack>
           )}

@@ -1,6 +1,5 @@
 import { isServed } from '@curbloop/domain/customers';
 import { greetingName } from '@curbloop/domain/names';
-import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,14 +18,15 @@ import {
   QueryState,
   Screen,
 } from '../../components/ui';
-import { useMe, useNow } from '../../hooks/data';
+import { useMe } from '../../hooks/data';
 import { useHome } from '../../hooks/portal';
+import { useCutoffDate } from '../../hooks/schedule';
 import { SetupCard } from '../onboarding/SetupCard';
 import { NoVisitCard } from './NoVisitCard';
 
 function WhatIsNext({ home, navigation }) {
   const { t } = useTranslation();
-  const cutoffDate = firstChangeableDate(useNow(), useMe().company.timeZone);
+  const cutoffDate = useCutoffDate();
   const { nextVisit, missedVisit } = home;
 
   const message = () => navigation.navigate('Messages');
@@ -58,7 +58,7 @@ function WhatIsNext({ home, navigation }) {
           onMessage={message}
         />
       ) : (
-        <NoVisitCard home={home} />
+        <NoVisitCard />
       )}
     </>
   );

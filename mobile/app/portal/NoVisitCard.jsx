@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState } from '../../components/ui';
+import { Button, Card, EmptyState, QueryState } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
+import { useHome } from '../../hooks/portal';
 import { useResumePlan } from '../../hooks/schedule';
 import { useDisclosure } from '../../hooks/ui';
 import { openPath } from '../../stores/destination';
-import { PlanSheet } from '../schedule/PlanSheet';
+import { ChoosePlanSheet } from '../schedule/sheets/ChoosePlanSheet';
 
 /** Why nothing is booked, and the one thing that would change it. */
 function useReason({ customer, subscription, isPastDue }, choosePlan) {
@@ -98,7 +99,7 @@ function useReason({ customer, subscription, isPastDue }, choosePlan) {
   };
 }
 
-export function NoVisitCard({ home }) {
+function Reason({ home }) {
   const sheet = useDisclosure();
   const { button, ...reason } = useReason(home, sheet.open);
 
@@ -108,11 +109,18 @@ export function NoVisitCard({ home }) {
         <Button {...button} />
       </EmptyState>
 
-      <PlanSheet
-        customer={home.customer}
-        visible={sheet.visible}
-        onClose={sheet.close}
-      />
+      {sheet.visible && (
+        <ChoosePlanSheet customer={home.customer} onClose={sheet.close} />
+      )}
     </Card>
+  );
+}
+
+/** What every screen of a customer with nothing booked shows. */
+export function NoVisitCard() {
+  return (
+    <QueryState query={useHome()} compact>
+      {(home) => <Reason home={home} />}
+    </QueryState>
   );
 }

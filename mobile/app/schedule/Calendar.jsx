@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { CalendarGrid } from '../../components/schedule';
 import {
   Banner,
+  Button,
   Card,
   Columns,
   IconButton,
   QueryState,
   Screen,
+  Skeleton,
   Stack,
 } from '../../components/ui';
 import { useFormat, useToday } from '../../hooks/data';
@@ -33,7 +35,9 @@ export function Calendar({ route, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const date = useDateParam(route);
-  const range = pageOf(date, useToday());
+  const today = useToday();
+  const range = pageOf(date, today);
+  const showsToday = coversDate(range, today);
   const calendar = useCalendar(range);
 
   const select = (day) => navigation.setParams({ date: day });
@@ -77,6 +81,19 @@ export function Calendar({ route, navigation }) {
               />
             )}
 
+            {showsToday &&
+              !calendar.isPlaceholderData &&
+              days.length + closures.length === 0 && (
+                <Banner
+                  icon="calendar-plus"
+                  message={t('Visits show here once a customer is on a plan.')}
+                  action={{
+                    label: t('Open Customers'),
+                    onPress: () => navigation.navigate('Customers'),
+                  }}
+                />
+              )}
+
             <Columns weights={[7, 3]}>
               <Card padded={false}>
                 <Stack padding="sm">
@@ -88,17 +105,31 @@ export function Calendar({ route, navigation }) {
                     selected={date}
                     onSelect={select}
                   />
+
+                  {!showsToday && (
+                    <Button
+                      variant="quiet"
+                      size="small"
+                      icon="calendar-today"
+                      label={t('Back to today')}
+                      onPress={() => select(undefined)}
+                    />
+                  )}
                 </Stack>
               </Card>
 
               <Stack gap="lg">
-                <DayCard
-                  date={date}
-                  day={days.find((day) => day.date === date)}
-                  closures={closures.filter((closure) =>
-                    coversDate(closure, date),
-                  )}
-                />
+                {calendar.isPlaceholderData ? (
+                  <Skeleton rows={2} />
+                ) : (
+                  <DayCard
+                    date={date}
+                    day={days.find((day) => day.date === date)}
+                    closures={closures.filter((closure) =>
+                      coversDate(closure, date),
+                    )}
+                  />
+                )}
                 <ClosuresCard date={date} />
               </Stack>
             </Columns>

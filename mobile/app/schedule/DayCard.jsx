@@ -27,7 +27,7 @@ export function DayCard({ date, day, closures }) {
   }
 
   return (
-    <Card title={format.date(date)} subtitle={summary()}>
+    <Card title={format.dateLabel(date)} subtitle={summary()}>
       {closures.map(({ id, name, kind }) => {
         const { label, icon, tone } = CLOSURE_KINDS[kind];
 

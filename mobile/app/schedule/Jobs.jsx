@@ -2,7 +2,7 @@ import { addDays } from '@curbloop/domain/dates';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
-import { StopRow } from '../../components/schedule';
+import { JobRow } from '../../components/schedule';
 import {
   Chips,
   EmptyState,
@@ -18,7 +18,8 @@ import { VisitPage } from './Visit';
 
 function StatusChips({ date, value, onChange }) {
   const { t } = useTranslation();
-  const day = useCalendar({ fromDate: date, toDate: date }).data?.days[0];
+  const calendar = useCalendar({ fromDate: date, toDate: date });
+  const day = calendar.data?.days.find((each) => each.date === date);
 
   return (
     <Chips
@@ -57,7 +58,7 @@ export function Jobs({ route, navigation }) {
       label={t('Visits')}
       query={jobs}
       renderItem={({ item }) => (
-        <StopRow
+        <JobRow
           job={item}
           selected={isWide && item.id === jobId}
           onPress={() => open(item)}
@@ -67,7 +68,7 @@ export function Jobs({ route, navigation }) {
         <EmptyState
           icon="calendar-blank-outline"
           title={status ? t('No visits match') : t('No visits on this day')}
-          message={t('Try another day or status.')}
+          message={status && t('Try another day or status.')}
           action={{
             label: t('Open the calendar'),
             onPress: () => navigation.navigate('Calendar', { date }),
@@ -80,7 +81,7 @@ export function Jobs({ route, navigation }) {
   return (
     <Screen
       title={t('Visits')}
-      subtitle={format.date(date)}
+      subtitle={format.dateLabel(date)}
       width="wide"
       scroll={false}
       actions={

@@ -68,7 +68,7 @@ function DayChoices({ options, value, onChange, takesAnyDate }) {
       {options.dates.map((date) => (
         <ChoiceCard
           key={date}
-          title={format.date(date)}
+          title={format.dateLabel(date)}
           hint={options.bookedDates.includes(date) && t('Already has a visit')}
           selected={date === value}
           onPress={() => onChange(date)}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
-import { RebookSheet, StopRow } from '../../components/schedule';
+import { JobRow, RebookSheet } from '../../components/schedule';
 import {
   BulkBar,
   Checkbox,
@@ -14,16 +14,17 @@ import {
 } from '../../components/ui';
 import { useToday } from '../../hooks/data';
 import { useJobs, useOverdueActions } from '../../hooks/schedule';
-import { useConfirm } from '../../hooks/ui';
+import { useConfirm, useLayout } from '../../hooks/ui';
 import { toggled } from '../../utils/toggled';
 import { SkipSheet } from './sheets/SkipSheet';
 
 function OverdueRow({ job, isPicked, onPick, onPress }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const count = daysBetween(job.date, useToday());
 
   return (
-    <StopRow
+    <JobRow
       showsDate
       job={job}
       selected={isPicked}
@@ -36,9 +37,11 @@ function OverdueRow({ job, isPicked, onPick, onPress }) {
         />
       }
       trailing={
-        <Text variant="tag" tone="error">
-          {t('{{count}} days', { count, defaultValue_one: '{{count}} day' })}
-        </Text>
+        !isNarrow && (
+          <Text variant="tag" tone="error">
+            {t('{{count}} days', { count, defaultValue_one: '{{count}} day' })}
+          </Text>
+        )
       }
     />
   );

@@ -1,19 +1,22 @@
 import { addDays, addMonths } from '@curbloop/domain/dates';
-import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
 import { pauseInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Chips, DateField, FormSheet, Text } from '../../components/ui';
-import { useFormat, useMe, useNow, useToday } from '../../hooks/data';
-import { usePausePlan, useSubscription } from '../../hooks/schedule';
+import { useFormat, useMe, useToday } from '../../hooks/data';
+import {
+  useCutoffDate,
+  usePausePlan,
+  useSubscription,
+} from '../../hooks/schedule';
 import { useFormField, useZodForm } from '../../hooks/ui';
 
 export function PauseSheet({ customer, ...sheet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { role, company } = useMe();
-  const cutoffDate = firstChangeableDate(useNow(), company.timeZone);
+  const { role } = useMe();
+  const cutoffDate = useCutoffDate();
   const { nextVisit, pausedUntil } = useSubscription(customer.id).data ?? {};
   const pause = usePausePlan();
 

@@ -1,6 +1,7 @@
 import { msg } from '@curbloop/domain/language';
 import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
 import { describeCancelReason } from '@curbloop/domain/schedule/cancel-reasons';
+import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,14 +12,14 @@ import {
   KeyValue,
   Pill,
   QueryState,
-  Row,
   Text,
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
-import { useResumePlan, useSubscription } from '../../hooks/schedule';
+import { useSubscription } from '../../hooks/schedule';
 import { CancelPlanSheet } from './CancelPlanSheet';
 import { PauseSheet } from './PauseSheet';
-import { PlanSheet } from './PlanSheet';
+import { PlanButtons } from './PlanButtons';
+import { ChoosePlanSheet } from './sheets/ChoosePlanSheet';
 
 const STATUSES = {
   active: { label: msg('Active'), tone: 'success' },
@@ -26,7 +27,11 @@ const STATUSES = {
   past_due: { label: msg('Past due'), tone: 'error' },
 };
 
-const SHEETS = { plan: PlanSheet, pause: PauseSheet, cancel: CancelPlanSheet };
+const SHEETS = {
+  plan: ChoosePlanSheet,
+  pause: PauseSheet,
+  cancel: CancelPlanSheet,
+};
 
 function PauseBanner({ subscription: { pauseCause, pausedUntil }, onChange }) {
   const { t } = useTranslation();
@@ -61,22 +66,19 @@ function LivePlan({ subscription, openSheet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isCustomer = useMe().role === 'customer';
-  const resume = useResumePlan();
 
-  const { customerId, status, nextVisit, comingPrice } = subscription;
+  const { status, nextVisit, comingPrice } = subscription;
   const billing = BILLING_MODES[subscription.billingMode];
   const isPaused = status === 'paused';
-  const mayResume =
-    isPaused && !(isCustomer && subscription.pauseCause === 'payment');
+  const pill =
+    status === 'active' && isSpent(subscription) ? undefined : STATUSES[status];
 
   return (
     <Card
       icon="tag-outline"
       title={subscription.planName}
       subtitle={t(billing.label)}
-      action={
-        <Pill label={t(STATUSES[status].label)} tone={STATUSES[status].tone} />
-      }
+      action={pill && <Pill label={t(pill.label)} tone={pill.tone} />}
     >
       {isPaused && (
         <PauseBanner
@@ -99,7 +101,7 @@ function LivePlan({ subscription, openSheet }) {
       />
       <KeyValue
         label={t('Next visit')}
-        value={nextVisit ? format.date(nextVisit) : t('None booked')}
+        value={nextVisit ? format.dateLabel(nextVisit) : t('None booked')}
       />
 
       {comingPrice && (
@@ -116,36 +118,7 @@ function LivePlan({ subscription, openSheet }) {
         />
       )}
 
-      <Row wrap gap="sm">
-        {mayResume && (
-          <Button
-            size="small"
-            label={t('Resume')}
-            loading={resume.isPending}
-            onPress={() => resume.mutate({ customerId })}
-          />
-        )}
-        <Button
-          size="small"
-          variant="tinted"
-          label={t('Change plan')}
-          onPress={() => openSheet('plan')}
-        />
-        {!isPaused && (
-          <Button
-            size="small"
-            variant="tinted"
-            label={t('Pause')}
-            onPress={() => openSheet('pause')}
-          />
-        )}
-        <Button
-          size="small"
-          variant="dangerQuiet"
-          label={t('Cancel plan')}
-          onPress={() => openSheet('cancel')}
-        />
-      </Row>
+      <PlanButtons subscription={subscription} openSheet={openSheet} />
     </Card>
   );
 }
@@ -181,8 +154,11 @@ function NoPlan({ last, onStart }) {
   );
 }
 
-/** A customer's plan and all that can be done with it, for them or the office. */
-export function PlanCard({ customer }) {
+/**
+ * A customer's plan and all that can be done with it, for them or the office.
+ * `empty` replaces the office's card for someone with no plan.
+ */
+export function PlanCard({ customer, empty }) {
   const query = useSubscription(customer.id);
   const [sheet, openSheet] = useState(null);
   const OpenSheet = SHEETS[sheet];
@@ -194,7 +170,9 @@ export function PlanCard({ customer }) {
           subscription && subscription.status !== 'cancelled' ? (
             <LivePlan subscription={subscription} openSheet={openSheet} />
           ) : (
-            <NoPlan last={subscription} onStart={() => openSheet('plan')} />
+            (empty ?? (
+              <NoPlan last={subscription} onStart={() => openSheet('plan')} />
+            ))
           )
         }
       </QueryState>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ShowMore } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import {
   Button,
   Card,
   EmptyState,
-  IconButton,
   KeyValue,
   Pill,
   QueryState,
@@ -80,7 +80,8 @@ function PriceChangeCard({ change, planName }) {
 export function PriceChanges({ route, navigation }) {
   const { t } = useTranslation();
   const changes = usePriceChanges();
-  const plans = usePlans().data?.items ?? [];
+  const plansQuery = usePlans();
+  const plans = plansQuery.data?.items ?? [];
 
   const recurring = plans.filter(({ frequency }) => frequency !== 'one_time');
   const plan = recurring.find(({ id }) => id === route.params?.planId);
@@ -95,11 +96,12 @@ export function PriceChanges({ route, navigation }) {
     <Screen
       title={t('Price changes')}
       subtitle={t('For existing customers')}
+      onRefresh={changes.refetch}
       actions={
-        changes.items.length > 0 && <IconButton icon="plus" {...action} />
+        changes.items.length > 0 && <HeaderButton icon="plus" {...action} />
       }
     >
-      <QueryState query={changes}>
+      <QueryState query={changes.data ? plansQuery : changes}>
         {changes.items.map((change) => (
           <PriceChangeCard
             key={change.id}

@@ -9,6 +9,7 @@ import {
 } from '../../components/ui';
 import { useFormat, useMe, useToday } from '../../hooks/data';
 import { useJob, useJobs } from '../../hooks/schedule';
+import { NoVisitCard } from '../portal/NoVisitCard';
 import { MoveVisit } from './MoveVisit';
 
 function OwnVisit({ jobId, navigation }) {
@@ -19,20 +20,12 @@ function OwnVisit({ jobId, navigation }) {
 
   const jobs = upcoming.items.filter((job) => isOpen(job) && job.date >= today);
   const job = jobs.find(({ id }) => id === jobId) ?? jobs[0];
-  const openVisits = () => navigation.navigate('Visits');
 
   if (!job) {
     return (
       <Screen title={t('Reschedule')}>
         <QueryState query={upcoming}>
-          <EmptyState
-            icon="calendar-blank-outline"
-            title={t('No visit to move')}
-            message={t(
-              'Once a visit is booked, you can pick another day for it here.',
-            )}
-            action={{ label: t('See your visits'), onPress: openVisits }}
-          />
+          <NoVisitCard />
         </QueryState>
       </Screen>
     );
@@ -44,7 +37,7 @@ function OwnVisit({ jobId, navigation }) {
       label={t('Move another visit')}
       title={t('Which visit?')}
       actions={jobs.map(({ id, date }) => ({
-        label: format.date(date),
+        label: format.dateLabel(date),
         icon: id === job.id ? 'radiobox-marked' : 'radiobox-blank',
         onPress: () => navigation.setParams({ jobId: id }),
       }))}
@@ -53,7 +46,7 @@ function OwnVisit({ jobId, navigation }) {
 
   function finish() {
     navigation.setParams({ jobId: undefined });
-    openVisits();
+    navigation.navigate('Visits');
   }
 
   return <MoveVisit job={job} picker={picker} onMoved={finish} />;

@@ -14,10 +14,12 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/data';
 import { useSaveSkipReasons, useSkipReasons } from '../../hooks/schedule';
+import { useConfirm } from '../../hooks/ui';
 
 export function SkipReasons() {
   const { t } = useTranslation();
   const format = useFormat();
+  const confirm = useConfirm();
   const query = useSkipReasons();
   const save = useSaveSkipReasons();
   const [editing, setEditing] = useState(null);
@@ -29,6 +31,17 @@ export function SkipReasons() {
     editing.label
       ? reasons.map((each) => (each.label === editing.label ? edited : each))
       : [...reasons, edited];
+
+  async function askToRemove(reason, name) {
+    const agreed = await confirm({
+      title: t('Remove {{name}}?', { name }),
+      message: t('Drivers can no longer pick it. Past visits keep it.'),
+      confirmLabel: t('Remove'),
+      danger: true,
+    });
+
+    if (agreed) save.mutate(without(reason));
+  }
 
   function renderReason(reason, index) {
     const name = describeSkipReason(reason.label, t);
@@ -48,7 +61,7 @@ export function SkipReasons() {
         label: t('Remove'),
         icon: 'trash-can-outline',
         danger: true,
-        onPress: () => save.mutate(without(reason)),
+        onPress: () => askToRemove(reason, name),
       },
     ];
 

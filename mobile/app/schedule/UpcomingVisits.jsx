@@ -2,16 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ShowMore } from '../../components/lists';
 import { VisitRow } from '../../components/schedule';
-import {
-  Card,
-  EmptyState,
-  Menu,
-  QueryState,
-  Section,
-} from '../../components/ui';
+import { Menu, QueryState, Section } from '../../components/ui';
 
 /** `rowProps(job)` says what each row does. */
-export function UpcomingVisits({ query, action, rowProps }) {
+export function UpcomingVisits({ query, action, rowProps, empty }) {
   const { t } = useTranslation();
 
   return (
@@ -23,16 +17,7 @@ export function UpcomingVisits({ query, action, rowProps }) {
           ))}
         </Menu>
 
-        {query.items.length === 0 && (
-          <Card>
-            <EmptyState
-              compact
-              icon="calendar-blank-outline"
-              title={t('No visits booked')}
-              message={t('Start or resume a plan to book them.')}
-            />
-          </Card>
-        )}
+        {query.items.length === 0 && empty}
 
         <ShowMore query={query} label={t('Show later visits')} />
       </QueryState>

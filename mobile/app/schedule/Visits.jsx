@@ -1,4 +1,3 @@
-import { firstChangeableDate } from '@curbloop/domain/schedule/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +8,15 @@ import {
   Screen,
   Stack,
 } from '../../components/ui';
-import { useFormat, useMe, useNow } from '../../hooks/data';
-import { useJobs, useReopenJob, useSkipOwnVisit } from '../../hooks/schedule';
+import { useFormat, useMe } from '../../hooks/data';
+import {
+  useCutoffDate,
+  useJobs,
+  useReopenJob,
+  useSkipOwnVisit,
+} from '../../hooks/schedule';
 import { useLayout } from '../../hooks/ui';
+import { NoVisitCard } from '../portal/NoVisitCard';
 import { PlanCard } from './PlanCard';
 import { UpcomingVisits } from './UpcomingVisits';
 import { VisitHistory } from './VisitHistory';
@@ -21,7 +26,7 @@ function VisitChoices({ job }) {
   const navigation = useNavigation();
   const skip = useSkipOwnVisit(job);
   const restore = useReopenJob();
-  const date = useFormat().date(job.date);
+  const format = useFormat();
 
   if (job.status === 'cancelled') {
     return (
@@ -37,8 +42,8 @@ function VisitChoices({ job }) {
 
   return (
     <ActionMenu
-      label={t('Change the visit on {{date}}', { date })}
-      title={date}
+      label={t('Change the visit on {{date}}', { date: format.date(job.date) })}
+      title={format.dateLabel(job.date)}
       actions={[
         {
           label: t('Reschedule'),
@@ -55,8 +60,8 @@ function VisitChoices({ job }) {
 export function Visits() {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { customerId, company } = useMe();
-  const cutoffDate = firstChangeableDate(useNow(), company.timeZone);
+  const { customerId } = useMe();
+  const cutoffDate = useCutoffDate();
   const upcoming = useJobs({ view: 'upcoming', limit: 4 });
   const history = useJobs({ view: 'history', limit: 6 });
 
@@ -71,13 +76,14 @@ export function Visits() {
         <Stack gap="lg">
           <UpcomingVisits
             query={upcoming}
+            empty={<NoVisitCard />}
             rowProps={(job) => ({
               action: job.date >= cutoffDate && <VisitChoices job={job} />,
             })}
           />
 
-          {upcoming.isSuccess && (isWide || upcoming.items.length === 0) && (
-            <PlanCard customer={{ id: customerId }} />
+          {isWide && upcoming.items.length > 0 && (
+            <PlanCard customer={{ id: customerId }} empty={<NoVisitCard />} />
           )}
         </Stack>
 

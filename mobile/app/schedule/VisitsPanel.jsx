@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Stack } from '../../components/ui';
+import { Button, Card, EmptyState, Stack } from '../../components/ui';
 import { useJobs } from '../../hooks/schedule';
 import { useDisclosure } from '../../hooks/ui';
 import { ExtraVisitSheet } from './sheets/ExtraVisitSheet';
@@ -41,6 +41,16 @@ export function VisitsPanel({ customer }) {
       <UpcomingVisits
         query={upcoming}
         action={addButton}
+        empty={
+          <Card>
+            <EmptyState
+              compact
+              icon="calendar-blank-outline"
+              title={t('No visits booked')}
+              message={t('Start or resume a plan to book them.')}
+            />
+          </Card>
+        }
         rowProps={(job) => ({ onPress: () => open(job) })}
       />
       <VisitHistory query={history} onOpen={open} />

@@ -21,7 +21,7 @@ export function DayChips({ dates, value, onChange }) {
       onChange={onChange}
       options={dates.map((date) => ({
         value: date,
-        label: nearby[date] ?? format.date(date, 'medium'),
+        label: nearby[date] ?? format.dateLabel(date, 'medium'),
       }))}
     />
   );

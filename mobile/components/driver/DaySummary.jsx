@@ -8,7 +8,7 @@ function Figure({ value, label }) {
   return (
     <Stack flex gap="none" align="center">
       <Text variant="display">{value}</Text>
-      <Text tone="muted" align="center">
+      <Text variant="caption" tone="muted" align="center">
         {label}
       </Text>
     </Stack>
@@ -65,7 +65,7 @@ export function DaySummary({ stops, unsentCount, footer }) {
         </Stack>
       )}
 
-      <Row align="start">
+      <Row align="start" gap="xs">
         <Figure value={day.done} label={t('Stops done')} />
         <Figure value={day.binCount} label={t('Bins cleaned')} />
         <Figure value={day.skipped} label={t('Stops skipped')} />

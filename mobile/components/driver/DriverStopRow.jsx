@@ -1,6 +1,6 @@
 import { dotted } from '@curbloop/domain/facts';
 import { finishTimeOf } from '@curbloop/domain/fieldwork/day';
-import { describeBins } from '@curbloop/domain/plans';
+import { countBins, describeBins } from '@curbloop/domain/plans';
 import { isFinished } from '@curbloop/domain/routing/stops';
 import { describeSkipReason } from '@curbloop/domain/schedule/jobs';
 import { memo } from 'react';
@@ -9,6 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/data';
 import { IconDisc, ListRow, Pill } from '../ui';
 import { VisitBadge } from './StopFlags';
+
+const describeResult = ({ status, skipReason, bins }, t) =>
+  status === 'skipped'
+    ? describeSkipReason(skipReason, t)
+    : t('{{count}} bins', {
+        count: countBins(bins),
+        defaultValue_one: '{{count}} bin',
+      });
 
 function Outcome({ stop }) {
   const { t } = useTranslation();
@@ -41,12 +49,11 @@ export const DriverStopRow = memo(function DriverStopRow({
         />
       }
       title={stop.streetLine}
-      hint={dotted(
-        isOver && format.time(finishTimeOf(stop)),
-        stop.status === 'skipped'
-          ? describeSkipReason(stop.skipReason, t)
-          : describeBins(stop.bins, t),
-      )}
+      hint={
+        isOver
+          ? dotted(format.time(finishTimeOf(stop)), describeResult(stop, t))
+          : describeBins(stop.bins, t)
+      }
       trailing={isOver ? <Outcome stop={stop} /> : <VisitBadge stop={stop} />}
       onPress={() => onOpen(stop.id)}
     />

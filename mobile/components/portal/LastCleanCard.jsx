@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat, useToday } from '../../hooks/data';
-import { VisitPhotos } from '../schedule';
+import { useVisitWords, VisitPhotos } from '../schedule';
 import { Button, Card, EmptyState } from '../ui';
 
 /** One before and one after, or two of a kind. Visits has them all. */
@@ -12,23 +12,26 @@ function pairOf(photos) {
   return before && after ? [before, after] : photos.slice(0, 2);
 }
 
-export function LastCleanCard({ visit, onSeeAll }) {
+function NoCleanYet() {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <EmptyState
+        compact
+        icon="image-multiple-outline"
+        title={t('Before and after')}
+        message={t('Photos of your bins show here after each clean.')}
+      />
+    </Card>
+  );
+}
+
+function LastClean({ visit, onSeeAll }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-
-  if (!visit) {
-    return (
-      <Card>
-        <EmptyState
-          compact
-          icon="image-multiple-outline"
-          title={t('Before and after')}
-          message={t('Photos of your bins show here after each clean.')}
-        />
-      </Card>
-    );
-  }
+  const { isLongAgo } = useVisitWords(visit);
 
   return (
     <Card
@@ -36,7 +39,7 @@ export function LastCleanCard({ visit, onSeeAll }) {
       subtitle={
         visit.date === today
           ? t('Today at {{time}}', { time: format.time(visit.completedAt) })
-          : format.date(visit.date)
+          : format.dateLabel(visit.date, isLongAgo ? 'full' : 'long')
       }
       action={
         <Button
@@ -53,3 +56,6 @@ export function LastCleanCard({ visit, onSeeAll }) {
     </Card>
   );
 }
+
+export const LastCleanCard = (props) =>
+  props.visit ? <LastClean {...props} /> : <NoCleanYet />;

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
@@ -51,7 +52,10 @@ function Inside({ move: { address, zones }, hasPlan, control }) {
           label={t('Which day is trash collected there?')}
           options={zones.map((zone) => ({
             value: zone.id,
-            label: sharesDays ? `${dayOf(zone)} · ${zone.name}` : dayOf(zone),
+            label: dotted(
+              format.weekdayLabel(zone.serviceWeekday),
+              sharesDays && zone.name,
+            ),
           }))}
         />
       )}

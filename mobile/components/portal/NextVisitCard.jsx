@@ -42,7 +42,9 @@ export function NextVisitCard({ visit, stopsAhead, onReschedule, onMessage }) {
         </Row>
 
         <Text variant="title" aria-live="polite">
-          {isOnRoute ? progress(visit, stopsAhead, t) : format.date(visit.date)}
+          {isOnRoute
+            ? progress(visit, stopsAhead, t)
+            : format.dateLabel(visit.date)}
         </Text>
         <Text tone="muted">{summary}</Text>
       </Stack>

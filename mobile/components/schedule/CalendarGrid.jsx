@@ -37,7 +37,7 @@ export function CalendarGrid({
       <Row gap="none">
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="tag" tone="muted" align="center" flex>
-            {format.weekday(weekday, 'short')}
+            {format.weekdayLabel(weekday, 'short')}
           </Text>
         ))}
       </Row>

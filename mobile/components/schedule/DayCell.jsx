@@ -21,10 +21,13 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
   const { isWide } = useLayout();
 
   const isToday = date === today;
-  const isFirst = date.endsWith('-01');
+  const dayNumber = Number(date.slice(8));
   const kind = closure && CLOSURE_KINDS[closure.kind];
   const tone = day && tones[kind?.tone ?? toneOf(day, date < today)];
   const stops = countStops(day?.stops ?? 0, t);
+  const mark = kind && (
+    <Icon name={kind.icon} tone={kind.tone} size={14} style={styles.mark} />
+  );
 
   return (
     <Touchable
@@ -44,14 +47,10 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
             isToday ? colors.onBrand : colors[date < today ? 'muted' : 'text']
           }
         >
-          {isFirst && isWide
-            ? format.date(date, 'short')
-            : Number(date.slice(8))}
+          {dayNumber === 1
+            ? format.dateLabel(date, isWide ? 'short' : 'month')
+            : dayNumber}
         </Text>
-
-        {kind && !isToday && (
-          <Icon name={kind.icon} tone={kind.tone} size={13} />
-        )}
       </View>
 
       {day && (
@@ -66,6 +65,8 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
           </Text>
         </View>
       )}
+
+      {mark}
 
       {day && isWide && (
         <Text variant="caption" tone="muted" align="center" numberOfLines={2}>
@@ -98,6 +99,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     minHeight: 24,
     borderRadius: radius.round,
   },
-  today: { backgroundColor: colors.brand, paddingHorizontal: space.xs },
+  today: { backgroundColor: colors.brand, paddingHorizontal: 3 },
+  mark: { alignSelf: 'center' },
   stops: { paddingVertical: 3, borderRadius: radius.xs },
 }));

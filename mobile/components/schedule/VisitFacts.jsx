@@ -19,7 +19,7 @@ export function VisitFacts({ job }) {
       t('Price'),
       !isOff && (job.amountCents ? format.money(job.amountCents) : noCharge),
     ],
-    [t('Moved from'), job.movedFrom && format.date(job.movedFrom)],
+    [t('Moved from'), job.movedFrom && format.dateLabel(job.movedFrom)],
     [isOpen(job) ? t('Driver') : t('By'), job.workerName],
     [t('Started'), job.startedAt && format.dateTime(job.startedAt)],
     [t('Completed'), job.completedAt && format.dateTime(job.completedAt)],

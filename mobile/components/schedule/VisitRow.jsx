@@ -1,4 +1,5 @@
 import { useFormat, useToday } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { ListRow, Pill } from '../ui';
 import { DateTile } from './DateTile';
 import { useVisitWords } from './useVisitWords';
@@ -7,17 +8,17 @@ import { useVisitWords } from './useVisitWords';
 export function VisitRow({ job, ...row }) {
   const format = useFormat();
   const today = useToday();
-  const { pill, summary } = useVisitWords(job);
+  const dateStyle = useLayout().isNarrow ? 'medium' : 'long';
+  const { pill, summary, isLongAgo } = useVisitWords(job);
 
   const isAhead = job.status === 'scheduled' && job.date >= today;
-  const isEarlierYear = job.date.slice(0, 4) < today.slice(0, 4);
 
   return (
     <ListRow
       leading={
         <DateTile date={job.date} tone={isAhead ? 'brand' : pill.tone} />
       }
-      title={format.date(job.date, isEarlierYear ? 'full' : 'long')}
+      title={format.dateLabel(job.date, isLongAgo ? 'full' : dateStyle)}
       hint={summary}
       trailing={!isAhead && !row.action && <Pill {...pill} />}
       {...row}

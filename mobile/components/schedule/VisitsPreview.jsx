@@ -10,8 +10,12 @@ export function VisitsPreview({ query }) {
 
   const outcomeOf = ({ date, toDate }) =>
     toDate
-      ? { tone: 'brand', label: format.date(toDate, 'medium') }
-      : { tone: 'muted', icon: 'close', label: format.date(date, 'medium') };
+      ? { tone: 'brand', label: format.dateLabel(toDate, 'medium') }
+      : {
+          tone: 'muted',
+          icon: 'close',
+          label: format.dateLabel(date, 'medium'),
+        };
 
   const describe = ({
     visitCount,

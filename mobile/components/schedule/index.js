@@ -1,10 +1,10 @@
 export { CalendarGrid } from './CalendarGrid';
 export { CLOSURE_KINDS } from './closureKinds';
+export { JobRow } from './JobRow';
 export { PastVisitCard } from './PastVisitCard';
 export { Preview } from './Preview';
 export { RebookSheet } from './RebookSheet';
 export { SkipReasonSheet } from './SkipReasonSheet';
-export { StopRow } from './StopRow';
 export { useVisitWords } from './useVisitWords';
 export { VisitFacts } from './VisitFacts';
 export { VisitPhotos } from './VisitPhotos';

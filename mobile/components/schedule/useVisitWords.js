@@ -1,3 +1,4 @@
+import { addMonths } from '@curbloop/domain/dates';
 import { dotted } from '@curbloop/domain/facts';
 import { msg } from '@curbloop/domain/language';
 import {
@@ -52,14 +53,19 @@ function factsOf(job, t, format) {
   ];
 }
 
-/** A visit's `pill` (a label and a tone), and a `summary` of one line. */
+/**
+ * A visit's `pill` (a label and a tone), and a `summary` of one line. The date
+ * of one that `isLongAgo` needs its year.
+ */
 export function useVisitWords(job) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { label, tone } = stateOf(job, useToday());
+  const today = useToday();
+  const { label, tone } = stateOf(job, today);
 
   return {
     pill: { label: t(label), tone },
     summary: dotted(...factsOf(job, t, format)),
+    isLongAgo: job.date < addMonths(today, -6),
   };
 }

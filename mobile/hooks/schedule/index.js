@@ -7,6 +7,7 @@ export {
   useMoveDay,
   useRemoveClosure,
 } from './useCalendar';
+export { useCutoffDate } from './useCutoffDate';
 export { useDateParam } from './useDateParam';
 export {
   useAddVisit,

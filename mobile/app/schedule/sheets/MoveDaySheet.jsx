@@ -26,7 +26,7 @@ export function MoveDaySheet({ day: { date, zones }, onClose }) {
   return (
     <FormSheet
       title={t('Move this day')}
-      subtitle={format.date(date)}
+      subtitle={format.dateLabel(date)}
       form={form}
       submitLabel={t('Move and notify')}
       onSubmit={move.mutateAsync}

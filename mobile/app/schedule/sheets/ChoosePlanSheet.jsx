@@ -1,10 +1,11 @@
 import { toDollars } from '@curbloop/domain/money';
 import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
+import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 import { subscriptionInput } from '@curbloop/domain/schemas/schedule';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MoneyField } from '../../components/money';
+import { MoneyField } from '../../../components/money';
 import {
   Banner,
   ChipsField,
@@ -15,17 +16,14 @@ import {
   QueryState,
   Sheet,
   Stack,
-} from '../../components/ui';
-import { useFormat, useMe } from '../../hooks/data';
-import { useChoosePlan, usePlanOptions } from '../../hooks/schedule';
-import { useFormField, useZodForm } from '../../hooks/ui';
+} from '../../../components/ui';
+import { useFormat, useMe } from '../../../hooks/data';
+import { useChoosePlan, usePlanOptions } from '../../../hooks/schedule';
+import { useFormField, useZodForm } from '../../../hooks/ui';
 
 /** The plan that they are on comes first, on the terms that they agreed. */
 function choicesOf({ subscription, plans }) {
-  const isOver =
-    subscription?.frequency === 'one_time' && !subscription.nextVisit;
-
-  if (!subscription || isOver) return plans;
+  if (!subscription || isSpent(subscription)) return plans;
 
   const { planId, planName } = subscription;
 
@@ -140,7 +138,7 @@ function PlanForm({ customer, options, onRefused, ...sheet }) {
           label={t('First visit')}
           options={firstDates.map((value) => ({
             value,
-            label: format.date(value, 'medium'),
+            label: format.dateLabel(value, 'medium'),
           }))}
         />
       )}
@@ -164,7 +162,8 @@ function PlanForm({ customer, options, onRefused, ...sheet }) {
   );
 }
 
-function OpenPlanSheet({ customer, onClose }) {
+/** Starts a customer's plan or changes it, showing the new price first. */
+export function ChoosePlanSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const query = usePlanOptions(customer.id);
   const { subscription, firstDates, plans } = query.data ?? {};
@@ -204,7 +203,3 @@ function OpenPlanSheet({ customer, onClose }) {
     </Sheet>
   );
 }
-
-/** Starts a customer's plan or changes it, showing the new price first. */
-export const PlanSheet = ({ visible = true, ...sheet }) =>
-  visible && <OpenPlanSheet {...sheet} />;

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { Avatar, ListRow, Pill } from '../ui';
 import { DateTile } from './DateTile';
 import { useVisitWords } from './useVisitWords';
 
 /** A visit among many customers', by name. Takes ListRow's props. */
-export function StopRow({ job, showsDate, ...row }) {
+export function JobRow({ job, showsDate, ...row }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useLayout();
   const { pill, summary } = useVisitWords(job);
   const { name, streetLine } = job.customer;
   const needsReason = ['skipped', 'cancelled'].includes(job.status);
@@ -26,7 +28,7 @@ export function StopRow({ job, showsDate, ...row }) {
         showsDate ? (
           <DateTile date={job.date} tone={pill.tone} />
         ) : (
-          <Avatar name={name} />
+          !isNarrow && <Avatar name={name} />
         )
       }
       title={name}
