@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LoadFailed } from '../components/errors';
 import { FeedbackHost } from '../components/ui';
 import { ScreensContext, useTabBarHeight } from '../hooks/navigation';
 import { useTheme } from '../hooks/ui';
@@ -44,7 +45,8 @@ function useOpenedPaths(navigation, linking, isReady) {
 
 export function Navigation({ realtime, splash, onReady }) {
   const { t } = useTranslation();
-  const { app, isLoading } = useSignedInApp();
+  const { app, isLoading, hasFailed } = useSignedInApp();
+  const { destination } = useDestination();
   const navigation = useNavigationContainerRef();
   const theme = useNavigationTheme();
   const tabBar = useTabBarHeight();
@@ -53,6 +55,10 @@ export function Navigation({ realtime, splash, onReady }) {
   const linking = useMemo(() => createLinking(app?.screens), [app]);
 
   useOpenedPaths(navigation, linking, Boolean(screenName) && !isLoading);
+
+  // A public page carries on without the signed-in code, until it leads there.
+  if (isLoading && hasFailed && (destination || !screenName))
+    return <LoadFailed splash={splash} />;
 
   // The first address is read once, so it waits for the screens it may name.
   if (isLoading && !screenName) return splash;

@@ -9,14 +9,17 @@ import { useSession } from '../stores/session';
 export function useSignedInApp() {
   const userId = useSession(({ me }) => me?.userId);
   const role = useSession(({ me }) => me?.role);
-  const [{ appFor, error }, setLoaded] = useState({});
+  const [{ appFor, hasFailed }, setLoaded] = useState({});
 
   useEffect(() => {
     if (!userId) return;
 
-    import('./signedIn').then(setLoaded, (failure) =>
-      setLoaded({ error: failure }),
-    );
+    import('./signedIn').then(setLoaded, (error) => {
+      setLoaded({ hasFailed: true });
+
+      // Left unhandled, the cause reaches the console.
+      throw error;
+    });
   }, [userId]);
 
   const app = useMemo(
@@ -25,7 +28,5 @@ export function useSignedInApp() {
     [appFor, role, userId],
   );
 
-  if (error) throw error;
-
-  return { app, isLoading: Boolean(userId) && !app };
+  return { app, isLoading: Boolean(userId) && !app, hasFailed };
 }

@@ -1,25 +1,6 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen } from '../ui';
-
-function Crashed({ onRetry }) {
-  const { t } = useTranslation();
-
-  return (
-    <Screen title={t('Something went wrong')}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('This screen could not be shown')}
-        message={t(
-          'Your saved work is safe. Check your connection and try again.',
-        )}
-        action={{ label: t('Try again'), icon: 'refresh', onPress: onRetry }}
-      />
-    </Screen>
-  );
-}
+import { Crashed } from './Crashed';
 
 /** Without `onRetry`, trying again mounts the children afresh. */
 export class ErrorBoundary extends Component {
