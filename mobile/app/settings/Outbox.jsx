@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -11,7 +12,7 @@ import {
   Section,
   Text,
 } from '../../components/ui';
-import { useFormat } from '../../hooks/data';
+import { useFormat, useOnline } from '../../hooks/data';
 import { usePending, useRefused } from '../../hooks/outbox';
 import { useConfirm } from '../../hooks/ui';
 import { outbox } from '../../stores/outbox';
@@ -48,24 +49,41 @@ function RefusedCard({ item }) {
           label={t('Discard')}
           onPress={discard}
         />
-        <Button
-          flex
-          label={t('Try again')}
-          onPress={() => outbox.retry(item.id)}
-        />
+        <Button flex label={t('Retry')} onPress={() => outbox.retry(item.id)} />
       </Row>
     </Card>
+  );
+}
+
+function Delay({ items, isOnline }) {
+  const { t } = useTranslation();
+
+  if (isOnline && !items.some(({ failures }) => failures > 0)) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'}
+      message={
+        isOnline
+          ? t('The server is not taking changes just now. We keep trying.')
+          : t('Offline – changes will sync')
+      }
+    />
   );
 }
 
 export function Outbox() {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOnline = useOnline();
   const refused = useRefused();
   const waiting = usePending().filter(({ status }) => status === 'waiting');
 
   return (
     <Screen title={t('Unsent changes')} subtitle={t('Kept on this device')}>
+      {waiting.length > 0 && <Delay items={waiting} isOnline={isOnline} />}
+
       {refused.length > 0 && (
         <Section title={t('Not saved')}>
           {refused.map((item) => (
@@ -78,12 +96,14 @@ export function Outbox() {
         <Menu
           title={t('Waiting to send')}
           action={
-            <Button
-              variant="quiet"
-              size="small"
-              label={t('Send now')}
-              onPress={outbox.sendNow}
-            />
+            isOnline && (
+              <Button
+                variant="quiet"
+                size="small"
+                label={t('Send now')}
+                onPress={outbox.sendNow}
+              />
+            )
           }
         >
           {waiting.map(({ id, label, createdAt }) => (
@@ -103,7 +123,7 @@ export function Outbox() {
           icon="cloud-check-outline"
           title={t('Everything is sent')}
           message={t(
-            'Changes made without a connection wait here until it is back.',
+            'Without a connection, messages and work on a route wait here until it is back.',
           )}
         />
       )}

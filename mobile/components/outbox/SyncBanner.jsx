@@ -4,6 +4,7 @@ import { Banner, Stack } from '../ui';
 
 export function SyncBanner({
   isOffline,
+  willSync,
   isOutdated,
   isDelayed,
   refusedCount,
@@ -18,7 +19,11 @@ export function SyncBanner({
         <Banner
           tone="warning"
           icon="cloud-off-outline"
-          message={t('Offline – changes will sync')}
+          message={
+            willSync
+              ? t('Offline – changes will sync')
+              : t('Offline – changes need a connection')
+          }
         />
       )}
 

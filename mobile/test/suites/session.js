@@ -37,7 +37,7 @@ test('losing the connection during a refresh signs no one out', async () => {
   });
 
   await expect(meApi.devices()).rejects.toThrow('This needs a connection');
-  await screen.findByText('Offline – changes will sync');
+  await screen.findByText('Offline – changes need a connection');
   expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();
 });
 
