@@ -1,5 +1,2 @@
-/**
- * A browser moves the page for its keyboard, and a list that drags brings its
- * own gesture root, which keeps both libraries out of the first bundle.
- */
+/** A browser sees to gestures, and moves the page for its keyboard. */
 export const DeviceProviders = ({ children }) => children;

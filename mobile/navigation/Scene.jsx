@@ -44,7 +44,7 @@ export function Scene({ frame, children }) {
 
   return (
     <View style={[styles.scene, !isFocused && styles.covered]}>
-      <ScreenFrameContext value={frame}>
+      <ScreenFrameContext value={{ ...frame, isFocused }}>
         <ErrorBoundary>{children}</ErrorBoundary>
       </ScreenFrameContext>
     </View>

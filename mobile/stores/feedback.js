@@ -1,6 +1,11 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { haptics } from '../services/device/haptics';
+
 const MOST_TOASTS = 3;
+const SHORT_MS = 4000;
+const LONG_MS = 6000;
 
 let lastToastId = 0;
 
@@ -12,6 +17,7 @@ export const useFeedback = create(() => ({
   toasts: [],
   question: null,
   layers: [],
+  footerHeight: 0,
 }));
 
 export function dismissToast(id) {
@@ -20,12 +26,31 @@ export function dismissToast(id) {
   }));
 }
 
-function showToast(tone, message, options) {
+function announce({ tone, message }) {
+  if (tone === 'success') haptics.done();
+  if (tone === 'error') haptics.refused();
+
+  // iOS has no live regions.
+  if (Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A toast gives way to a repeat of itself, and a success to the next one. */
+const givesWay = (shown, added) =>
+  !shown.action &&
+  shown.tone === added.tone &&
+  (shown.tone === 'success' || shown.message === added.message);
+
+function showToast(tone, message, { action, durationMs } = {}) {
+  const usualMs = action || tone === 'error' ? LONG_MS : SHORT_MS;
+  const endsAt = Date.now() + (durationMs ?? usualMs);
+
   lastToastId += 1;
 
-  const added = { ...options, id: lastToastId, tone, message };
-  const stays = (shown) => shown.message !== message || shown.action;
+  const added = { id: lastToastId, tone, message, action, endsAt };
+  const stays = (shown) => !givesWay(shown, added);
 
+  announce(added);
   useFeedback.setState(({ toasts }) => ({
     toasts: [...toasts.filter(stays), added].slice(-MOST_TOASTS),
   }));
@@ -51,6 +76,13 @@ export function confirm(question) {
   return new Promise((resolve) => {
     useFeedback.setState({ question: { ...question, resolve } });
   });
+}
+
+/** Keeps toasts above a footer, and returns the function that ends that. */
+export function keepFooterClear(footerHeight) {
+  useFeedback.setState({ footerHeight });
+
+  return () => useFeedback.setState({ footerHeight: 0 });
 }
 
 /** Puts a layer on top, and returns the function that takes it away. */

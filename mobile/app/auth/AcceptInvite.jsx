@@ -9,8 +9,7 @@ import {
   Pill,
   QueryState,
   Row,
-  Stack,
-  Text,
+  Titles,
 } from '../../components/ui';
 import { useAcceptInvite, useInvite } from '../../hooks/auth';
 import { useServerForm } from '../../hooks/ui';
@@ -57,19 +56,16 @@ export function AcceptInvite({ route }) {
           >
             <Row gap="md">
               <Avatar name={name} />
-              <Stack gap="none" flex>
-                <Row wrap gap="sm">
-                  <Text variant="strong">{name}</Text>
-                  <Pill label={t(ROLE_LABELS[role])} />
-                </Row>
-                <Text tone="muted">{email}</Text>
-              </Stack>
+              <Titles
+                title={name}
+                hint={email}
+                aside={<Pill label={t(ROLE_LABELS[role])} />}
+              />
             </Row>
 
             <PasswordField
               control={form.control}
               name="password"
-              icon="lock-outline"
               label={t('Choose a password')}
               hint={t('At least 8 characters')}
               isNew

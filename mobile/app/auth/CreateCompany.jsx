@@ -56,7 +56,6 @@ export function CreateCompany({ navigation }) {
         <PasswordField
           control={control}
           name="password"
-          icon="lock-outline"
           label={t('Password')}
           hint={t('At least 8 characters')}
           isNew

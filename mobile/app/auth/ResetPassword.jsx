@@ -24,7 +24,6 @@ export function ResetPassword({ route }) {
       <PasswordField
         control={form.control}
         name="password"
-        icon="lock-outline"
         label={t('New password')}
         hint={t('At least 8 characters')}
         isNew

@@ -50,7 +50,6 @@ export function SignIn({ navigation, route }) {
           <PasswordField
             control={form.control}
             name="password"
-            icon="lock-outline"
             label={t('Password')}
           />
 

@@ -1,7 +1,7 @@
 import { msg } from '@curbloop/domain/language';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListRow, Menu, Pill, Row, Screen } from '../../components/ui';
+import { Banner, ListRow, Menu, Pill, Screen } from '../../components/ui';
 import { useHeldUp } from '../../hooks/dashboard';
 import { useMe } from '../../hooks/data';
 
@@ -80,12 +80,8 @@ export function ConnectedServices() {
               tone={tone}
               title={t(title)}
               hint={hint}
-              lines={4}
-            >
-              <Row>
-                <Pill tone={tone} label={label} />
-              </Row>
-            </ListRow>
+              trailing={<Pill tone={tone} label={label} />}
+            />
           );
         })}
       </Menu>

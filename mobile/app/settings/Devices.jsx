@@ -4,7 +4,6 @@ import {
   IconButton,
   ListRow,
   Menu,
-  Pill,
   QueryState,
   Screen,
 } from '../../components/ui';
@@ -23,10 +22,9 @@ function DeviceRow({ device: { id, name, lastSeenAt, current } }) {
       title={name}
       hint={
         current
-          ? t('In use now')
+          ? t('This device')
           : t('Last used {{time}}', { time: format.dateTime(lastSeenAt) })
       }
-      trailing={current && <Pill label={t('This device')} />}
       action={
         !current && (
           <IconButton

@@ -39,8 +39,6 @@ export function ScreenMenu({ group, title }) {
     .filter(({ menu }) => menu?.group === group)
     .sort((a, b) => (a.menu.order ?? 0) - (b.menu.order ?? 0));
 
-  if (screens.length === 0) return null;
-
   return (
     <Menu title={title}>
       {screens.map((screen) => (

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   Columns,
+  Field,
   Screen,
   Section,
   Segmented,
   Stack,
-  Text,
 } from '../../components/ui';
 import { useLanguageChoice } from '../../hooks/auth';
 import { useMe } from '../../hooks/data';
@@ -17,10 +17,9 @@ import { ScreenMenu } from './ScreenMenus';
 
 function Choice(props) {
   return (
-    <Stack gap="sm">
-      <Text variant="label">{props.label}</Text>
+    <Field label={props.label}>
       <Segmented {...props} />
-    </Stack>
+    </Field>
   );
 }
 

@@ -1,14 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderButton } from '../../components/navigation';
 import { InviteSheet, MemberSheet, PersonRow } from '../../components/settings';
-import {
-  Button,
-  EmptyState,
-  Menu,
-  QueryState,
-  Screen,
-} from '../../components/ui';
+import { EmptyState, Menu, QueryState, Screen } from '../../components/ui';
 import {
   useInvites,
   useMembers,
@@ -105,8 +100,6 @@ function Invites({ invites }) {
     },
   ];
 
-  if (invites.length === 0) return null;
-
   return (
     <Menu title={t('Waiting to accept')}>
       {invites.map((invite) => (
@@ -135,13 +128,9 @@ export function Staff() {
       title={t('Staff')}
       subtitle={t('Your office and drivers')}
       actions={
-        <Button
-          size="small"
-          icon="plus"
-          label={t('Invite')}
-          onPress={sheet.open}
-        />
+        <HeaderButton icon="plus" label={t('Invite')} onPress={sheet.open} />
       }
+      onRefresh={() => Promise.all([members.refetch(), invites.refetch()])}
     >
       <QueryState query={members}>
         {({ items }) => <Members members={items} />}

@@ -19,9 +19,14 @@ export function CompanyCodeSheet({ visible, onClose, onCode }) {
   const form = useServerForm({ code: '' });
 
   function open({ code }) {
-    if (!slugOf(code)) throw new Error(t('Enter the company code'));
+    const slug = slugOf(code);
 
-    onCode(slugOf(code));
+    if (slug) {
+      onClose();
+      onCode(slug);
+    } else {
+      form.setError('code', { message: t('Enter the company code') });
+    }
   }
 
   return (
@@ -33,6 +38,8 @@ export function CompanyCodeSheet({ visible, onClose, onCode }) {
       form={form}
       submitLabel={t('Continue')}
       onSubmit={open}
+      dirty={false}
+      staysOpen
     >
       <TextField
         control={form.control}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '../../hooks/ui';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { ActionMenu, Avatar, ListRow, Pill, Row } from '../ui';
 
@@ -8,14 +9,14 @@ const ROLE_TONES = { owner: 'violet', staff: 'info', driver: 'brand' };
 /** A member of the team, or someone invited to it. */
 export function PersonRow({ person, actions, onPress }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { name, email, role, truckName, onShift } = person;
 
   return (
     <ListRow
-      leading={<Avatar name={name} online={onShift} />}
+      leading={!isNarrow && <Avatar name={name} online={onShift} />}
       title={name}
       hint={email}
-      chevron={false}
       onPress={onPress}
       action={
         <ActionMenu

@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { ROLE_LABELS } from '../../utils/roleLabels';
@@ -9,9 +10,11 @@ export function ProfileRow({ me, onPress }) {
   return (
     <ListRow
       card
+      chevron
+      lines={2}
       leading={<Avatar name={me.name} size={52} />}
       title={me.name}
-      hint={`${t(ROLE_LABELS[me.role])} · ${me.email}`}
+      hint={dotted(t(ROLE_LABELS[me.role]), me.email)}
       onPress={onPress}
     />
   );

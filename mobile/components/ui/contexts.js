@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-/** What navigation lends to a screen: `{ onBack, bottomInset, banner, bell }`. */
+/** From navigation: `{ onBack, bottomInset, banner, bell, isFocused }`. */
 export const ScreenFrameContext = createContext({});
 
 /** True on the gradient, where text and controls are white. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '../../../hooks/ui';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
 import { Button } from './Button';
@@ -8,6 +9,7 @@ import { IconButton } from './IconButton';
 
 export function BulkBar({ count, onClear, actions }) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
 
   return (
     <Row wrap gap="sm" justify="between">
@@ -26,12 +28,13 @@ export function BulkBar({ count, onClear, actions }) {
         </Text>
       </Row>
 
-      <Row wrap gap="sm" style={styles.actions}>
+      <Row wrap gap="sm" style={[styles.actions, !isWide && styles.grow]}>
         {actions.filter(Boolean).map(({ danger, ...action }) => (
           <Button
             key={action.label}
             size="small"
             variant={danger ? 'dangerOutline' : 'tinted'}
+            style={styles.grow}
             {...action}
           />
         ))}
@@ -42,4 +45,5 @@ export function BulkBar({ count, onClear, actions }) {
 
 const styles = StyleSheet.create({
   actions: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
 });

@@ -42,7 +42,7 @@ export function Chip({ label, count, icon, trailingIcon, selected, ...rest }) {
         </Text>
         {count != null && (
           <Text variant="caption" color={ink}>
-            {count}
+            {count.toLocaleString('en-US')}
           </Text>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}

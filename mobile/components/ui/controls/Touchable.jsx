@@ -9,6 +9,7 @@ export function Touchable({
   role = 'button',
   feedback = 'dim',
   disabled,
+  faded = disabled,
   onPress,
   style,
   ...rest
@@ -40,7 +41,7 @@ export function Touchable({
         style,
         hovered && (feedback === 'fill' ? styles.wash : styles.hovered),
         pressed && whenPressed,
-        disabled && !rest['aria-busy'] && styles.disabled,
+        faded && !rest['aria-busy'] && styles.faded,
       ]}
     />
   );
@@ -60,5 +61,5 @@ const useStyles = makeStyles(({ colors }) => ({
   dim: { opacity: 0.7 },
   shrink: { opacity: 0.9, transform: [{ scale: 0.96 }] },
   fill: { backgroundColor: colors.brandTint },
-  disabled: { opacity: 0.45 },
+  faded: { opacity: 0.45 },
 }));

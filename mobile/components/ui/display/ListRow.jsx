@@ -38,6 +38,9 @@ export function ListRow({
   const parentInset = use(RowInsetContext);
   const inset = card ? space.lg : (parentInset ?? space.lg);
 
+  // A disabled row is grey, not faded, since its hint may say why.
+  const ownTone = (disabled && 'muted') || (danger && 'error') || undefined;
+
   const padding = {
     paddingLeft: before ? space.xs : inset,
     paddingRight: action ? space.xs : inset,
@@ -46,14 +49,12 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
-        <IconDisc icon={icon} tone={danger ? 'error' : tone} square={!card} />
-      )}
+      {icon && <IconDisc icon={icon} tone={ownTone ?? tone} square={!card} />}
 
       <Titles
         title={title}
         hint={hint}
-        tone={danger ? 'error' : undefined}
+        tone={ownTone}
         lines={lines}
         figure={{ variant: 'strong', value, hint: valueHint, tone: valueTone }}
         aside={!!trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -80,6 +81,7 @@ export function ListRow({
           aria-current={selected || undefined}
           feedback="fill"
           disabled={disabled}
+          faded={false}
           onPress={onPress}
           onLongPress={onLongPress}
           style={[

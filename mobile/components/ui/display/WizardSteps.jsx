@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useInk } from './useInk';
 
-function Circle({ number, isDone, isReached }) {
+function Circle({ number, isDone, isFilled }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const ink = useInk('brand');
@@ -20,7 +20,7 @@ function Circle({ number, isDone, isReached }) {
       style={[
         styles.circle,
         { borderColor: ink },
-        isReached && { backgroundColor: ink },
+        isFilled && { backgroundColor: ink },
       ]}
     >
       {isDone ? (
@@ -28,7 +28,7 @@ function Circle({ number, isDone, isReached }) {
       ) : (
         <Text
           variant="label"
-          color={isReached ? onInk : ink}
+          color={isFilled ? onInk : ink}
           allowFontScaling={false}
         >
           {number}
@@ -38,7 +38,7 @@ function Circle({ number, isDone, isReached }) {
   );
 }
 
-export function WizardSteps({ steps, current, onSelect }) {
+export function WizardSteps({ steps, current, skipped = [], onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ink = useInk('brand');
@@ -47,7 +47,8 @@ export function WizardSteps({ steps, current, onSelect }) {
     <View style={styles.steps}>
       {steps.map((name, index) => {
         const number = index + 1;
-        const isDone = index < current;
+        const isPassed = index < current;
+        const isDone = isPassed && !skipped.includes(index);
         const label = t('Step {{number}} of {{total}}: {{name}}', {
           number,
           total: steps.length,
@@ -57,7 +58,7 @@ export function WizardSteps({ steps, current, onSelect }) {
           <Circle
             number={number}
             isDone={isDone}
-            isReached={index <= current}
+            isFilled={isDone || index === current}
           />
         );
 
@@ -73,7 +74,7 @@ export function WizardSteps({ steps, current, onSelect }) {
               />
             )}
 
-            {isDone && onSelect ? (
+            {isPassed && onSelect ? (
               <Touchable
                 aria-label={label}
                 onPress={() => onSelect(index)}

@@ -72,7 +72,7 @@ export function BoxedField({
           {icon && (
             <Icon
               name={icon}
-              tone={focused ? 'brand' : 'muted'}
+              tone={focused && !invalid ? 'brand' : 'muted'}
               style={styles.icon}
             />
           )}

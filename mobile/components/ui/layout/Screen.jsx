@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '../../../hooks/ui';
 import { size, space } from '../../../styles';
 import { ClearanceContext, PaneContext, ScreenFrameContext } from '../contexts';
+import { ScreenFooter } from './ScreenFooter';
 import { PaneHeader, ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
 import { Stack } from './Stack';
@@ -99,19 +100,9 @@ export function Screen({
       </ClearanceContext>
 
       {!!footer && (
-        <View
-          style={[
-            styles.footer,
-            isPane ? styles.paneFooter : { paddingBottom: covered + space.md },
-          ]}
-        >
-          <Stack
-            gap="sm"
-            style={[column, { paddingHorizontal: isPane ? space.md : gutter }]}
-          >
-            {footer}
-          </Stack>
-        </View>
+        <ScreenFooter column={column} covered={covered}>
+          {footer}
+        </ScreenFooter>
       )}
     </KeyboardAvoidingView>
   );
@@ -129,17 +120,5 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.page,
     overflow: 'hidden',
-  },
-  footer: {
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  paneFooter: {
-    marginHorizontal: space.sm,
-    marginBottom: space.xl,
-    borderWidth: 1,
-    borderRadius: radius.md,
   },
 }));

@@ -5,20 +5,27 @@ import { PaneContext } from '../contexts';
 import { Stack } from './Stack';
 import { Surface } from './Surface';
 
-export function SplitView({ list, detail, placeholder, listWidth = 380 }) {
+/** While the list `isEmpty` there is nothing to choose, so it stands alone. */
+export function SplitView({
+  list,
+  detail,
+  placeholder,
+  isEmpty,
+  listWidth = 380,
+}) {
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const isSplit = useLayout().isWide && (!isEmpty || Boolean(detail));
 
   return (
     <View style={styles.split}>
       <Stack
-        flex={!isWide}
-        style={isWide && [styles.list, { width: listWidth }]}
+        flex={!isSplit}
+        style={isSplit && [styles.list, { width: listWidth }]}
       >
         {list}
       </Stack>
 
-      {isWide && (
+      {isSplit && (
         <Stack flex>
           <PaneContext value>
             {detail || (

@@ -7,18 +7,22 @@ import { space } from '../../../styles';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
 
-// Toasts stay above a screen's footer, whose buttons they would hide.
-const FOOTER_ROOM = 76;
+// Toasts stay above the row of buttons that often ends a page or a sheet.
+const BUTTON_ROOM = 76;
 
 /** The root has one host and each modal layer another. Only the top one draws. */
 export function FeedbackHost({ layer, toastsOnTop, bottomInset = 0 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toasts, question, layers } = useFeedback();
+  const { toasts, question, layers, footerHeight } = useFeedback();
 
   if (layers.at(-1) !== layer) return null;
 
-  const covered = Math.max(bottomInset, insets.bottom + FOOTER_ROOM);
+  const covered = Math.max(
+    bottomInset,
+    insets.bottom + BUTTON_ROOM,
+    layer ? 0 : footerHeight,
+  );
 
   const edge = toastsOnTop
     ? { top: insets.top + space.lg }

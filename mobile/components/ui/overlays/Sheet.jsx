@@ -55,7 +55,7 @@ function Panel({
         onLayout={measure}
         style={[styles.panel, shape, !scroll && styles.tall]}
       >
-        <Row style={styles.heading}>
+        <Row align="start" style={styles.heading}>
           <Titles
             title={title}
             hint={subtitle}
@@ -63,7 +63,12 @@ function Panel({
             level={2}
             lines={3}
           />
-          <IconButton icon="close" label={t('Close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            label={t('Close')}
+            onPress={onClose}
+            style={styles.close}
+          />
         </Row>
 
         {scroll ? (
@@ -126,10 +131,10 @@ const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
   dialog: { maxHeight: '90%', borderRadius: radius.lg },
   tall: { height: '100%' },
   heading: {
-    padding: space.md,
-    paddingLeft: space.xl,
-    paddingBottom: space.xs,
+    padding: space.xl,
+    paddingBottom: space.md,
   },
+  close: { margin: -10, marginLeft: -space.xs },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
   footer: {
     paddingHorizontal: space.xl,

@@ -1,16 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { makeStyles } from '../../../hooks/ui';
-import { haptics } from '../../../services/device/haptics';
 import { dismissToast } from '../../../stores/feedback';
 import { Button } from '../controls/Button';
 import { IconDisc } from '../display/IconDisc';
 import { Text } from '../display/Text';
 import { Entrance } from './Entrance';
-
-const SHORT_MS = 4000;
-const LONG_MS = 6000;
 
 const ICONS = {
   success: 'check-bold',
@@ -18,25 +14,15 @@ const ICONS = {
   info: 'information-variant',
 };
 
-export function Toast({ id, tone, message, action, durationMs }) {
+export function Toast({ id, tone, message, action, endsAt }) {
   const styles = useStyles();
-  const lifeMs =
-    durationMs ?? (action || tone === 'error' ? LONG_MS : SHORT_MS);
 
+  // It is mounted afresh whenever a sheet opens or closes.
   useEffect(() => {
-    const timer = setTimeout(() => dismissToast(id), lifeMs);
+    const timer = setTimeout(() => dismissToast(id), endsAt - Date.now());
 
     return () => clearTimeout(timer);
-  }, [id, lifeMs]);
-
-  useEffect(() => {
-    if (tone === 'success') haptics.done();
-    if (tone === 'error') haptics.refused();
-
-    // iOS has no live regions.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  }, [id, endsAt]);
 
   function act() {
     dismissToast(id);
