@@ -2,10 +2,10 @@ import { MAX_STOPS } from '@curbloop/domain/routing/stops';
 import { describeOverflow } from '@curbloop/domain/routing/words';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { View } from 'react-native';
 
-import { Banner, ListRow, ScrollArea } from '../../components/ui';
+import { SortableArea } from '../../components/routes';
+import { Banner, ListRow } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { RouteCards } from './RouteCards';
 
@@ -32,7 +32,6 @@ function DepotNotice() {
 
 export function DayList({ day, board, planner, onRefresh, style }) {
   const { t } = useTranslation();
-  const scrollRef = useAnimatedRef();
 
   const crew = day.team.filter((member) => member.isDriving);
   const overflow =
@@ -40,18 +39,13 @@ export function DayList({ day, board, planner, onRefresh, style }) {
     Math.max(crew.length, day.routes.length) * MAX_STOPS;
 
   return (
-    <GestureHandlerRootView style={style}>
-      <ScrollArea ref={scrollRef} onRefresh={onRefresh}>
+    <View style={style}>
+      <SortableArea onRefresh={onRefresh}>
         {overflow > 0 && (
           <Banner tone="warning" message={describeOverflow(overflow, t)} />
         )}
 
-        <RouteCards
-          day={day}
-          board={board}
-          planner={planner}
-          scrollRef={scrollRef}
-        />
+        <RouteCards day={day} board={board} planner={planner} />
 
         <ListRow
           card
@@ -62,7 +56,7 @@ export function DayList({ day, board, planner, onRefresh, style }) {
         />
 
         {!day.isDepotSet && <DepotNotice />}
-      </ScrollArea>
-    </GestureHandlerRootView>
+      </SortableArea>
+    </View>
   );
 }

@@ -43,7 +43,7 @@ function routeActions(route, { day, board, planner, t }) {
   ];
 }
 
-export function RouteCards({ day, board, planner, scrollRef }) {
+export function RouteCards({ day, board, planner }) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -91,9 +91,7 @@ export function RouteCards({ day, board, planner, scrollRef }) {
         isOpen={isOpen}
         onToggle={() => board.open(isOpen ? null : group.id)}
       >
-        {group.stops.length > 0 && (
-          <StopList group={group} board={board} scrollRef={scrollRef} />
-        )}
+        {group.stops.length > 0 && <StopList group={group} board={board} />}
       </GroupCard>
     );
   });

@@ -56,7 +56,7 @@ const ListedStop = memo(function ListedStop({
   );
 });
 
-export function StopList({ group, board, scrollRef }) {
+export function StopList({ group, board }) {
   const { t } = useTranslation();
   const reorder = useReorder();
   const [pages, setPages] = useState(0);
@@ -90,7 +90,6 @@ export function StopList({ group, board, scrollRef }) {
         <SortableStops
           stops={shown}
           renderStop={renderStop}
-          scrollRef={scrollRef}
           onMove={(stop, onto) =>
             reorder.mutate({ route: group, stop, sequence: numberOf(onto) })
           }

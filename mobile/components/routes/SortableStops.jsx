@@ -1,28 +1,37 @@
 import { isFinished } from '@curbloop/domain/routing/stops';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use } from 'react';
+import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { haptics } from '../../services/device/haptics';
-import { size } from '../../styles';
-import { Icon } from '../ui';
+import { ScrollArea } from '../ui';
+import { Grip } from './Grip';
+
+const ScrollRef = createContext(undefined);
+
+/** A `ScrollArea` that follows a row that is dragged to its edge. */
+export function SortableArea(props) {
+  const scrollRef = useAnimatedRef();
+
+  return (
+    <ScrollRef value={scrollRef}>
+      <ScrollArea ref={scrollRef} {...props} />
+    </ScrollRef>
+  );
+}
 
 export function DragHandle({ stop }) {
   const isFixed = isFinished(stop);
 
   return (
     <Sortable.Handle mode={isFixed ? 'non-draggable' : 'draggable'}>
-      <View
-        testID="drag-handle"
-        style={[styles.handle, !isFixed && styles.grab]}
-      >
-        {!isFixed && <Icon name="drag" tone="muted" />}
-      </View>
+      <Grip isFixed={isFixed} />
     </Sortable.Handle>
   );
 }
 
 /** Rows that each hold a `DragHandle`. A drop calls `onMove(stop, ontoStop)`. */
-export function SortableStops({ stops, renderStop, onMove, scrollRef }) {
+export function SortableStops({ stops, renderStop, onMove }) {
   function drop({ fromIndex, toIndex }) {
     if (fromIndex !== toIndex) onMove(stops[fromIndex], stops[toIndex]);
   }
@@ -32,7 +41,7 @@ export function SortableStops({ stops, renderStop, onMove, scrollRef }) {
       customHandle
       data={stops}
       renderItem={({ item }) => renderStop(item)}
-      scrollableRef={scrollRef}
+      scrollableRef={use(ScrollRef)}
       overDrag="vertical"
       dragActivationDelay={0}
       activeItemScale={1.02}
@@ -45,13 +54,3 @@ export function SortableStops({ stops, renderStop, onMove, scrollRef }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  handle: {
-    width: size.touch,
-    height: size.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  grab: { cursor: 'pointer' },
-});

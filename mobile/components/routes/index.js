@@ -4,6 +4,6 @@ export { GroupCard } from './GroupCard';
 export { PlanSteps } from './PlanSteps';
 export { PositionSheet } from './PositionSheet';
 export { RouteStatus } from './RouteStatus';
-export { DragHandle, SortableStops } from './SortableStops';
+export { DragHandle, SortableArea, SortableStops } from './SortableStops';
 export { StopRow } from './StopRow';
 export { ViewToggle } from './ViewToggle';
