@@ -56,14 +56,54 @@ CREATE INDEX ON customers (company_id, address_key);
 CREATE INDEX ON customers (company_id, email);
 CREATE INDEX ON customers (company_id, phone);
 CREATE INDEX ON customers (company_id, referred_by) WHERE referred_by IS NOT NULL;
-CREATE INDEX ON customers (company_id, name, id) WHERE pin_source IS NULL
+CREATE INDEX ON customers (company_id, name, id) INCLUDE (status, erased_at)
+  WHERE pin_source IS NULL
   OR pin_source NOT IN ('manual', 'address_point', 'driver_gps', 'customer_gps');
-CREATE INDEX ON customers (company_id, id)
+CREATE INDEX ON customers (company_id, sort_name, id)
   WHERE origin = 'import' AND status IN ('active', 'paused');
-CREATE INDEX ON customers (company_id) WHERE tags <> '{}';
+CREATE INDEX ON customers (company_id, postcode)
+  INCLUDE (city, state, zone_id, user_id)
+  WHERE status = 'waitlist' AND erased_at IS NULL;
 CREATE INDEX ON customers USING gin (tags);
 CREATE INDEX ON customers
   USING gin (search_text gin_trgm_ops, email gin_trgm_ops, phone gin_trgm_ops);
+
+-- How many customers each status and zone has, in all (the tag '') and by tag.
+-- A change adds rows rather than updating one, so that changes never wait for
+-- each other, and a sweep folds the rows together.
+CREATE TABLE customer_counts (
+  company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  tag text NOT NULL,
+  status text NOT NULL,
+  zone_id uuid,
+  count integer NOT NULL,
+  folded boolean NOT NULL DEFAULT false
+);
+
+CREATE INDEX ON customer_counts (company_id, tag);
+CREATE INDEX ON customer_counts (company_id) WHERE NOT folded;
+
+-- The argument is 1 or -1. The join leaves out a company that is being deleted.
+CREATE FUNCTION add_customer_counts() RETURNS trigger LANGUAGE plpgsql AS
+  'DECLARE sign integer := TG_ARGV[0];
+  BEGIN
+    INSERT INTO customer_counts (company_id, tag, status, zone_id, count)
+    SELECT company_id, tag, status, zone_id, sign * count(*)
+    FROM changed JOIN companies ON companies.id = company_id,
+      LATERAL (SELECT unnest(tags) UNION SELECT '''') AS counted (tag)
+    WHERE erased_at IS NULL GROUP BY 1, 2, 3, 4;
+
+    RETURN NULL;
+  END';
+
+CREATE TRIGGER counts_added AFTER INSERT ON customers
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION add_customer_counts('1');
+CREATE TRIGGER counts_changed AFTER UPDATE ON customers
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION add_customer_counts('1');
+CREATE TRIGGER uncounts_changed AFTER UPDATE ON customers
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION add_customer_counts('-1');
+CREATE TRIGGER uncounts_deleted AFTER DELETE ON customers
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION add_customer_counts('-1');
 
 -- The timeline. `text` is the English template, translated when it is read.
 CREATE TABLE customer_activity (

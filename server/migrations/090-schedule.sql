@@ -86,11 +86,17 @@ CREATE UNIQUE INDEX subscriptions_one_live ON subscriptions (customer_id)
   WHERE status <> 'cancelled';
 CREATE INDEX ON subscriptions (company_id, customer_id);
 CREATE INDEX ON subscriptions (company_id, plan_id);
+CREATE INDEX ON subscriptions (company_id, plan_id, customer_id)
+  WHERE status <> 'cancelled';
+CREATE INDEX ON subscriptions (company_id, customer_id)
+  WHERE status IN ('active', 'past_due') AND frequency <> 'one_time';
 CREATE INDEX ON subscriptions (company_id, status, id)
   INCLUDE (customer_id, plan_id, frequency);
 CREATE INDEX ON subscriptions (company_id, customer_id)
   WHERE frequency = 'one_time';
 CREATE INDEX ON subscriptions (company_id, review_on);
+CREATE INDEX ON subscriptions (company_id, go_live_date)
+  WHERE go_live_date IS NOT NULL;
 CREATE INDEX ON subscriptions (company_id, cancelled_at)
   WHERE cancelled_at IS NOT NULL;
 CREATE INDEX ON subscriptions (company_id, paused_until)

@@ -1,5 +1,9 @@
+import { keptCountsByStatus } from '../customers/index.js';
 import { customerFilterSql, recentSince } from './filter.js';
 import { cancelReasonOf, wasRunningAt } from './leavers.js';
+
+/** The filters that the kept counts can answer without reading a customer. */
+const KEPT_BY = ['zoneId', 'tag'];
 
 const GROUPINGS = {
   postcode: () => 'customers.postcode',
@@ -19,12 +23,14 @@ export async function countCustomers(ctx, filter) {
 
 /** How many match in each status. A status with none is left out. */
 export async function countByStatus(ctx, filter) {
-  const { where, values } = customerFilterSql(ctx, filter);
+  const { where, values, names } = customerFilterSql(ctx, filter);
 
-  const rows = await ctx.sql(
-    `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
-    values,
-  );
+  const rows = names.every((name) => KEPT_BY.includes(name))
+    ? await keptCountsByStatus(ctx, filter)
+    : await ctx.sql(
+        `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
+        values,
+      );
 
   return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
 }

@@ -79,7 +79,7 @@ const FILTERS = {
 /**
  * A `customerFilter` as `{where, values}`, for `ctx.sql` over `customers`. It
  * may also have `customerIds` and `exceptIds`. Deleted accounts never match.
- * `bind(value)` adds to the values, for the rest of the query.
+ * `bind(value)` adds to the values, and `names` are the filters in use.
  */
 export function customerFilterSql(ctx, filter) {
   const values = {};
@@ -92,9 +92,10 @@ export function customerFilterSql(ctx, filter) {
     return `$${name}`;
   }
 
-  const conditions = Object.keys(FILTERS)
-    .filter((name) => filter[name])
-    .map((name) => FILTERS[name](filter[name], bind, ctx));
+  const names = Object.keys(FILTERS).filter((name) => filter[name]);
+  const conditions = names.map((name) =>
+    FILTERS[name](filter[name], bind, ctx),
+  );
 
   const where = [
     'customers.company_id = $companyId',
@@ -102,7 +103,7 @@ export function customerFilterSql(ctx, filter) {
     ...conditions,
   ].join(' AND ');
 
-  return { where, values, bind };
+  return { where, values, bind, names };
 }
 
 /** The ids in a `customerSelection`, in name order. An unknown id is a 404. */

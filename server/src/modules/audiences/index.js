@@ -4,4 +4,5 @@ export {
   countCustomers,
   countCustomersBy,
 } from './counts.js';
+export { fewOrMany } from './few-or-many.js';
 export { customerFilterSql, selectCustomerIds } from './filter.js';

@@ -2,7 +2,11 @@ import { SERVED_STATUSES } from '@curbloop/domain/customers';
 
 import { decodeCursor, toPage } from '#platform';
 
-import { countByStatus, customerFilterSql } from '../audiences/index.js';
+import {
+  countByStatus,
+  customerFilterSql,
+  fewOrMany,
+} from '../audiences/index.js';
 import { cardsOf } from '../billing/index.js';
 import { Customer, presentCustomer } from '../customers/index.js';
 import { checklistsOf } from '../onboarding/index.js';
@@ -18,20 +22,22 @@ async function findPage(ctx, { sort, cursor, limit, ...filter }) {
   const { where, values } = customerFilterSql(ctx, filter);
   const last = decodeCursor(cursor, 2);
 
-  // Matches bunch together in name order, so walking that index to reach the
-  // "Walters" reads nearly every row. OFFSET 0 finds them first, then sorts.
-  const findsFirst = filter.q?.length > 1;
+  const matches = `SELECT id, ${column} AS key FROM customers WHERE ${where}`;
+  const inOrder = `ORDER BY key ${direction}, id ${direction}`;
 
-  const rows = await ctx.sql(
-    `SELECT * FROM (
-       SELECT id, ${column} AS key FROM customers
-       WHERE ${where} ${findsFirst ? 'OFFSET 0' : ''}
-     ) AS found
-     ${last ? `WHERE (key, id) ${beyond} ($key, $id)` : ''}
-     ORDER BY key ${direction}, id ${direction}
-     LIMIT $limit`,
-    { ...values, ...(last && { key: last[0], id: last[1] }), limit: limit + 1 },
-  );
+  const pageOf = (rows) => `
+    SELECT * FROM ${rows} ${last ? `WHERE (key, id) ${beyond} ($key, $id)` : ''}
+    ${inOrder} LIMIT $limit`;
+
+  // Matches bunch together, so a walk to the few "Walters" reads nearly everyone.
+  const walk = pageOf(`(${matches}) AS matches`);
+  const search = fewOrMany({ matches, few: pageOf('found'), many: walk });
+
+  const rows = await ctx.sql(filter.q ? `${search} ${inOrder}` : walk, {
+    ...values,
+    ...(last && { key: last[0], id: last[1] }),
+    limit: limit + 1,
+  });
 
   return toPage(rows, limit, ['key', 'id']);
 }

@@ -1,4 +1,5 @@
 import { removeCustomerPhotos } from './erase.js';
+import { foldCustomerCounts } from './kept-counts.js';
 import { customerRoutes } from './routes.js';
 import { rezoneCustomers } from './zoning.js';
 
@@ -16,11 +17,12 @@ export { changeCustomers } from './change-many.js';
 export { setTextConsent } from './consent.js';
 export { createCustomers } from './create.js';
 export { deleteCustomers, eraseCustomer } from './erase.js';
+export { keptCountsByStatus, listTags } from './kept-counts.js';
 export { Customer } from './models.js';
 export { improvePin, placeCustomersAgain } from './pins.js';
 export { presentCustomer } from './presenters.js';
 export { setCustomerStatus } from './status.js';
-export { listTags, spellAsKnown, tagCustomers } from './tags.js';
+export { spellAsKnown, tagCustomers } from './tags.js';
 export { chooseZone } from './zoning.js';
 
 export const customersModule = {
@@ -34,6 +36,7 @@ export const customersModule = {
     'customers.pins_moved',
     'customer.erased',
   ],
+  sweeps: [foldCustomerCounts],
   listeners: { 'zone.saved': rezoneCustomers },
   jobs: { 'remove-customer-photos': { handle: removeCustomerPhotos } },
 };

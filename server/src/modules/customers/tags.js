@@ -8,17 +8,10 @@ import { fieldError, t } from '#platform';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
+import { listTags } from './kept-counts.js';
 import { Customer } from './models.js';
 
 const keyOf = (tag) => tag.toLowerCase();
-
-/** The company's tags as `{name, count}`, the most used first. */
-export const listTags = (ctx) =>
-  ctx.sql(
-    `SELECT unnest(tags) AS name, count(*) FROM customers
-     WHERE company_id = $companyId AND tags <> '{}'
-     GROUP BY 1 ORDER BY 2 DESC, 1`,
-  );
 
 /** "vip" becomes "VIP" where that is in use, so that one filter finds both. */
 export async function spellAsKnown(ctx, tags) {

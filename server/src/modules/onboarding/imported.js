@@ -16,28 +16,39 @@ import { reachableAmong, SETUP_LINK, trackWelcomes } from './welcome.js';
 const IMPORTED = `(
   SELECT c.id, c.user_id AS "userId", c.name, c.sort_name AS "sortName",
     c.street_line AS "streetLine", c.email, c.phone, o.welcome_id AS "noticeId",
-    cards.customer_id IS NOT NULL AS "hasCard",
-    CASE WHEN cards.customer_id IS NOT NULL OR o.waivers -> 'card' IS NOT NULL THEN 'done'
+    o.started_on AS "startedOn",
+    CASE WHEN o.waivers -> 'card' IS NOT NULL THEN 'done'
          WHEN o.welcome_id IS NULL THEN 'untold'
-         ELSE 'waiting' END AS state
+         ELSE 'waiting' END AS "stateWithoutCard"
   FROM customers c
   LEFT JOIN onboardings o ON o.company_id = $companyId AND o.customer_id = c.id
-  LEFT JOIN cards ON cards.company_id = $companyId AND cards.customer_id = c.id
   WHERE c.company_id = $companyId AND c.origin = 'import'
     AND c.status IN ('active', 'paused') AND num_nulls(o.started_on) > 0
 ) imported`;
 
-/** The planner can't see into `state`, so the other columns guide it. */
+const THEIR_CARD = `
+  SELECT FROM cards WHERE company_id = $companyId AND customer_id = imported.id`;
+
+const WITHOUT_CARD = `(
+  SELECT *, "stateWithoutCard" AS state FROM ${IMPORTED}
+  WHERE NOT EXISTS (${THEIR_CARD})
+) without_card`;
+
+// With OFFSET 0 a page looks up the cards that it passes, and not every one.
+const HAS_CARD = `EXISTS (${THEIR_CARD} OFFSET 0)`;
+
+/** The planner can't see into a state, so the wording tells it which are common. */
 const IN_STATE = {
-  untold: `NOT "hasCard" AND state NOT IN ('waiting', 'done')`,
-  waiting: `state = 'waiting' AND "noticeId" IS NOT NULL`,
-  done: `("hasCard" OR state = 'done')`,
+  untold: `NOT ${HAS_CARD} AND "stateWithoutCard" NOT IN ('waiting', 'done')`,
+  waiting: `NOT ${HAS_CARD} AND "stateWithoutCard" <> 'done'
+    AND "noticeId" IS NOT NULL AND "startedOn" IS NULL`,
+  done: `(${HAS_CARD} OR "stateWithoutCard" = 'done')`,
 };
 
 /** By state, how many of those with no card only a phone call can reach. */
 async function countUnreachable(ctx) {
   const withoutEmail = await ctx.sql(
-    `SELECT * FROM ${IMPORTED} WHERE email IS NULL AND state <> 'done'`,
+    `SELECT * FROM ${WITHOUT_CARD} WHERE email IS NULL AND state <> 'done'`,
   );
   const textable = new Set(await reachableAmong(ctx, withoutEmail));
   const counts = { untold: 0, waiting: 0 };
@@ -50,18 +61,18 @@ async function countUnreachable(ctx) {
 }
 
 export async function countImported(ctx) {
-  const rows = await ctx.sql(
-    `SELECT state, count(*) FROM ${IMPORTED} GROUP BY state`,
-  );
-  const counts = rows.map(({ state, count }) => [state, count]);
+  const [[{ everyone }], [{ untold, waiting }], unreachable] =
+    await Promise.all([
+      ctx.sql(`SELECT count(*) AS everyone FROM ${IMPORTED}`),
+      ctx.sql(
+        `SELECT count(*) FILTER (WHERE state = 'untold') AS untold,
+         count(*) FILTER (WHERE state = 'waiting') AS waiting
+       FROM ${WITHOUT_CARD}`,
+      ),
+      countUnreachable(ctx),
+    ]);
 
-  return {
-    untold: 0,
-    waiting: 0,
-    done: 0,
-    ...Object.fromEntries(counts),
-    unreachable: await countUnreachable(ctx),
-  };
+  return { untold, waiting, done: everyone - untold - waiting, unreachable };
 }
 
 export async function listImported(ctx, { state, cursor, limit }) {
@@ -73,7 +84,7 @@ export async function listImported(ctx, { state, cursor, limit }) {
         FROM deliveries WHERE company_id = $companyId AND notice_id = notices.id)
          AS "hasFailed"
      FROM (
-       SELECT * FROM ${IMPORTED}
+       SELECT *, ${HAS_CARD} AS "hasCard" FROM ${IMPORTED}
        WHERE ${IN_STATE[state] ?? 'true'} AND "sortName" >= $name
          AND ("sortName", id::text) > ($name, $id)
        ORDER BY "sortName", id LIMIT $limit
@@ -92,7 +103,7 @@ export async function listImported(ctx, { state, cursor, limit }) {
     name: row.name,
     streetLine: row.streetLine,
     phone: row.phone,
-    state: row.state,
+    state: row.hasCard ? 'done' : row.stateWithoutCard,
     hasCard: row.hasCard,
     toldAt: row.toldAt,
     hasFailed: Boolean(row.hasFailed),
@@ -111,7 +122,7 @@ export async function sendMoveNotices(ctx, { state, customerIds = null }) {
   await refuseIfSwitchedOff(ctx, WE_MOVED);
 
   const chosen = await ctx.sql(
-    `SELECT * FROM ${IMPORTED}
+    `SELECT * FROM ${WITHOUT_CARD}
      WHERE state = $state AND ($customerIds::uuid[] IS NULL OR id = ANY($customerIds))`,
     { state, customerIds },
   );

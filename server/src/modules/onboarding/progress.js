@@ -51,31 +51,34 @@ const factsWhere = (condition) => `
 async function findProgress(ctx, condition, values) {
   const rows = await ctx.sql(factsWhere(condition), values);
   const isWelcomeOn = await isNoticeOn(ctx, WELCOME);
-  const takesCards = Boolean(ctx.billing);
   const today = ctx.today();
 
-  return rows.map((row) => {
-    const sendsWelcome = isWelcomeOn && Boolean(row.startedOn);
+  // Copying rows this wide would cost as much as reading them.
+  for (const row of rows) {
+    row.takesCards = Boolean(ctx.billing);
+    row.sendsWelcome = isWelcomeOn && Boolean(row.startedOn);
+    row.snoozedUntil = row.snoozedUntil > today ? row.snoozedUntil : null;
+    row.firstVisitDate = row.cleanedOn ?? row.skippedOn ?? row.nextVisit;
 
-    return {
-      ...row,
-      ...assess({ ...row, takesCards, sendsWelcome }, today),
-      snoozedUntil: row.snoozedUntil > today ? row.snoozedUntil : null,
-      firstVisitDate: row.cleanedOn ?? row.skippedOn ?? row.nextVisit,
-    };
-  });
+    Object.assign(row, assess(row, today));
+  }
+
+  return rows;
 }
 
 export const progressOf = (ctx, ids) =>
   findProgress(ctx, 'c.id = ANY($ids::uuid[])', { ids });
 
+const UNDER_WAY = `o.started_on IS NOT NULL AND o.completed_at IS NULL
+  AND c.status IN ('active', 'paused')`;
+
 /** Every new customer who is still being followed. */
-export const progressUnderWay = (ctx) =>
-  findProgress(
-    ctx,
-    `o.started_on IS NOT NULL AND o.completed_at IS NULL
-     AND c.status IN ('active', 'paused')`,
-  );
+export const progressUnderWay = (ctx) => findProgress(ctx, UNDER_WAY);
+
+export const progressOfSnoozed = (ctx) =>
+  findProgress(ctx, `${UNDER_WAY} AND o.snoozed_until > $today`, {
+    today: ctx.today(),
+  });
 
 /** Someone imported or complete is known already, and is asked only for a card. */
 export function tasksOf(progress) {

@@ -5,7 +5,7 @@ import { Op } from 'sequelize';
 import { decodeCursor, toPage } from '#platform';
 
 import { Onboarding } from './models.js';
-import { progressOf, progressUnderWay } from './progress.js';
+import { progressOf, progressOfSnoozed, progressUnderWay } from './progress.js';
 
 const MEASURED_DAYS = 90;
 
@@ -41,19 +41,19 @@ export async function listQueue(ctx, { stage, cursor, limit }) {
   if (stage === 'complete') return listComplete(ctx, { cursor, limit });
 
   const [after = ''] = decodeCursor(cursor, 1) ?? [];
+  const read = stage === 'snoozed' ? progressOfSnoozed : progressUnderWay;
 
-  const rows = (await progressUnderWay(ctx))
+  const rows = (await read(ctx))
     .filter((progress) =>
       stage ? filterOf(progress) === stage : !progress.snoozedUntil,
     )
-    .map((progress) => ({
-      ...progress,
-      place: placeOf(progress),
-    }))
+    .map((progress) => ({ progress, place: placeOf(progress) }))
     .filter(({ place }) => place > after)
     .sort((a, b) => (a.place < b.place ? -1 : 1));
 
-  return toPage(rows, limit, ['place']);
+  const page = toPage(rows, limit, ['place']);
+
+  return { ...page, items: page.items.map(({ progress }) => progress) };
 }
 
 async function countUnderWay(ctx) {

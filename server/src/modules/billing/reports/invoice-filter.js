@@ -2,22 +2,12 @@ import { UNPAID } from '@curbloop/domain/billing/ledger';
 import { addDays, instantAt } from '@curbloop/domain/dates';
 import { searchWords } from '@curbloop/domain/search';
 
-import { likePattern } from '#platform';
-
+import { customerFilterSql } from '../../audiences/index.js';
 import { customerScope } from '../../customers/index.js';
-
-/** A search that describes more customers than this is still being typed. */
-const MOST_SEARCHED = 300;
-
-const DESCRIBED = `
-  SELECT id FROM customers
-  WHERE company_id = $companyId AND search_text LIKE ($words::text[])[1]
-    AND search_text LIKE ALL ($words)`;
 
 /** Each filter's SQL, which names the filter's own value. */
 const CONDITIONS = {
   customerId: 'customer_id = $customerId',
-  customerIds: 'customer_id = ANY($customerIds)',
   jobId: `job_id = $jobId AND customer_id = (
     SELECT customer_id FROM jobs WHERE company_id = $companyId AND id = $jobId
   )`,
@@ -27,28 +17,22 @@ const CONDITIONS = {
   before: 'issued_at < $before',
   number: 'number = $number',
   lowestNumber: 'number >= $lowestNumber',
-  words: `customer_id IN (${DESCRIBED})`,
   last: `(issued_at, id) <
     (($last::text[])[1]::timestamptz, ($last::text[])[2]::uuid)`,
 };
 
 /** Digits alone are an invoice's number. Other words describe its customer. */
-async function searchFor(ctx, q = '') {
+function searchFor(ctx, q = '', { customerId }) {
   const number = /^(?:invoice)?\s*#?(\d{1,9})$/i.exec(q)?.[1];
-  const words = searchWords(q)
-    .sort((a, b) => b.length - a.length)
-    .map(likePattern);
 
-  if (number) return { number };
-  if (words.length === 0) return {};
+  if (number || searchWords(q).length === 0) return { number };
 
-  const found = await ctx.sql(`${DESCRIBED} LIMIT ${MOST_SEARCHED + 1}`, {
-    words,
+  const { where, values } = customerFilterSql(ctx, {
+    q,
+    customerIds: customerId && [customerId],
   });
 
-  return found.length > MOST_SEARCHED
-    ? { words }
-    : { customerIds: found.map(({ id }) => id) };
+  return { described: `SELECT id FROM customers WHERE ${where}`, values };
 }
 
 export function issuedBetween({ company }, { from, to }) {
@@ -60,14 +44,19 @@ export function issuedBetween({ company }, { from, to }) {
   };
 }
 
-/** The list's filters as `{where, values}`, with the `names` of those in use. */
-export async function invoiceFilterSql(ctx, filters) {
+/**
+ * The list's filters as `{where, values}`, with the `names` of those in use. A
+ * search for customers is left to the caller: `described` is SQL for their ids.
+ */
+export function invoiceFilterSql(ctx, filters) {
   const { customerId, jobId, status, q, last } = filters;
+  const scope = customerScope(ctx, customerId);
+  const search = searchFor(ctx, q, scope);
 
   const values = {
-    ...customerScope(ctx, customerId),
+    ...scope,
     ...issuedBetween(ctx, filters),
-    ...(await searchFor(ctx, q)),
+    number: search.number,
     ...(status === 'unpaid' ? { statuses: UNPAID } : { status }),
     jobId,
     // A draft has no number, and is not the customer's to see.
@@ -80,7 +69,8 @@ export async function invoiceFilterSql(ctx, filters) {
 
   return {
     names,
-    values,
+    described: search.described,
+    values: { ...values, ...search.values },
     where: ['company_id = $companyId', ...conditions].join(' AND '),
   };
 }

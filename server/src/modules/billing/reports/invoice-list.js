@@ -1,5 +1,6 @@
 import { decodeCursor, toPage } from '#platform';
 
+import { fewOrMany } from '../../audiences/index.js';
 import { Customer } from '../../customers/index.js';
 import { Invoice } from '../models.js';
 import { presentInvoice } from '../presenters.js';
@@ -7,21 +8,43 @@ import { invoiceFilterSql } from './invoice-filter.js';
 
 const SORT_KEYS = ['issuedAt', 'id'];
 
+const NEWEST_FIRST = 'ORDER BY "issuedAt" DESC, id DESC';
+
+const newest = (where, count = '$limit') => `
+  SELECT id, issued_at AS "issuedAt", customer_id AS "customerId" FROM invoices
+  WHERE ${where} ${NEWEST_FIRST} LIMIT ${count}`;
+
+/** A page can only hold the customers whose own newest invoices come first. */
+const newestOfFound = (where) => `
+  SELECT theirs.* FROM (
+    SELECT latest.* FROM found AS customer (found_id),
+      LATERAL (${newest(`${where} AND customer_id = found_id`, 1)}) AS latest
+    ${NEWEST_FIRST} LIMIT $limit
+  ) AS leader,
+  LATERAL (${newest(`${where} AND customer_id = leader."customerId"`)}) AS theirs
+  ${NEWEST_FIRST} LIMIT $limit`;
+
+function pageSql({ where, described }) {
+  if (!described) return newest(where);
+
+  const search = fewOrMany({
+    matches: described,
+    few: newestOfFound(where),
+    many: newest(`${where} AND customer_id IN (${described})`),
+  });
+
+  return `${search} ${NEWEST_FIRST}`;
+}
+
 /** Newest first, each with its customer's name. */
 export async function listInvoices(ctx, { cursor, limit, ...filters }) {
   const last = decodeCursor(cursor, SORT_KEYS.length);
-  const { where, values } = await invoiceFilterSql(ctx, { ...filters, last });
+  const filter = invoiceFilterSql(ctx, { ...filters, last });
 
-  // OFFSET 0 finds a few customers' invoices first, where walking back through
-  // everyone's could read them all.
-  const found = await ctx.sql(
-    `SELECT * FROM (
-       SELECT id, issued_at AS "issuedAt", customer_id AS "customerId"
-       FROM invoices WHERE ${where} ${values.customerIds ? 'OFFSET 0' : ''}
-     ) AS found
-     ORDER BY "issuedAt" DESC, id DESC LIMIT $limit`,
-    { ...values, limit: limit + 1 },
-  );
+  const found = await ctx.sql(pageSql(filter), {
+    ...filter.values,
+    limit: limit + 1,
+  });
 
   const { items, nextCursor } = toPage(found, limit, SORT_KEYS);
 

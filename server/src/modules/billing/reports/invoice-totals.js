@@ -6,17 +6,13 @@ const KEPT_BY = ['status', 'statuses', 'since', 'before'];
 
 const NOT_ADDED_UP = { count: null, billedCents: null, dueCents: null };
 
-/** What the invoices that match come to. Drafts and voids are not billed. */
-export async function totalInvoices(ctx, filters) {
-  const { where, values, names } = await invoiceFilterSql(ctx, filters);
+/** A search that describes more customers than this is still being typed. */
+const MOST_SEARCHED = 300;
 
-  // The first letters of a name would add up most of the company's history.
-  if (values.words && !values.customerId) return NOT_ADDED_UP;
+const KEPT_SUMS = { table: 'invoice_totals', count: 'count' };
+const EACH_INVOICE = { table: 'invoices', count: '1' };
 
-  const [table, count] = names.every((name) => KEPT_BY.includes(name))
-    ? ['invoice_totals', 'count']
-    : ['invoices', '1'];
-
+async function addUp(ctx, { table, count }, where, values) {
   const [totals] = await ctx.sql(
     `SELECT coalesce(sum(${count}), 0) AS count,
        coalesce(sum(amount_cents)
@@ -28,6 +24,32 @@ export async function totalInvoices(ctx, filters) {
   );
 
   return totals;
+}
+
+/** What the invoices that match come to. Drafts and voids are not billed. */
+export async function totalInvoices(ctx, filters) {
+  const { where, values, names, described } = invoiceFilterSql(ctx, filters);
+
+  if (!described) {
+    const isKept = names.every((name) => KEPT_BY.includes(name));
+
+    return addUp(ctx, isKept ? KEPT_SUMS : EACH_INVOICE, where, values);
+  }
+
+  // Shown the limit, the planner may pass over the search's index.
+  const found = await ctx.sql(
+    `WITH found AS MATERIALIZED (${described})
+     SELECT id FROM found LIMIT ${MOST_SEARCHED + 1}`,
+    values,
+  );
+
+  // The first letters of a name would add up most of the company's history.
+  if (found.length > MOST_SEARCHED) return NOT_ADDED_UP;
+
+  return addUp(ctx, EACH_INVOICE, `${where} AND customer_id = ANY($found)`, {
+    ...values,
+    found: found.map(({ id }) => id),
+  });
 }
 
 export async function summarizeBilling(ctx) {

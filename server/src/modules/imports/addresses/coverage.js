@@ -1,13 +1,13 @@
-import { SERVED_STATUSES } from '@curbloop/domain/customers';
+import { isServed, SERVED_STATUSES } from '@curbloop/domain/customers';
 import { EXACT_SOURCES } from '@curbloop/domain/places/pins';
+import sumBy from 'lodash/sumBy.js';
 import { Op } from 'sequelize';
 
-import { Customer } from '../../customers/index.js';
-
-const SERVED = { status: SERVED_STATUSES, erasedAt: null };
+import { Customer, keptCountsByStatus } from '../../customers/index.js';
 
 const APPROXIMATE = {
-  ...SERVED,
+  status: SERVED_STATUSES,
+  erasedAt: null,
   [Op.or]: [{ pinSource: null }, { pinSource: { [Op.notIn]: EXACT_SOURCES } }],
 };
 
@@ -30,7 +30,7 @@ export async function servedPostcodes(ctx) {
 export async function approximatePins(ctx, { cursor, limit }) {
   const customers = Customer.of(ctx);
 
-  const [page, served, approximate] = await Promise.all([
+  const [page, everyone, approximate] = await Promise.all([
     customers.page({
       where: APPROXIMATE,
       attributes: ['id', 'name', 'address', 'lat', 'lng', 'pinSource'],
@@ -39,9 +39,11 @@ export async function approximatePins(ctx, { cursor, limit }) {
       cursor,
       limit,
     }),
-    customers.count({ where: SERVED }),
+    keptCountsByStatus(ctx),
     customers.count({ where: APPROXIMATE }),
   ]);
+
+  const served = sumBy(everyone.filter(isServed), 'count');
 
   return { ...page, approximate, exact: served - approximate };
 }

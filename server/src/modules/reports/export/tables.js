@@ -9,6 +9,7 @@ const SEARCH_COLUMNS = ['search_text', 'sort_name'];
 /** These hold sign-ins and working state, and none of the company's records. */
 const WORKING_TABLES = [
   'card_setups',
+  'customer_counts',
   'daily_revenue',
   'devices',
   'invoice_totals',
