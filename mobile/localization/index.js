@@ -1,6 +1,10 @@
 import './pluralRules';
 
-import { LANGUAGES, TRANSLATION_OPTIONS } from '@curbloop/domain/language';
+import {
+  countFormatter,
+  LANGUAGES,
+  TRANSLATION_OPTIONS,
+} from '@curbloop/domain/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -16,6 +20,7 @@ export const LANGUAGE_OPTIONS = [
 export const i18n = createInstance();
 
 i18n
+  .use(countFormatter)
   .use(initReactI18next)
   .init({ ...TRANSLATION_OPTIONS, lng: 'en', resources: {} });
 
@@ -26,6 +31,13 @@ export const deviceLanguage = () =>
 
 const addSpanish = ({ spanish }) =>
   i18n.addResourceBundle('es', 'translation', spanish);
+
+/** Translates the domain's phrases, whichever language the app is shown in. */
+export async function translatorFor(language) {
+  if (language === 'es') addSpanish(await import('./spanish'));
+
+  return i18n.getFixedT(language);
+}
 
 export async function showLanguage(language, { isSignedIn }) {
   if (language === 'es') {

@@ -19,6 +19,9 @@ export const BATCH_AUDIENCES = {
   cancelled: { label: msg('Past customers') },
 };
 
+/** In place of a name, for a home that is known only by its address. */
+export const ANY_NEIGHBOR = msg('Our neighbor at');
+
 /** Neighbors are found around active customers. */
 export const statusOf = (audience) =>
   audience === 'neighbors' ? 'active' : audience;
@@ -60,11 +63,12 @@ export const LAYOUTS = {
   },
 };
 
-export function startingDesign(layout, t) {
+export function startingDesign(layout, t, language = 'en') {
   const { headline, offer, scheme } = LAYOUTS[layout];
 
   return {
     layout,
+    language,
     headline: t(headline),
     offer: t(offer),
     color: scheme.color,

@@ -9,7 +9,7 @@ import { Gallery } from './Gallery';
 import { newPostcard } from './postcards/PostcardLayouts';
 
 export function Campaigns({ route, navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isPostcards = route.params?.kind === 'postcard';
   const kind = isPostcards ? 'postcard' : 'drip';
 
@@ -33,7 +33,7 @@ export function Campaigns({ route, navigation }) {
           loading={create.isPending}
           onPress={
             isPostcards
-              ? () => startFrom(newPostcard('spotlight', t))
+              ? () => startFrom(newPostcard('spotlight', i18n))
               : newDrip.open
           }
         />

@@ -46,7 +46,7 @@ export function DripCard({ campaign, onPress }) {
 export function PostcardCard({ campaign, onPress }) {
   const { t } = useTranslation();
   const { name, design, photoUrl, batches } = campaign;
-  const { draw } = usePostcardArt({ photoUrl });
+  const { draw } = usePostcardArt({ language: design.language, photoUrl });
 
   return (
     <Card onPress={onPress} style={FILLS_CELL}>

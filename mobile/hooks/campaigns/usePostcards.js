@@ -4,15 +4,17 @@ import { msg } from '@curbloop/domain/language';
 import { batchInput } from '@curbloop/domain/schemas/campaigns';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
+import { i18n, translatorFor } from '../../localization';
 import { campaignsApi } from '../../services/api/campaigns';
 import { useAction, useFormat, useMe } from '../data';
 import { useInlineImage } from '../files';
 import { usePreview } from '../forms';
 
 const refetch = ['campaigns'];
+
+const englishOnly = i18n.getFixedT('en');
 
 const aspectOf = (uri) =>
   new Promise((resolve, reject) =>
@@ -27,16 +29,30 @@ const useAspect = (url, uri) =>
     staleTime: Infinity,
   });
 
-/** `draw(design)` gives a card's sides. They lack pictures until `isComplete`. */
-export function usePostcardArt({ photoUrl, link } = {}) {
-  const { t } = useTranslation();
+const useTranslator = (language) =>
+  useQuery({
+    queryKey: ['translator', language],
+    queryFn: () => translatorFor(language),
+    staleTime: 'static',
+  });
+
+/**
+ * `draw(design)` gives a card's sides, and `translate` is for the card's own
+ * language. Until `isComplete` they may lack pictures, or be in English.
+ */
+export function usePostcardArt({ language, photoUrl, link }) {
   const format = useFormat();
   const { company, appUrl } = useMe();
 
   const pictures = [useInlineImage(photoUrl), useInlineImage(company.logoUrl)];
   const [photo, logo] = pictures.map(({ data }) => data);
   const aspect = useAspect(company.logoUrl, logo).data ?? 1;
-  const failedPicture = pictures.find(({ isError }) => isError);
+
+  const translator = useTranslator(language);
+  const translate = translator.data ?? englishOnly;
+
+  const parts = [...pictures, translator];
+  const failedPart = parts.find(({ isError }) => isError);
 
   const draw = useCallback(
     (design) =>
@@ -45,16 +61,17 @@ export function usePostcardArt({ photoUrl, link } = {}) {
         link: link ?? appUrl + joinPath(company.slug),
         photo: photo && { href: photo },
         logo: logo && { href: logo, aspect },
-        t,
+        t: translate,
         format,
       }),
-    [company, link, appUrl, photo, logo, aspect, t, format],
+    [company, link, appUrl, photo, logo, aspect, translate, format],
   );
 
   return {
     draw,
-    isComplete: !failedPicture && !pictures.some(({ isLoading }) => isLoading),
-    failedPicture,
+    translate,
+    isComplete: !failedPart && !parts.some(({ isLoading }) => isLoading),
+    failedPart,
   };
 }
 

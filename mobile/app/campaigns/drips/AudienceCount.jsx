@@ -23,7 +23,9 @@ export function AudienceCount({ drip }) {
           message={
             drip.trigger === 'manual'
               ? t('It goes to those who match at the moment you start it.')
-              : t("They won't get it. It goes to each new one, while it runs.")
+              : t(
+                  'Starting it sends them nothing. It goes to each new match after that.',
+                )
           }
         />
       )}

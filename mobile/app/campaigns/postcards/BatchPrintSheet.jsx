@@ -1,5 +1,6 @@
 import { printDocument } from '@curbloop/domain/campaigns/postcard/documents';
 import { PRINT_FORMATS } from '@curbloop/domain/campaigns/postcard/formats';
+import { ANY_NEIGHBOR } from '@curbloop/domain/campaigns/postcards';
 import { inGroupsOf } from '@curbloop/domain/paper';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,8 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
   const [choice, setChoice] = useState({ paper: 'card', part: 0 });
 
   const details = useBatch(batch.id);
-  const { draw, isComplete, failedPicture } = usePostcardArt({
+  const { draw, translate, isComplete, failedPart } = usePostcardArt({
+    language: campaign.design.language,
     photoUrl: campaign.photoUrl,
     link: batch.link,
   });
@@ -31,11 +33,11 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
   const parts = useMemo(() => {
     const recipients = details.data?.recipients.map((recipient) => ({
       ...recipient,
-      name: recipient.name ?? t('Our neighbor at'),
+      name: recipient.name ?? translate(ANY_NEIGHBOR),
     }));
 
     return recipients && inGroupsOf(paper.perFile, recipients);
-  }, [details.data, paper, t]);
+  }, [details.data, paper, translate]);
 
   const html = useMemo(
     () =>
@@ -65,7 +67,7 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
     addressOptions.push({ value: UNADDRESSED, label: t('Blank, for labels') });
   }
 
-  const failed = details.isError ? details : failedPicture;
+  const failed = details.isError ? details : failedPart;
   const addresses = addressOptions.find(({ value }) => value === choice.part);
 
   return (
@@ -79,7 +81,7 @@ export function BatchPrintSheet({ campaign, batch, onClose }) {
       onRetry={failed?.refetch}
       onClose={onClose}
     >
-      <Grid columns={2}>
+      <Grid minWidth={200} maxColumns={2}>
         <SelectField
           label={t('Print as')}
           options={optionsOf(PRINT_FORMATS, t)}

@@ -12,6 +12,7 @@ import {
 } from '../../../components/campaigns';
 import {
   Card,
+  ChipsField,
   Columns,
   Row,
   Stack,
@@ -19,6 +20,7 @@ import {
   TextField,
 } from '../../../components/ui';
 import { usePostcardArt } from '../../../hooks/campaigns';
+import { LANGUAGE_OPTIONS } from '../../../localization';
 import { PictureFields } from './PictureFields';
 
 const SAMPLE_HOME = {
@@ -52,7 +54,7 @@ export function Designer({ campaign, form, upload }) {
     (design.photoPath === upload.data?.path
       ? upload.data.url
       : campaign.photoUrl);
-  const { draw } = usePostcardArt({ photoUrl });
+  const { draw } = usePostcardArt({ language: design.language, photoUrl });
   const { front, back } = draw(design);
 
   const change = useCallback(
@@ -81,6 +83,13 @@ export function Designer({ campaign, form, upload }) {
           <Stack>
             <TextField {...wording('headline')} label={t('Headline')} />
             <TextField {...wording('offer')} label={t('Offer')} />
+            <ChipsField
+              control={control}
+              name="language"
+              label={t('Language')}
+              hint={t('Of the lines that are written for you.')}
+              options={LANGUAGE_OPTIONS}
+            />
             <SchemeChoice design={design} onChange={change} />
 
             <Row align="start">

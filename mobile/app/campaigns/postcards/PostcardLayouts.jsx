@@ -6,17 +6,19 @@ import { Grid, Section, Stack, Text, Touchable } from '../../../components/ui';
 import { usePostcardArt } from '../../../hooks/campaigns';
 import { useLayout } from '../../../hooks/ui';
 
-export const newPostcard = (layout, t) => ({
+export const newPostcard = (layout, { t, language }) => ({
   kind: 'postcard',
   name: t(LAYOUTS[layout].label),
-  design: startingDesign(layout, t),
+  design: startingDesign(layout, t, language),
 });
 
 export function PostcardLayouts({ onStart }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isWide } = useLayout();
-  const { draw } = usePostcardArt();
-  const drafts = Object.keys(LAYOUTS).map((layout) => newPostcard(layout, t));
+  const { draw } = usePostcardArt({ language: i18n.language });
+  const drafts = Object.keys(LAYOUTS).map((layout) =>
+    newPostcard(layout, i18n),
+  );
 
   return (
     <Section

@@ -2,7 +2,7 @@ import { identifySteps } from '@curbloop/domain/campaigns/drips';
 import { startingDesign } from '@curbloop/domain/campaigns/postcards';
 import { v7 as newId } from 'uuid';
 
-import { conflict, fieldError, t } from '#platform';
+import { conflict, currentLanguage, fieldError, t } from '#platform';
 
 import { releaseReplacedPhoto, requirePhotos } from '../media/index.js';
 import { checkStep, requireFilterRecords } from './checks.js';
@@ -37,7 +37,8 @@ export async function createCampaign(ctx, input) {
   await checkInput(ctx, input);
   requireSteps(input);
 
-  const design = input.design ?? startingDesign('spotlight', t);
+  const design =
+    input.design ?? startingDesign('spotlight', t, currentLanguage());
   const campaign = await Campaign.of(ctx).create({
     ...input,
     steps: identifySteps(input.steps, [], newId),
