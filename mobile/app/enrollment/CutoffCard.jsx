@@ -1,7 +1,7 @@
 import { instantAt } from '@curbloop/domain/dates';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Row, SelectField, SwitchField } from '../../components/ui';
+import { Card, Grid, SelectField, SwitchField } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useChangeEnrollment } from '../../hooks/enrollment';
 
@@ -42,9 +42,8 @@ export function CutoffCard({ cutoff: saved }) {
       />
 
       {cutoff && (
-        <Row>
+        <Grid maxColumns={2}>
           <SelectField
-            flex
             label={t('Day')}
             value={cutoff.days}
             onChange={(days) => adjust({ days })}
@@ -57,7 +56,6 @@ export function CutoffCard({ cutoff: saved }) {
             }))}
           />
           <SelectField
-            flex
             label={t('Time')}
             value={cutoff.hour}
             onChange={(hour) => adjust({ hour })}
@@ -66,7 +64,7 @@ export function CutoffCard({ cutoff: saved }) {
               label: format.time(instantAt(PLAIN_DAY, `${hour}:00`, timeZone)),
             }))}
           />
-        </Row>
+        </Grid>
       )}
     </Card>
   );

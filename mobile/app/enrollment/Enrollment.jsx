@@ -16,8 +16,6 @@ export function Enrollment({ navigation }) {
   const plans = usePlans({ archived: false });
   const zones = useZones({ archived: false });
 
-  const onOffer = plans.data?.items.filter(({ soldOnline }) => soldOnline);
-
   const actions = (
     <>
       {isOwner && (
@@ -49,8 +47,13 @@ export function Enrollment({ navigation }) {
         {() => (
           <Columns>
             <Stack>
-              <ReadinessCard plans={onOffer} zones={zones.data.items} />
-              <ShareCard plans={onOffer} />
+              <ReadinessCard
+                plans={plans.data.items}
+                zones={zones.data.items}
+              />
+              <ShareCard
+                plans={plans.data.items.filter(({ soldOnline }) => soldOnline)}
+              />
               <WaitlistCard />
             </Stack>
             <FunnelCard />

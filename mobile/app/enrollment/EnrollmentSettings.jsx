@@ -24,7 +24,7 @@ import { CutoffCard } from './CutoffCard';
 import { CapacitySheet, TermsSheet } from './SettingsSheets';
 
 /** A card about the plans or the zones, which leads to adding the first. */
-function CatalogCard({ query, addLabel, children, ...heading }) {
+function CatalogCard({ query, addLabel, addPath, children, ...heading }) {
   return (
     <Card {...heading}>
       <QueryState query={query} compact>
@@ -36,7 +36,7 @@ function CatalogCard({ query, addLabel, children, ...heading }) {
               variant="tinted"
               icon="plus"
               label={addLabel}
-              onPress={() => openPath('/plans')}
+              onPress={() => openPath(addPath)}
             />
           )
         }
@@ -56,6 +56,7 @@ function PlansShown() {
       subtitle={t('The office can still sell the others.')}
       query={usePlans({ archived: false })}
       addLabel={t('Add a plan')}
+      addPath="/plans?add=plan"
     >
       {(plans) =>
         plans.map(({ id, name, priceCents, billingMode, soldOnline }) => (
@@ -86,6 +87,7 @@ function Capacity() {
         )}
         query={useZones({ archived: false })}
         addLabel={t('Add a zone')}
+        addPath="/plans?add=zone"
       >
         {(zones) => (
           <Menu plain>

@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, Menu, Pill } from '../../components/ui';
+import { Card, ListRow, Menu, Pill, Text } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { openPath } from '../../stores/destination';
 
-const listGaps = ({ plans, zones, company, services }, t) =>
+const listGaps = ({ plans, zones, company, services, role }, t) =>
   [
-    plans.length === 0 && {
+    !plans.some(({ soldOnline }) => soldOnline) && {
       isNeeded: true,
       icon: 'tag-outline',
       title: t('Offer a plan online'),
       hint: t('What you sell, and its price'),
-      path: '/plans',
+      path: plans.length > 0 ? '/enrollment/settings' : '/plans?add=plan',
     },
     zones.length === 0 && {
       isNeeded: true,
       icon: 'map-marker-radius-outline',
       title: t('Add a zone'),
       hint: t('The ZIP codes that you serve, and their day'),
-      path: '/plans',
+      path: '/plans?add=zone',
     },
     !services.billing && {
       icon: 'credit-card-outline',
@@ -32,12 +32,13 @@ const listGaps = ({ plans, zones, company, services }, t) =>
       hint: t("Welcomes and sign-in codes can't be sent"),
       path: '/settings',
     },
-    !company.logoUrl && {
-      icon: 'image-outline',
-      title: t('Add your logo'),
-      hint: t('It goes on your sign-up page and flyer'),
-      path: '/enrollment/settings',
-    },
+    !company.logoUrl &&
+      role === 'owner' && {
+        icon: 'image-outline',
+        title: t('Add your logo'),
+        hint: t('It goes on your sign-up page and flyer'),
+        path: '/enrollment/settings',
+      },
   ].filter(Boolean);
 
 /** What is missing before sign-ups can start, and what would improve them. */
@@ -46,6 +47,7 @@ export function ReadinessCard({ plans, zones }) {
   const me = useMe();
 
   const gaps = listGaps({ ...me, plans, zones }, t);
+  const isOwner = me.role === 'owner';
   const isOpen = !gaps.some(({ isNeeded }) => isNeeded);
 
   return (
@@ -71,10 +73,16 @@ export function ReadinessCard({ plans, zones }) {
               {...gap}
               tone={isNeeded ? 'warning' : 'muted'}
               trailing={isNeeded && <Pill tone="warning" label={t('Needed')} />}
-              onPress={me.role === 'owner' ? () => openPath(path) : undefined}
+              onPress={isOwner ? () => openPath(path) : undefined}
             />
           ))}
         </Menu>
+      )}
+
+      {!isOpen && !isOwner && (
+        <Text variant="caption" tone="muted">
+          {t('Only the owner can add plans and zones.')}
+        </Text>
       )}
     </Card>
   );

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { EmptyState, ErrorState, Screen, Skeleton } from '../../components/ui';
+import { ErrorState, Screen, Skeleton } from '../../components/ui';
 import { useWizard } from '../../hooks/sign-up';
 import { AddressStep } from './steps/AddressStep';
 import { DetailsStep } from './steps/DetailsStep';
@@ -10,6 +10,7 @@ import { DoneStep } from './steps/DoneStep';
 import { PlanStep } from './steps/PlanStep';
 import { ReviewStep } from './steps/ReviewStep';
 import { WaitlistStep } from './steps/WaitlistStep';
+import { UnknownCompany } from './UnknownCompany';
 
 const PAGES = {
   address: AddressStep,
@@ -20,17 +21,7 @@ const PAGES = {
 };
 
 function Waiting({ query }) {
-  const { t } = useTranslation();
-
-  if (query.error?.status === 404) {
-    return (
-      <EmptyState
-        icon="storefront-outline"
-        title={t("We couldn't find that company")}
-        message={t('Check the link or the company code on your flyer.')}
-      />
-    );
-  }
+  if (query.error?.status === 404) return <UnknownCompany />;
 
   return query.error ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
@@ -52,7 +43,9 @@ export function Wizard({ slug, mode }) {
       <Screen
         centered
         eyebrow={wizard.company?.name}
-        title={t('Sign up for bin cleaning')}
+        title={
+          wizard.isPhoneOrder ? t('Phone order') : t('Sign up for bin cleaning')
+        }
         onBack={wizard.index > 0 ? () => wizard.backTo(0) : undefined}
       >
         <Waiting query={wizard.awaited} />

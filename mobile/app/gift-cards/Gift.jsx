@@ -91,6 +91,33 @@ function Present({ gift, children }) {
   );
 }
 
+/** The server words these for a typed code, and this page has no field. */
+const BROKEN_LINKS = ['invalid', 'unknown_code'];
+
+function Unusable({ error, isForOffice, children }) {
+  const { t } = useTranslation();
+  const isBroken = BROKEN_LINKS.includes(error.code);
+
+  const advice = isBroken
+    ? t('You can type the code when you sign up, or in your Wallet.')
+    : t('If that seems wrong, ask the company that issued the card.');
+
+  return (
+    <Card>
+      <EmptyState
+        icon="gift-outline"
+        tone="muted"
+        title={
+          isBroken ? t("This link doesn't lead to a gift card") : error.message
+        }
+        message={!isForOffice && advice}
+      >
+        {children}
+      </EmptyState>
+    </Card>
+  );
+}
+
 /** Where a card's link and QR code lead, for a newcomer, a customer or the office. */
 export function Gift({ route }) {
   const { t } = useTranslation();
@@ -111,25 +138,22 @@ export function Gift({ route }) {
     <Screen title={t('A gift of clean bins')} centered onBack={null}>
       <Stack style={styles.column}>
         {query.error?.isRefusal ? (
-          <Card>
-            <EmptyState
-              icon="gift-outline"
-              tone="muted"
-              title={query.error.message}
-              message={
-                !officeButton &&
-                t('If that seems wrong, ask the company that issued the card.')
-              }
-            >
-              {officeButton || (
-                <Button
-                  variant="outline"
-                  label={me ? t('Open your account') : t('Sign in')}
-                  onPress={leaveFor('/')}
-                />
-              )}
-            </EmptyState>
-          </Card>
+          <Unusable error={query.error} isForOffice={isOffice(role)}>
+            {officeButton || (
+              <Button
+                variant="outline"
+                label={me ? t('Open your account') : t('Sign in')}
+                onPress={leaveFor('/')}
+              />
+            )}
+            {!me && query.error.status !== 404 && (
+              <Button
+                variant="quiet"
+                label={t('Sign up for bin cleaning')}
+                onPress={() => openPath(joinPath(slug))}
+              />
+            )}
+          </Unusable>
         ) : (
           <QueryState query={query} skeleton={<Skeleton height={200} />}>
             {(gift) => (

@@ -82,7 +82,11 @@ export function ReferralsPanel({ customer: { id, referralCode }, onOpen }) {
         )
       }
     >
-      <QueryState query={query} compact skeleton={<Skeleton height={20} />}>
+      <QueryState
+        query={friends.data ? query : friends}
+        compact
+        skeleton={<Skeleton height={20} />}
+      >
         {({ ownReferral, signups, earnedCents, canBeReferred }) => (
           <>
             {signups === 0 ? (

@@ -64,6 +64,7 @@ export function BatchCard({ batch, onOpen, onPrint, onVoid }) {
           <Button
             flex
             size="small"
+            variant="tinted"
             icon="printer-outline"
             label={t('Print')}
             onPress={onPrint}

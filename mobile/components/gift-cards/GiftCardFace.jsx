@@ -17,7 +17,7 @@ export function GiftCardFace({ companyName, label, amount, code, isDull }) {
       <View style={[styles.bubble, styles.small]} />
 
       <Row align="start">
-        <Text variant="strong" flex numberOfLines={2}>
+        <Text variant="strong" flex>
           {companyName}
         </Text>
         <Icon name="gift-outline" size={28} />

@@ -1,4 +1,5 @@
 import { dateIn } from '@curbloop/domain/dates';
+import { dotted } from '@curbloop/domain/facts';
 import { endingOf, GIFT_STAGES } from '@curbloop/domain/rewards/gift-cards';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +34,7 @@ export function GiftCardRow({ giftCard, timeZone, ...row }) {
       icon={isNarrow ? undefined : KIND_ICONS[kind]}
       tone={STAGE_TONES[stage]}
       title={holder ?? ending}
-      hint={holder ? `${ending} · ${date}` : (batchName ?? date)}
+      hint={holder ? dotted(ending, date) : (batchName ?? date)}
       lines={1}
       trailing={
         <Stack gap="xs" align="end">

@@ -14,7 +14,7 @@ export function ResendSheet({ card: { recipientEmail }, ...sheet }) {
     <FormSheet
       {...sheet}
       size="small"
-      title={t('Email this card')}
+      title={recipientEmail ? t('Resend the email') : t('Email this card')}
       form={form}
       submitLabel={t('Send')}
     >

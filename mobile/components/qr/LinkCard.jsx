@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCopyLink } from '../../hooks/files/useCopyLink';
+import { useShareLink } from '../../hooks/files/useShareLink';
 import { makeStyles } from '../../hooks/ui';
-import { canShare, shareLink } from '../../services/device/share';
 import { Button, Card, Row, Stack, Text } from '../ui';
 import { QrCode } from './QrCode';
 
 export function LinkCard({ title, hint, url, code, shareMessage, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const copyLink = useCopyLink();
-
-  const copy = () => copyLink(url);
-  const share = () => shareLink({ message: shareMessage, url }).catch(copy);
+  const { copy, share } = useShareLink(url, shareMessage);
 
   return (
     <Card title={title} subtitle={hint}>
@@ -37,13 +33,13 @@ export function LinkCard({ title, hint, url, code, shareMessage, children }) {
 
       <Row gap="sm">
         <Button
-          variant={canShare() ? 'outline' : 'filled'}
+          variant={share ? 'outline' : 'filled'}
           icon="content-copy"
           label={t('Copy link')}
           onPress={copy}
           flex
         />
-        {canShare() && (
+        {share && (
           <Button
             icon="share-variant"
             label={t('Share')}

@@ -48,6 +48,7 @@ export function ContactCard({ wizard, form }) {
         kind="email"
         icon="email-outline"
         label={t('Email')}
+        hint={isPhoneOrder && t('Without one, a mobile number is enough.')}
       />
       <EmailHint
         email={draft.email}

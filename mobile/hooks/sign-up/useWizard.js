@@ -70,6 +70,7 @@ export function useWizard(slug, mode) {
     asking,
     draft,
     change,
+    startOver: () => setDraft(BLANK_DRAFT),
 
     /** Forgets what was typed, and keeps only what the last page shows. */
     finish: (outcome) =>

@@ -53,6 +53,31 @@ function HomePin({ wizard, locate }) {
   );
 }
 
+/** An order that was left is kept, and must not pass for the next caller's. */
+function OfficeNotes({ wizard: { draft, isOpen, startOver } }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {!isOpen && (
+        <Banner
+          tone="warning"
+          message={t('With no plan to sell yet, callers join the waitlist.')}
+        />
+      )}
+      {!!draft.name && (
+        <Banner
+          icon="account-clock-outline"
+          message={t('This unfinished order is for {{name}}.', {
+            name: draft.name,
+          })}
+          action={{ label: t('New order'), onPress: startOver }}
+        />
+      )}
+    </>
+  );
+}
+
 export function AddressStep({ wizard }) {
   const { t } = useTranslation();
   const { company, format, isOpen, isPhoneOrder } = wizard;
@@ -81,12 +106,10 @@ export function AddressStep({ wizard }) {
       }
       onSubmit={submit}
     >
-      {!isPhoneOrder && <CompanyIntro company={company} isOpen={isOpen} />}
-      {isPhoneOrder && !isOpen && (
-        <Banner
-          tone="warning"
-          message={t('With no plan to sell yet, callers join the waitlist.')}
-        />
+      {isPhoneOrder ? (
+        <OfficeNotes wizard={wizard} />
+      ) : (
+        <CompanyIntro company={company} isOpen={isOpen} />
       )}
       <CodeNotes codes={codes} format={format} />
 

@@ -48,7 +48,7 @@ export function DetailsStep({ wizard }) {
       form={form}
       title={isPhoneOrder ? t('Their details') : t('Your details')}
       subtitle={t('First visit: {{date}}', {
-        date: format.date(draft.firstDate),
+        date: format.date(draft.firstDate, 'short'),
       })}
       scrollRef={scroller}
       onSubmit={proof.guard(submit)}

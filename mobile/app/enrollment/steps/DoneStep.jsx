@@ -209,7 +209,11 @@ export function DoneStep({ wizard }) {
           icon="bell-ring-outline"
           eyebrow={outcome.customer.name}
           title={outcome.customer.streetLine}
-          message={t("We'll send a link to book as soon as we can come.")}
+          message={
+            isPhoneOrder
+              ? t('Invite them from Enrollment once you can come.')
+              : t("We'll send a link to book as soon as we can come.")
+          }
         />
       )}
     </Screen>

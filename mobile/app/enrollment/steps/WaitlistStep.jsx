@@ -31,7 +31,7 @@ export function WaitlistStep({ wizard }) {
       wizard={wizard}
       form={form}
       title={isPhoneOrder ? t('Their details') : t('Be first to know')}
-      subtitle={home.address}
+      subtitle={home.streetLine}
       submitLabel={
         isPhoneOrder ? t('Add to the waitlist') : t('Join the waitlist')
       }

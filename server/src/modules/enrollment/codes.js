@@ -13,6 +13,7 @@ const KINDS = {
     unknown: msg("We don't know that referral code"),
   },
   giftCode: {
+    // A gift card is good whoever holds it, so it isn't told of the friend.
     lookUp: (ctx, code) => lookUpGiftCard(ctx, code),
     apply: claimGiftCard,
     unknown: msg("We don't know that gift code"),

@@ -1,4 +1,5 @@
 import { SERVED_STATUSES } from '@curbloop/domain/customers';
+import { dotted } from '@curbloop/domain/facts';
 import { OFFICE } from '@curbloop/domain/roles';
 
 import { fieldError, t } from '#platform';
@@ -90,11 +91,11 @@ async function tellOffice(ctx, { customer, subscription, job }) {
             })
           : reader.t('{{name}} signed up', { name: customer.name }),
       body: ({ format }) =>
-        [
+        dotted(
           customer.streetLine,
           subscription.planName,
           format.date(job.date),
-        ].join(' · '),
+        ),
     },
   );
 }

@@ -1,5 +1,6 @@
 /** Whether an order is a new customer's, or carries on an existing record. */
 import { isServed } from '@curbloop/domain/customers';
+import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 import { Op } from 'sequelize';
 
 import { conflict, fieldError, t } from '#platform';
@@ -30,7 +31,7 @@ async function refuseIfEnrolled(ctx, customers, place) {
   if (ids.length === 0) return;
 
   const running = [...(await subscriptionsOf(ctx, ids)).values()].find(
-    ({ frequency, nextVisit }) => frequency !== 'one_time' || nextVisit,
+    (subscription) => !isSpent(subscription),
   );
 
   if (running) {
