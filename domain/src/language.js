@@ -13,5 +13,12 @@ export const TRANSLATION_OPTIONS = {
   keySeparator: false,
   nsSeparator: false,
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, alwaysFormat: true },
+};
+
+/** An i18next plugin that writes `{{count}}` as "2,500", in either language. */
+export const countFormatter = {
+  type: 'formatter',
+  format: (value, _format, _language, { interpolationkey }) =>
+    interpolationkey === 'count' ? value?.toLocaleString('en-US') : value,
 };

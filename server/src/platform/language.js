@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import { createFormat } from '@curbloop/domain/format';
-import { TRANSLATION_OPTIONS } from '@curbloop/domain/language';
+import { countFormatter, TRANSLATION_OPTIONS } from '@curbloop/domain/language';
 import sharedSpanish from '@curbloop/domain/locales/es.json' with { type: 'json' };
 import { createInstance } from 'i18next';
 
@@ -9,7 +9,7 @@ import spanish from '../locales/es.json' with { type: 'json' };
 
 const i18n = createInstance();
 
-i18n.init({
+i18n.use(countFormatter).init({
   ...TRANSLATION_OPTIONS,
   resources: { es: { translation: { ...sharedSpanish, ...spanish } } },
 });

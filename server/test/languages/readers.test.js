@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { translatorFor } from '#platform';
+
 import { addCustomer, openCompany } from '../support/company.js';
 import { useServer } from '../support/use-server.js';
 
@@ -21,6 +23,19 @@ describe('a refusal', () => {
     });
     expect(english.body.message).toBe('Enter a name');
   });
+});
+
+describe('a count', () => {
+  it.each(['en', 'es'])(
+    'has commas in %s, unlike an invoice number',
+    (language) => {
+      const t = translatorFor(language);
+
+      expect(t('{{count}} on {{number}}', { count: 20700, number: 9618 })).toBe(
+        '20,700 on 9618',
+      );
+    },
+  );
 });
 
 describe("a customer's language", () => {
