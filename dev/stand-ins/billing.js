@@ -6,8 +6,9 @@ const MIN_CHARGE_CENTS = 50;
 
 const newRef = (prefix) => `${prefix}_${randomUUID().slice(-12)}`;
 
-const toResult = ({ kind, status, ref, reason }) => ({
+const toResult = ({ kind, status, cents, ref, reason }) => ({
   status,
+  cents,
   [kind === 'charge' ? 'paymentRef' : 'refundRef']: ref,
   reason,
 });

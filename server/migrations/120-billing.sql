@@ -131,7 +131,8 @@ CREATE TABLE payment_attempts (
   cents integer NOT NULL CHECK (cents > 0),
   status text NOT NULL DEFAULT 'pending'
     CHECK (status IN ('pending', 'succeeded', 'declined', 'unavailable')),
-  resent boolean NOT NULL DEFAULT false,
+  -- Counted before each call. A result with none is from before a restore.
+  sends integer NOT NULL DEFAULT 0,
   check_at timestamptz,
   customer_ref text,
   payment_ref text,
@@ -147,6 +148,7 @@ CREATE TABLE payment_attempts (
 );
 
 CREATE INDEX ON payment_attempts (company_id, invoice_id);
+CREATE INDEX ON payment_attempts (company_id, customer_id, kind, status);
 CREATE INDEX ON payment_attempts (company_id, check_at)
   WHERE status = 'pending';
 

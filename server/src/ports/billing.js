@@ -7,7 +7,8 @@
  *                                or null
  *   charge(invoiceId, { key, cents, customerRef }) -> { status, paymentRef, reason }
  *   refund(invoiceId, cents, { key, paymentRef })  -> { status, refundRef, reason }
- *   lookup(key, {})           -> that key's result, or { status: 'not_found' }
+ *   lookup(key, {})           -> that key's result with its `cents`,
+ *                                or { status: 'not_found' }
  *   minChargeCents            optional
  *   routes                    optional: a router, served under /billing-adapter
  *

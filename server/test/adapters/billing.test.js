@@ -86,7 +86,11 @@ describe.runIf(openBilling)('a Billing adapter', () => {
     const { status, paymentRef } = await charge(card, { key });
 
     expect([status, paymentRef]).toEqual(['succeeded', expect.any(String)]);
-    expect(await lookup(key)).toMatchObject({ status, paymentRef });
+    expect(await lookup(key)).toMatchObject({
+      status,
+      paymentRef,
+      cents: 2000,
+    });
   });
 
   it('makes one payment of a key that is sent twice at once, and again', async () => {
@@ -124,7 +128,7 @@ describe.runIf(openBilling)('a Billing adapter', () => {
 
     expect([status, refundRef]).toEqual(['succeeded', expect.any(String)]);
     expect(await refund(2000, key)).toMatchObject({ status, refundRef });
-    expect(await lookup(key)).toMatchObject({ status, refundRef });
+    expect(await lookup(key)).toMatchObject({ status, refundRef, cents: 2000 });
   });
 
   it('declines a refund of more than was paid', async () => {

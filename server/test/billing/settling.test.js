@@ -202,6 +202,23 @@ describe('cash and checks', () => {
 });
 
 describe('voiding', () => {
+  it('keeps as credit what a card paid beside a check that bounced', async () => {
+    const { story, invoice } = await visitWith({ card: null });
+    const { body } = await story.act(invoice, 'payments', {
+      method: 'check',
+      cents: 500,
+    });
+
+    await story.giveCard(APPROVED);
+    await story.act(invoice, `payments/${body.payments[0].id}/reverse`);
+    await story.act(invoice, 'void');
+
+    expect(await story.wallet()).toMatchObject({
+      owedCents: 0,
+      creditBalanceCents: 1500,
+    });
+  });
+
   it("is the owner's, and gives back what was paid so far", async () => {
     const { story, invoice } = await visitWith({ card: null, gift: 500 });
     const staff = await hire(server, story.owner, 'staff');

@@ -12,7 +12,7 @@ import { useServer } from '../support/use-server.js';
 
 const server = useServer();
 
-const NOTHING = { charges: 0, emails: 0, texts: 0 };
+const NOTHING = { charges: 0, refunds: 0, emails: 0, texts: 0 };
 
 async function heldUpFor(owner) {
   await server.finishJobs();
@@ -72,6 +72,39 @@ it('counts a charge that has gone a minute without an answer', async () => {
   await server.travelTo('2027-01-08 10:03');
 
   expect(await heldUpFor(owner)).toEqual({ ...NOTHING, charges: 1 });
+
+  server.billing.isDown = false;
+  await server.travelTo('2027-01-08 10:06');
+
+  expect(await heldUpFor(owner)).toEqual(NOTHING);
+});
+
+it('counts the invoices that are queued behind an unanswered charge', async () => {
+  const { owner, visit } = await startStory(server, { card: APPROVED });
+
+  loseTouchAfterNextCall(server);
+  await visit();
+  await visit();
+  await server.travelTo('2027-01-08 10:03');
+
+  expect(await heldUpFor(owner)).toEqual({ ...NOTHING, charges: 2 });
+
+  server.billing.isDown = false;
+  await server.travelTo('2027-01-08 10:06');
+
+  expect(await heldUpFor(owner)).toEqual(NOTHING);
+  expect(await server.billing.movements()).toHaveLength(2);
+});
+
+it('counts a refund that waits for the processor', async () => {
+  const { owner, visit, act } = await startStory(server, { card: APPROVED });
+  const invoice = await visit();
+
+  server.billing.isDown = true;
+  await act(invoice, 'refund', { cents: 500 });
+  await server.travelTo('2027-01-08 10:03');
+
+  expect(await heldUpFor(owner)).toEqual({ ...NOTHING, refunds: 1 });
 
   server.billing.isDown = false;
   await server.travelTo('2027-01-08 10:06');

@@ -13,6 +13,7 @@ import {
   refundCancelledVisits,
 } from './invoicing/visits.js';
 import { foldDailyRevenue } from './ledger/daily-revenue.js';
+import { chaseAttempts } from './payments/attempts.js';
 import {
   checkCardSetup,
   forgetAbandonedSetups,
@@ -22,10 +23,11 @@ import {
 import { warnOfExpiringCards } from './payments/cards.js';
 import { queueDueCharges } from './payments/charge-queue.js';
 import { chargeQueued } from './payments/charges.js';
-import { chaseAttempts, PROCESSOR_JOB } from './payments/processor.js';
+import { PROCESSOR_JOB } from './payments/processor.js';
 import { finishRefunds } from './payments/refunds.js';
 import { foldInvoiceTotals } from './reports/invoice-totals.js';
 import { bookRoutes } from './routes/books.js';
+import { cardRoutes } from './routes/cards.js';
 import { earlyVisitRoutes } from './routes/early-visits.js';
 import { invoiceRoutes } from './routes/invoices.js';
 import { paymentRoutes } from './routes/payments.js';
@@ -46,7 +48,7 @@ export {
   startCardSetup,
 } from './payments/card-setups.js';
 export { cardsOf } from './payments/cards.js';
-export { countHeldUpCharges } from './payments/held-up.js';
+export { countHeldUpPayments } from './payments/held-up.js';
 export { presentCard } from './presenters.js';
 export { exportBalances } from './reports/exports.js';
 export { totalInvoices } from './reports/invoice-totals.js';
@@ -63,6 +65,7 @@ export const billingModule = {
     ...invoiceRoutes,
     ...paymentRoutes,
     ...walletRoutes,
+    ...cardRoutes,
     ...bookRoutes,
     ...earlyVisitRoutes,
   ],

@@ -72,7 +72,7 @@ export const PaymentAttempt = defineTable('payment_attempts', {
   key: TEXT,
   cents: INTEGER,
   status: TEXT,
-  resent: BOOLEAN,
+  sends: INTEGER,
   checkAt: DATE,
   customerRef: TEXT,
   paymentRef: TEXT,

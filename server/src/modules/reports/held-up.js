@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 
-import { countHeldUpCharges } from '../billing/index.js';
+import { countHeldUpPayments } from '../billing/index.js';
 import { countHeldUp } from '../notifications/index.js';
 
 /** What waits for a service that is down. No service is asked how it is. */
@@ -14,7 +14,7 @@ export async function readHeldUp(ctx) {
     );
 
   return {
-    charges: await countHeldUpCharges(ctx),
+    ...(await countHeldUpPayments(ctx)),
     emails: countOn('email'),
     texts: countOn('sms'),
   };

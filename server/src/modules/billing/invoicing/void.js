@@ -1,15 +1,15 @@
 import { BY_HAND } from '@curbloop/domain/billing/ledger';
 
 import { actorName, announce } from '../customers.js';
-import { append, post, returnOf } from '../ledger/entries.js';
-import { keptAsCredit } from '../payments/by-hand.js';
-import { beginRefund, returnableParts } from '../payments/refunds.js';
+import { append, keptAsCredit, post, returnOf } from '../ledger/entries.js';
+import { returnableParts } from '../ledger/returnable.js';
+import { beginRefund } from '../payments/refunds.js';
 import { NO_RETRIES, requireSettleable } from '../payments/settle.js';
 import { reviewStanding } from '../payments/standing.js';
 
 /**
  * Cancels a draft or an unpaid invoice. Gift money and credit go back, and a
- * part paid by cash or check is kept as credit.
+ * part paid by cash, check or card is kept as credit.
  */
 export async function voidInvoice(ctx, { customer, invoice }, reason) {
   if (invoice.status !== 'draft') requireSettleable(invoice);
@@ -17,7 +17,7 @@ export async function voidInvoice(ctx, { customer, invoice }, reason) {
   const hadFailed = invoice.status === 'failed';
   const parts = await returnableParts(ctx, invoice);
   const inHand = parts.filter(({ payment }) =>
-    BY_HAND.includes(payment.source),
+    [...BY_HAND, 'card'].includes(payment.source),
   );
 
   await post(

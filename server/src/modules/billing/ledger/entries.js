@@ -71,6 +71,17 @@ export const returnOf = (kind, { payment, cents }) => ({
   giftCardId: payment.giftCardId,
 });
 
+/** The movement that keeps the part of a payment that an invoice doesn't need. */
+export const keptAsCredit = (invoice, { payment, cents }) => ({
+  kind: 'deposit',
+  source: payment.source,
+  target: 'credit',
+  cents,
+  invoiceId: invoice.id,
+  zoneId: invoice.zoneId,
+  paymentId: payment.id,
+});
+
 export const entriesOf = (ctx, invoice) =>
   LedgerEntry.of(ctx).findAll({
     where: { invoiceId: invoice.id },

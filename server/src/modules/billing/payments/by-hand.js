@@ -4,25 +4,20 @@ import { conflict, notFound, t } from '#platform';
 
 import { announce } from '../customers.js';
 import { balancesOf } from '../ledger/balances.js';
-import { append, entriesOf, post, returnOf } from '../ledger/entries.js';
-import { returnableParts } from './refunds.js';
+import {
+  append,
+  entriesOf,
+  keptAsCredit,
+  post,
+  returnOf,
+} from '../ledger/entries.js';
+import { returnableParts } from '../ledger/returnable.js';
 import {
   chargePending,
   pay,
   payDebtsFromBalances,
   requireSettleable,
 } from './settle.js';
-
-/** The movement that keeps cash or a check that an invoice doesn't need. */
-export const keptAsCredit = (invoice, { payment, cents }) => ({
-  kind: 'deposit',
-  source: payment.source,
-  target: 'credit',
-  cents,
-  invoiceId: invoice.id,
-  zoneId: invoice.zoneId,
-  paymentId: payment.id,
-});
 
 /** Records cash or a check. Any excess is credit, toward whatever else is owed. */
 export async function recordPayment(ctx, locked, { method, cents, note }) {

@@ -2,20 +2,18 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subDays } from 'date-fns/subDays';
 import { Op } from 'sequelize';
 
-import { conflict, fieldError, t, unavailable } from '#platform';
+import { fieldError, t, unavailable } from '#platform';
 
 import { lockCustomer } from '../customers.js';
 import { Card, CardSetup } from '../models.js';
 import { cardOf, putCardOnFile, removeCard } from './cards.js';
-import { callProcessor } from './processor.js';
+import { callProcessor, requireProcessor } from './processor.js';
 
 const FIRST_CHECK_MINUTES = 3;
 const ABANDONED_DAYS = 30;
 
 async function askOrRefuse(ctx, ...call) {
-  if (!ctx.billing) {
-    throw conflict('not_connected', t("Card payments aren't connected"));
-  }
+  requireProcessor(ctx);
 
   try {
     return await callProcessor(ctx, ...call);

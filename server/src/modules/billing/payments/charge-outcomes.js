@@ -2,13 +2,18 @@ import { afterOutage } from '@curbloop/domain/billing/dunning';
 import { dueOn } from '@curbloop/domain/billing/ledger';
 
 import { withdraw } from '../invoicing/void.js';
+import { append, keptAsCredit } from '../ledger/entries.js';
 import { Invoice } from '../models.js';
+import { recoveredNote } from './attempts.js';
+import { wakeQueuedCharges } from './charge-queue.js';
 import { recordDecline } from './declines.js';
 import { payAll, payFromBalances } from './settle.js';
 
 const hasSucceeded = ({ result }) => result.status === 'succeeded';
 
-function asPayment({ customer, invoice, attempt, result: { paymentRef } }) {
+function asPayment({ customer, invoice, attempt, result }, details) {
+  const { paymentRef } = result;
+
   const payment = {
     kind: 'payment',
     source: 'card',
@@ -16,6 +21,7 @@ function asPayment({ customer, invoice, attempt, result: { paymentRef } }) {
     cents: dueOn(invoice),
     reference: paymentRef,
     actorName: attempt.actorName,
+    ...details,
   };
 
   return {
@@ -25,16 +31,46 @@ function asPayment({ customer, invoice, attempt, result: { paymentRef } }) {
   };
 }
 
+/** The customer had its receipt at the time. Any excess becomes credit. */
+async function recordRecoveredPayment(ctx, outcome) {
+  const { customer, invoice, result } = outcome;
+  const cents = Math.min(result.cents, dueOn(invoice));
+
+  const [payment] = await payAll(
+    ctx,
+    [asPayment(outcome, { cents, note: recoveredNote() })],
+    { sendsReceipts: false },
+  );
+
+  if (result.cents > cents) {
+    await append(ctx, customer.id, [
+      keptAsCredit(invoice, { payment, cents: result.cents - cents }),
+    ]);
+  }
+}
+
+/**
+ * A charge from before a restore is no answer to this one, so whatever is still
+ * owed goes on to the next key: past old declines, to a payment or a new try.
+ */
+async function recordRecovered(ctx, outcome) {
+  const { invoice, attempt } = outcome;
+
+  if (hasSucceeded(outcome) && invoice.id === attempt.invoiceId) {
+    await recordRecoveredPayment(ctx, outcome);
+  }
+
+  if (dueOn(invoice) > 0) {
+    await invoice.set({ chargeAt: ctx.now(), queuedAt: ctx.now() }).save();
+  }
+}
+
 async function recordFailure(ctx, { customer, invoice, attempt, result }) {
   // Money that arrived during the attempt could not be spent until now.
   await invoice.save();
   await payFromBalances(ctx, { customer, invoice });
 
   if (dueOn(invoice) === 0 || invoice.withdrawn) return;
-
-  if (invoice.chargeAt) {
-    await ctx.enqueue('charge', { invoiceIds: [invoice.id] });
-  }
 
   const onlyRode =
     invoice.id !== attempt.invoiceId && invoice.status === 'open';
@@ -51,15 +87,13 @@ async function recordFailure(ctx, { customer, invoice, attempt, result }) {
   });
 }
 
-/** Records each `{customer, attempt, result}` on the invoices that it covered. */
+/** Records each of `carryOut`'s outcomes on the invoices that it covered. */
 export async function settleCharges(ctx, outcomes) {
   const byAttempt = new Map(outcomes.map((each) => [each.attempt.id, each]));
+  const customerIds = outcomes.map(({ customer }) => customer.id);
 
   const invoices = await Invoice.of(ctx).findAll({
-    where: {
-      customerId: outcomes.map(({ customer }) => customer.id),
-      pendingAttemptId: [...byAttempt.keys()],
-    },
+    where: { customerId: customerIds, pendingAttemptId: [...byAttempt.keys()] },
     order: ['number'],
   });
 
@@ -75,10 +109,19 @@ export async function settleCharges(ctx, outcomes) {
     });
   }
 
-  await payAll(ctx, covered.filter(hasSucceeded).map(asPayment));
+  await payAll(
+    ctx,
+    covered
+      .filter((each) => hasSucceeded(each) && !each.isRecovered)
+      .map((each) => asPayment(each)),
+  );
 
   for (const each of covered) {
-    if (!hasSucceeded(each)) await recordFailure(ctx, each);
+    if (each.isRecovered) await recordRecovered(ctx, each);
+    else if (!hasSucceeded(each)) await recordFailure(ctx, each);
+
     if (each.invoice.withdrawn) await withdraw(ctx, each);
   }
+
+  await wakeQueuedCharges(ctx, customerIds);
 }

@@ -1,12 +1,22 @@
 import { UNPAID } from '@curbloop/domain/billing/ledger';
 import { subMinutes } from 'date-fns/subMinutes';
 import chunk from 'lodash/chunk.js';
+import { Op } from 'sequelize';
 
 import { actorName } from '../customers.js';
 import { Invoice } from '../models.js';
 
 const INVOICES_A_JOB = 30;
 const LOST_JOB_MINUTES = 30;
+
+function enqueueCharges(ctx, invoices, askedBy) {
+  const ids = invoices.map(({ id }) => id);
+
+  return ctx.enqueue(
+    'charge',
+    chunk(ids, INVOICES_A_JOB).map((invoiceIds) => ({ invoiceIds, askedBy })),
+  );
+}
 
 /** Has the card tried soon for these unpaid invoices. Gives how many. */
 export async function queueCharges(ctx, where) {
@@ -15,16 +25,21 @@ export async function queueCharges(ctx, where) {
     { where: { status: UNPAID, ...where } },
   );
 
-  const ids = invoices.map(({ id }) => id);
-  const askedBy = actorName(ctx);
-  const jobs = chunk(ids, INVOICES_A_JOB).map((invoiceIds) => ({
-    invoiceIds,
-    askedBy,
-  }));
-
-  await ctx.enqueue('charge', jobs);
+  await enqueueCharges(ctx, invoices, actorName(ctx));
 
   return invoices.length;
+}
+
+/** Starts the invoices that were queued behind these customers' last charge. */
+export async function wakeQueuedCharges(ctx, customerId) {
+  const waiting = await Invoice.of(ctx).findAll({
+    where: { customerId, status: UNPAID, queuedAt: { [Op.ne]: null } },
+    attributes: ['id'],
+    order: ['number'],
+    raw: true,
+  });
+
+  await enqueueCharges(ctx, waiting);
 }
 
 /**

@@ -11,10 +11,11 @@ import {
 import { potsOf } from '../ledger/balances.js';
 import { Invoice, PaymentAttempt } from '../models.js';
 import { INVOICE, notifyOfInvoices } from '../notices.js';
+import { draftAttempt, nextChargeKeys } from './attempts.js';
 import { cardOf, cardsOf } from './cards.js';
 import { settleCharges } from './charge-outcomes.js';
 import { recordDecline } from './declines.js';
-import { carryOut, draftAttempt } from './processor.js';
+import { carryOut } from './processor.js';
 import {
   isBelowMinimum,
   payFromBalances,
@@ -27,6 +28,7 @@ async function accountsOf(ctx, customers) {
 
   const cards = await cardsOf(ctx, ids);
   const pots = await potsOf(ctx, ids);
+  const keys = await nextChargeKeys(ctx, ids);
   const unpaid = await Invoice.of(ctx).findAll({
     where: { customerId: ids, status: UNPAID },
     order: ['number'],
@@ -35,6 +37,7 @@ async function accountsOf(ctx, customers) {
   return customers.map((customer) => ({
     customer,
     card: cards.get(customer.id),
+    key: keys.get(customer.id),
     hasBalance: pots.get(customer.id).length > 0,
     unpaid: unpaid.filter(({ customerId }) => customerId === customer.id),
   }));
@@ -58,16 +61,14 @@ async function leaveUncharged(ctx, { customer, invoice }, card) {
  * remainders of others, unless there is nothing to send.
  */
 async function planCharge(ctx, account, invoice, askedBy) {
-  const { customer, card, hasBalance, unpaid } = account;
+  const { customer, card, key, hasBalance, unpaid } = account;
 
   if (hasBalance) await payFromBalances(ctx, { customer, invoice });
 
   if (dueOn(invoice) === 0) return null;
 
   const canRide = (other) =>
-    !other.pendingAttemptId &&
-    dueOn(other) > 0 &&
-    isBelowMinimum(ctx, dueOn(other));
+    dueOn(other) > 0 && isBelowMinimum(ctx, dueOn(other));
 
   const covered = unpaid.filter((each) => each === invoice || canRide(each));
   const cents = covered.reduce((total, each) => total + dueOn(each), 0);
@@ -80,12 +81,11 @@ async function planCharge(ctx, account, invoice, askedBy) {
 
   const attempt = draftAttempt(ctx, invoice, {
     kind: 'charge',
+    key,
     cents,
     customerRef: card.customerRef,
     actorName: askedBy,
   });
-
-  for (const each of covered) each.set({ pendingAttemptId: attempt.id });
 
   return { attempt, covered };
 }
@@ -93,7 +93,6 @@ async function planCharge(ctx, account, invoice, askedBy) {
 async function savePlans(ctx, plans) {
   if (plans.length === 0) return [];
 
-  const covered = plans.flatMap((plan) => plan.covered);
   const attempts = await PaymentAttempt.of(ctx).createMany(
     plans.map(({ attempt }) => attempt),
   );
@@ -104,47 +103,52 @@ async function savePlans(ctx, plans) {
      FROM unnest($ids::uuid[], $attemptIds::uuid[]) AS covered (id, attempt_id)
      WHERE company_id = $companyId AND invoices.id = covered.id`,
     {
-      ids: covered.map(({ id }) => id),
-      attemptIds: covered.map(({ pendingAttemptId }) => pendingAttemptId),
+      ids: plans.flatMap(({ covered }) => covered.map(({ id }) => id)),
+      attemptIds: plans.flatMap(({ attempt, covered }) =>
+        covered.map(() => attempt.id),
+      ),
     },
   );
 
   return attempts;
 }
 
+/** Plans a charge for the first of the invoices that turns out to need one. */
+async function planNext(ctx, account, invoices, askedBy) {
+  for (const invoice of invoices) {
+    const plan = await planCharge(ctx, account, invoice, askedBy);
+
+    if (plan) return [plan];
+
+    await announce(ctx, [invoice.customerId]);
+  }
+
+  return [];
+}
+
 /**
- * Gives the attempts to carry out for some invoices of locked customers: the
- * pending one where there is one, and otherwise a new one if `isDue(invoice)`.
+ * Gives the attempts to carry out for some queued invoices of locked customers.
+ * A customer has one charge under way at a time, since its outcome decides the
+ * next one's key and amount. Their other invoices stay queued until it settles.
  */
-async function beginCharges(ctx, customers, { invoiceIds, askedBy, isDue }) {
-  const accounts = await accountsOf(ctx, customers);
-  const isAsked = ({ id }) => invoiceIds.includes(id);
-
-  const pending = await PaymentAttempt.of(ctx).byIds(
-    accounts
-      .flatMap(({ unpaid }) => unpaid.filter(isAsked))
-      .map(({ pendingAttemptId }) => pendingAttemptId),
-  );
-
+async function beginCharges(ctx, customers, { invoiceIds, askedBy }) {
+  const pendingIds = [];
   const plans = [];
 
-  for (const account of accounts) {
-    for (const invoice of account.unpaid.filter(isAsked)) {
-      if (invoice.pendingAttemptId || !isDue(invoice)) continue;
+  for (const account of await accountsOf(ctx, customers)) {
+    const asked = account.unpaid.filter(({ id }) => invoiceIds.includes(id));
+    const queued = asked.filter(({ queuedAt }) => queuedAt);
 
-      const plan = await planCharge(ctx, account, invoice, askedBy);
-
-      if (plan) plans.push(plan);
-      else await announce(ctx, [invoice.customerId]);
+    if (account.unpaid.some(({ pendingAttemptId }) => pendingAttemptId)) {
+      pendingIds.push(...asked.map(({ pendingAttemptId }) => pendingAttemptId));
+    } else {
+      plans.push(...(await planNext(ctx, account, queued, askedBy)));
     }
   }
 
-  const begun = await savePlans(ctx, plans);
+  const pending = await PaymentAttempt.of(ctx).byIds(pendingIds);
 
-  return [
-    ...[...pending.values()].map((attempt) => ({ attempt })),
-    ...begun.map((attempt) => ({ attempt, isUnsent: true })),
-  ];
+  return [...pending.values(), ...(await savePlans(ctx, plans))];
 }
 
 /** Job: it begins only invoices that are still queued, so repeats are idle. */
@@ -156,17 +160,13 @@ export async function chargeQueued(ctx, { invoiceIds, askedBy }) {
   });
   const customerIds = invoices.map(({ customerId }) => customerId);
 
-  const tasks = await ctx.transaction(async () => {
+  const attempts = await ctx.transaction(async () => {
     const customers = await lockCustomers(ctx, customerIds);
 
-    return beginCharges(ctx, [...customers.values()], {
-      invoiceIds,
-      askedBy,
-      isDue: ({ queuedAt }) => queuedAt !== null,
-    });
+    return beginCharges(ctx, [...customers.values()], { invoiceIds, askedBy });
   });
 
-  await carryOut(ctx, tasks, settleCharges);
+  await carryOut(ctx, attempts, settleCharges);
 }
 
 async function requireChargeable(ctx, invoice) {
@@ -179,18 +179,21 @@ async function requireChargeable(ctx, invoice) {
 
 /** Tries the card while a person waits. An invoice that is paid stays so. */
 export async function chargeNow(ctx, invoiceId) {
-  const tasks = await ctx.transaction(async () => {
+  const attempts = await ctx.transaction(async () => {
     const { customer, invoice } = await lockInvoice(ctx, invoiceId);
 
     if (invoice.status === 'paid') return [];
-    if (!invoice.pendingAttemptId) await requireChargeable(ctx, invoice);
+
+    if (!invoice.pendingAttemptId) {
+      await requireChargeable(ctx, invoice);
+      await invoice.update({ chargeAt: ctx.now(), queuedAt: ctx.now() });
+    }
 
     return beginCharges(ctx, [customer], {
       invoiceIds: [invoice.id],
       askedBy: actorName(ctx),
-      isDue: () => true,
     });
   });
 
-  await carryOut(ctx, tasks, settleCharges);
+  await carryOut(ctx, attempts, settleCharges);
 }

@@ -1,20 +1,18 @@
 /**
- * The one way that money is moved at the processor: commit an attempt with its
- * key, call outside any transaction, and settle with a conditional update.
+ * The one way that money is moved at the processor: commit an attempt, look its
+ * key up, send it if it is not there, and settle with a conditional update. No
+ * call is made inside a transaction.
  */
-import { randomBytes } from 'node:crypto';
-
-import { addMinutes } from 'date-fns/addMinutes';
 import pMap from 'p-map';
 import pTimeout from 'p-timeout';
-import { Op } from 'sequelize';
-import { v7 as newId } from 'uuid';
 
-import { actorName, announce, lockCustomers } from '../customers.js';
-import { PaymentAttempt } from '../models.js';
+import { conflict, t } from '#platform';
+
+import { announce, lockCustomers } from '../customers.js';
 
 const ANSWER_SECONDS = 15;
 const CALLS_AT_ONCE = 8;
+const SENDS_IN_A_ROW = 2;
 
 /** A job that outlives this is run again, which the protocol makes harmless. */
 export const PROCESSOR_JOB = {
@@ -25,7 +23,11 @@ export const PROCESSOR_JOB = {
 
 const isDecided = ({ status }) => ['succeeded', 'declined'].includes(status);
 
-const nextCheck = (ctx) => addMinutes(ctx.now(), 1);
+export function requireProcessor(ctx) {
+  if (!ctx.billing) {
+    throw conflict('not_connected', t("Card payments aren't connected"));
+  }
+}
 
 /** Calls a method of the Billing adapter. Its last argument gains the company. */
 export function callProcessor(ctx, method, ...values) {
@@ -51,97 +53,98 @@ function send(ctx, { kind, invoiceId, key, cents, customerRef, paymentRef }) {
 
 const lookUp = (ctx, { key }) => ask(ctx, 'lookup', key, {});
 
-/** Finds what became of an attempt, and sends it again if it never arrived. */
-async function inquire(ctx, attempt) {
-  const found = await lookUp(ctx, attempt);
-
-  if (found.status !== 'not_found') return found;
-
-  const [stillPending] = await PaymentAttempt.of(ctx).update(
-    { resent: true },
-    { where: { id: attempt.id, status: 'pending' } },
+/** Says whether the attempt is still pending, and so may be sent. */
+async function countSend(ctx, { id }) {
+  const counted = await ctx.sql(
+    `UPDATE payment_attempts SET sends = sends + 1
+     WHERE company_id = $companyId AND id = $id AND status = 'pending'
+     RETURNING id`,
+    { id },
   );
 
-  if (!stillPending) return found;
+  return counted.length > 0;
+}
 
-  const answer = await send(ctx, attempt);
+/** Gives the processor's last word, and how often this caller sent the key. */
+async function pursue(ctx, attempt) {
+  let result = await lookUp(ctx, attempt);
+  let sends = 0;
 
-  return answer.status === 'unknown' ? lookUp(ctx, attempt) : answer;
+  while (result.status === 'not_found' && sends < SENDS_IN_A_ROW) {
+    if (!(await countSend(ctx, attempt))) break;
+
+    sends += 1;
+    result = await send(ctx, attempt);
+
+    if (result.status === 'unknown') result = await lookUp(ctx, attempt);
+  }
+
+  return { result, sends };
 }
 
 /**
- * The result to settle on, or null. "Unavailable" speaks for one call alone, so
- * it ends only a charge that was sent once. A refund waits the outage out.
+ * What to settle on, or null. "Unavailable" speaks for one call alone, so it
+ * ends only a charge that no other call has sent. A refund waits an outage out.
  */
-async function learnResult(ctx, { attempt, isUnsent }) {
-  if (isUnsent) {
-    const answer = await send(ctx, attempt);
+async function learnOutcome(ctx, attempt) {
+  const { result, sends } = await pursue(ctx, attempt);
 
-    if (isDecided(answer)) return answer;
+  if (isDecided(result)) return { attempt, result, sends };
 
-    if (answer.status === 'unavailable') {
-      return attempt.kind === 'charge' ? answer : null;
-    }
-  }
+  const movedNothing =
+    sends === 0 || (sends === 1 && result.status === 'unavailable');
 
-  const answer = await inquire(ctx, attempt);
-
-  return isDecided(answer) ? answer : null;
+  return movedNothing && attempt.kind === 'charge'
+    ? { attempt, result: { status: 'unavailable' }, sends }
+    : null;
 }
-
-export const draftAttempt = (ctx, invoice, details) => ({
-  id: newId(),
-  customerId: invoice.customerId,
-  invoiceId: invoice.id,
-  key: randomBytes(10).toString('hex'),
-  checkAt: nextCheck(ctx),
-  actorName: actorName(ctx),
-  ...details,
-});
-
-export const createAttempt = (ctx, invoice, details) =>
-  PaymentAttempt.of(ctx).create(draftAttempt(ctx, invoice, details));
 
 /** Ends the attempts that are still pending, and gives their outcomes. */
 async function claimOutcomes(ctx, outcomes) {
-  const results = outcomes.map(({ attempt, result: { status, reason } }) => ({
+  const results = outcomes.map(({ attempt, result, sends }) => ({
     id: attempt.id,
-    status,
-    reason,
+    status: result.status,
+    reason: result.reason,
+    cents: result.cents ?? attempt.cents,
+    sends,
   }));
 
   const claimed = await ctx.sql(
     `UPDATE payment_attempts AS attempts
-     SET status = results.status, reason = results.reason, check_at = NULL
+     SET status = results.status, reason = results.reason,
+       cents = results.cents, check_at = NULL
      FROM json_to_recordset($results)
-       AS results (id uuid, status text, reason text)
+       AS results (id uuid, status text, reason text, cents int, sends int)
      WHERE company_id = $companyId AND attempts.id = results.id
        AND attempts.status = 'pending'
-       AND NOT (resent AND results.status = 'unavailable')
-     RETURNING attempts.id`,
+       AND (results.status <> 'unavailable' OR attempts.sends = results.sends)
+     RETURNING attempts.id, attempts.cents,
+       attempts.sends = 0 AND results.status <> 'unavailable' AS "isRecovered"`,
     { results: JSON.stringify(results) },
   );
 
-  return outcomes.filter(({ attempt }) =>
-    claimed.some(({ id }) => id === attempt.id),
-  );
+  return claimed.map(({ id, cents, isRecovered }) => {
+    const { attempt, result } = outcomes.find((each) => each.attempt.id === id);
+
+    return { attempt, result: { ...result, cents }, isRecovered };
+  });
 }
 
 /**
- * Takes committed `[{attempt, isUnsent}]` as far as the processor allows.
- * However many callers race, `onSettled` gets each `{customer, attempt,
- * result}` once, with the customer locked.
+ * Takes committed attempts as far as the processor allows. However many callers
+ * race, `onSettled` gets each `{customer, attempt, result, isRecovered}` once,
+ * with the customer locked. A recovered result is one for a key that this
+ * database never sent, so it is from before a restore, and `result.cents` may
+ * not be what the attempt asked for.
  */
-export async function carryOut(ctx, tasks, onSettled) {
-  if (tasks.length === 0) return;
+export async function carryOut(ctx, attempts, onSettled) {
+  if (attempts.length === 0) return;
 
-  const customerIds = tasks.map(({ attempt }) => attempt.customerId);
-  const outcomes = await pMap(
-    tasks,
-    async (task) => ({ ...task, result: await learnResult(ctx, task) }),
-    { concurrency: CALLS_AT_ONCE },
-  );
-  const known = outcomes.filter(({ result }) => result);
+  const customerIds = attempts.map(({ customerId }) => customerId);
+  const outcomes = await pMap(attempts, (each) => learnOutcome(ctx, each), {
+    concurrency: CALLS_AT_ONCE,
+  });
+  const known = outcomes.filter(Boolean);
 
   await ctx.transaction(async () => {
     await announce(ctx, customerIds);
@@ -153,29 +156,10 @@ export async function carryOut(ctx, tasks, onSettled) {
 
     await onSettled(
       ctx,
-      settled.map(({ attempt, result }) => ({
-        customer: customers.get(attempt.customerId),
-        attempt,
-        result,
+      settled.map((outcome) => ({
+        ...outcome,
+        customer: customers.get(outcome.attempt.customerId),
       })),
     );
   });
-}
-
-/** Sweep: goes after attempts that a crash or a lost answer left undecided. */
-export async function chaseAttempts(ctx) {
-  if (!ctx.billing) return;
-
-  const attempts = await PaymentAttempt.of(ctx).update(
-    { checkAt: nextCheck(ctx) },
-    { where: { status: 'pending', checkAt: { [Op.lte]: ctx.now() } } },
-  );
-
-  for (const kind of ['charge', 'refund']) {
-    const jobs = attempts
-      .filter((attempt) => attempt.kind === kind)
-      .map(({ invoiceId }) => ({ invoiceIds: [invoiceId] }));
-
-    await ctx.enqueue(kind, jobs, { priority: 1 });
-  }
 }

@@ -1,46 +1,17 @@
 import { sumCents } from '@curbloop/domain/billing/bills';
-import {
-  BY_HAND,
-  splitRefund,
-  standingPayments,
-} from '@curbloop/domain/billing/ledger';
-import { OWNER } from '@curbloop/domain/roles';
+import { BY_HAND, splitRefund } from '@curbloop/domain/billing/ledger';
 
 import { callerFormat, conflict, fieldError, refused, t } from '#platform';
 
-import { alertUsers } from '../../notifications/index.js';
 import { announce, lockInvoice } from '../customers.js';
-import { entriesOf, post, returnOf } from '../ledger/entries.js';
-import { Invoice, LedgerEntry, PaymentAttempt } from '../models.js';
-import { notifyOfInvoices, REFUND } from '../notices.js';
-import { carryOut, createAttempt } from './processor.js';
+import { returnOf } from '../ledger/entries.js';
+import { pendingRefunds, returnableParts } from '../ledger/returnable.js';
+import { LedgerEntry, PaymentAttempt } from '../models.js';
+import { createRefundAttempt } from './attempts.js';
+import { carryOut, requireProcessor } from './processor.js';
+import { recordRefunds, settleRefunds } from './refund-outcomes.js';
 
-const pendingRefunds = (ctx, invoiceId) =>
-  PaymentAttempt.of(ctx).findAll({
-    where: { invoiceId, kind: 'refund', status: 'pending' },
-  });
-
-/** The parts of an invoice's payments that can still be given back. */
-export const returnableParts = async (ctx, invoice) =>
-  standingPayments(
-    await entriesOf(ctx, invoice),
-    await pendingRefunds(ctx, invoice.id),
-  );
-
-async function recordRefunds(ctx, { customer, invoice }, refunds) {
-  if (refunds.length === 0) return;
-
-  const [{ id: key }] = await post(ctx, invoice, refunds);
-
-  if (invoice.refundedCents === invoice.amountCents) {
-    invoice.set({ status: 'refunded' });
-  }
-
-  await invoice.save();
-  await notifyOfInvoices(ctx, REFUND, [
-    { customer, invoice, key, cents: sumCents(refunds) },
-  ]);
-}
+const isByCard = ({ payment }) => payment.source === 'card';
 
 /**
  * Gives parts of payments back. Those made by card become attempts, which it
@@ -49,7 +20,6 @@ async function recordRefunds(ctx, { customer, invoice }, refunds) {
  */
 export async function beginRefund(ctx, locked, parts, options) {
   const { note, requestKey, keepsCash } = options;
-  const isByCard = ({ payment }) => payment.source === 'card';
 
   const atOnce = parts
     .filter((part) => !isByCard(part))
@@ -65,65 +35,21 @@ export async function beginRefund(ctx, locked, parts, options) {
 
   const attempts = [];
 
-  for (const { payment, cents } of parts.filter(isByCard)) {
+  for (const part of parts.filter(isByCard)) {
+    const details = { note, requestKey };
+
     attempts.push(
-      await createAttempt(ctx, locked.invoice, {
-        kind: 'refund',
-        cents,
-        paymentId: payment.id,
-        paymentRef: payment.reference,
-        note,
-        requestKey,
-      }),
+      await createRefundAttempt(ctx, locked.invoice, part, details),
     );
   }
 
   return attempts;
 }
 
-const alertOfRefusal = (ctx, { customer, attempt, result }) =>
-  alertUsers(
-    ctx,
-    { roles: OWNER },
-    {
-      kind: 'payment_failed',
-      about: [customer.id],
-      title: (reader) =>
-        reader.t('A refund of {{amount}} to {{name}} was refused', {
-          amount: reader.format.money(attempt.cents),
-          name: customer.name,
-        }),
-      body: result.reason,
-      path: `/invoices/${attempt.invoiceId}`,
-    },
-  );
-
-async function settleRefund(ctx, { customer, attempt, result }) {
-  if (result.status !== 'succeeded') {
-    return alertOfRefusal(ctx, { customer, attempt, result });
-  }
-
-  const invoice = await Invoice.of(ctx).find(attempt.invoiceId);
-  const payment = await LedgerEntry.of(ctx).find(attempt.paymentId);
-
-  await recordRefunds(ctx, { customer, invoice }, [
-    {
-      ...returnOf('refund', { payment, cents: attempt.cents }),
-      reference: result.refundRef,
-      note: attempt.note,
-      actorName: attempt.actorName,
-    },
-  ]);
-}
-
-async function settleRefunds(ctx, outcomes) {
-  for (const outcome of outcomes) await settleRefund(ctx, outcome);
-}
-
 /** Job: sends or decides some invoices' unfinished refunds. */
 export async function finishRefunds(ctx, { invoiceIds }) {
   for (const attempt of await pendingRefunds(ctx, invoiceIds)) {
-    await carryOut(ctx, [{ attempt }], settleRefunds);
+    await carryOut(ctx, [attempt], settleRefunds);
   }
 }
 
@@ -160,9 +86,7 @@ async function chooseParts(ctx, invoice, cents) {
     );
   }
 
-  if (!ctx.billing && parts.some(({ payment }) => payment.source === 'card')) {
-    throw conflict('not_connected', t("Card payments aren't connected"));
-  }
+  if (parts.some(isByCard)) requireProcessor(ctx);
 
   return parts;
 }
@@ -182,11 +106,14 @@ export async function refundNow(ctx, invoiceId, { cents, reason, requestKey }) {
   });
 
   for (const attempt of attempts) {
-    await carryOut(ctx, [{ attempt, isUnsent: true }], settleRefunds);
+    await carryOut(ctx, [attempt], settleRefunds);
     await attempt.reload();
   }
 
-  const declined = attempts.filter(({ status }) => status === 'declined');
+  // A refusal from before a restore is no answer to this request.
+  const declined = attempts.filter(
+    ({ status, sends }) => status === 'declined' && sends > 0,
+  );
 
   if (sumCents(declined) === cents) {
     throw refused(

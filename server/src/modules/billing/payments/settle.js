@@ -62,7 +62,7 @@ async function savePayments(ctx, invoice) {
  * Records `[{customer, invoice, payments}]` on unpaid invoices, and all that
  * follows from them. Gives the ledger's new entries.
  */
-export async function payAll(ctx, items) {
+export async function payAll(ctx, items, { sendsReceipts = true } = {}) {
   const entries = await appendAll(
     ctx,
     items.flatMap(({ invoice, payments }) => applyTo(invoice, payments)),
@@ -83,7 +83,8 @@ export async function payAll(ctx, items) {
     const invoices = receipts.map(({ invoice }) => invoice);
 
     await ctx.emit('invoices.paid', { invoices });
-    await notifyOfInvoices(ctx, RECEIPT, receipts);
+
+    if (sendsReceipts) await notifyOfInvoices(ctx, RECEIPT, receipts);
   }
 
   return entries;

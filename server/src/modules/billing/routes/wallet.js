@@ -1,18 +1,10 @@
-import {
-  PHONE_RETURN_LINK,
-  PHONE_RETURN_PATH,
-} from '@curbloop/domain/billing/cards';
 import { UNPAID } from '@curbloop/domain/billing/ledger';
 import { msg } from '@curbloop/domain/language';
 import { OFFICE_OR_CUSTOMER, OWNER } from '@curbloop/domain/roles';
-import {
-  cardInput,
-  cardSetupInput,
-  creditInput,
-} from '@curbloop/domain/schemas/billing';
+import { creditInput } from '@curbloop/domain/schemas/billing';
 import { listQuery } from '@curbloop/domain/schemas/fields';
 
-import { PUBLIC, refused, route, t } from '#platform';
+import { route } from '#platform';
 
 import {
   loadCustomer,
@@ -22,12 +14,6 @@ import {
 import { lockCustomer } from '../customers.js';
 import { grantCredit } from '../ledger/deposits.js';
 import { Invoice } from '../models.js';
-import {
-  attachCard,
-  confirmCardSetup,
-  detachCard,
-  startCardSetup,
-} from '../payments/card-setups.js';
 import { chargeNow } from '../payments/charges.js';
 import { payDebtsFromBalances } from '../payments/settle.js';
 import { describeWallet, listBalanceChanges } from '../reports/wallet.js';
@@ -102,67 +88,6 @@ export const walletRoutes = [
       ]);
 
       return describeWallet(ctx, customer.id);
-    },
-  }),
-
-  route('POST /companies/:companyId/customers/:id/card-setups', {
-    summary: "Open the processor's card page",
-    roles: OFFICE_OR_CUSTOMER,
-    body: cardSetupInput,
-    status: 201,
-    transaction: false,
-
-    async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id);
-
-      refuseIfErased(customer);
-
-      await limitCardTries(ctx);
-
-      return startCardSetup(ctx, { customer, ...body });
-    },
-  }),
-
-  route('PUT /companies/:companyId/customers/:id/card', {
-    summary: 'Put the card from a finished card page on file',
-    roles: OFFICE_OR_CUSTOMER,
-    body: cardInput,
-    transaction: false,
-
-    async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id);
-      const setup = await confirmCardSetup(ctx, body.cardSetupId);
-
-      if (!setup) throw refused('card_not_saved', t('No card was saved'));
-
-      await ctx.transaction(() => attachCard(ctx, customer, setup));
-
-      return describeWallet(ctx, customer.id);
-    },
-  }),
-
-  route('DELETE /companies/:companyId/customers/:id/card', {
-    summary: 'Remove the card on file',
-    roles: OFFICE_OR_CUSTOMER,
-
-    async handle(ctx, { params }) {
-      const { id } = await lockCustomer(ctx, params.id);
-
-      await detachCard(ctx, id);
-
-      return describeWallet(ctx, id);
-    },
-  }),
-
-  route(`GET ${PHONE_RETURN_PATH}`, {
-    summary: 'Lead from the card page back into the phone app',
-    roles: PUBLIC,
-    status: 303,
-
-    handle: () => ({}),
-
-    deliver(_ctx, _answer, { res }) {
-      res.location(PHONE_RETURN_LINK);
     },
   }),
 ];
