@@ -20,8 +20,9 @@ const TEMPLATE = `<!doctype html>
   th, .label { font-size: 8pt; font-weight: bold; letter-spacing: 0.6pt; text-transform: uppercase }
   .facts { margin: 22pt 0 }
   .facts div:first-child { flex: 1 }
-  .headline { align-items: center; padding: 14pt 18pt; border-radius: 10pt; background: #e1f3ed }
-  .headline.owing { background: #fef3e0 }
+  .headline { align-items: center; padding: 14pt 18pt; border-radius: 10pt; background: #f1f5f9 }
+  .headline.paid { background: #e1f3ed }
+  .headline.open, .headline.failed { background: #fef3e0 }
   .headline b { font-size: 20pt }
   table { width: 100%; margin-top: 22pt; border-collapse: collapse }
   th, td { padding: 8pt 0; border-bottom: 0.75pt solid #e2e8f0; text-align: left; vertical-align: top }
@@ -44,7 +45,7 @@ const TEMPLATE = `<!doctype html>
 <div class="facts">
   {{#facts}}<div><p class="label">{{label}}</p><b>{{value}}</b><p class="quiet">{{more}}</p></div>{{/facts}}
 </div>
-<div class="headline {{#isOwing}}owing{{/isOwing}}"><span>{{standing}}</span><b>{{headline}}</b></div>
+<div class="headline {{status}}"><span>{{standing}}</span><b>{{headline}}</b></div>
 <table>
   <tr><th>{{descriptionHeading}}</th>{{#headings}}<th class="end">{{.}}</th>{{/headings}}</tr>
   {{#lines}}
@@ -86,7 +87,7 @@ export function invoicePage({ invoice, company, logo }, { t, format }) {
       dated(t('Issued'), invoice.issueDate),
       paidDate ? dated(t('Paid'), paidDate) : dated(t('Due'), invoice.dueDate),
     ],
-    isOwing: dueCents > 0,
+    status: invoice.status,
     standing:
       dueCents > 0 ? t('Amount due') : t(INVOICE_STATUSES[invoice.status]),
     headline: format.money(dueCents || invoice.amountCents),

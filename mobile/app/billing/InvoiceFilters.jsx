@@ -12,14 +12,11 @@ export const LIST_WIDTH = 340;
 
 function StatusChips({ summary, value, onChange }) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   const option = (status, label = t(INVOICE_STATUSES[status])) => ({
     value: status,
     label,
-    count: summary?.[status]?.count
-      ? format.number(summary[status].count)
-      : undefined,
+    count: summary?.[status]?.count || undefined,
   });
 
   const options = [

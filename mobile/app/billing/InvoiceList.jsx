@@ -19,10 +19,9 @@ function Totals({ filter }) {
   return (
     <Row justify="between" wrap>
       <Text tone="muted">
-        {t('{{number}} invoices', {
+        {t('{{count}} invoices', {
           count,
-          number: format.number(count),
-          defaultValue_one: '{{number}} invoice',
+          defaultValue_one: '{{count}} invoice',
         })}
       </Text>
 

@@ -7,13 +7,11 @@ import {
   useExportCustomers,
   useTagNames,
 } from '../../hooks/customers';
-import { useFormat } from '../../hooks/data';
 import { useDisclosure, useZodForm } from '../../hooks/ui';
 import { MessageCustomersSheet } from '../messages/MessageCustomersSheet';
 
 function TagSheet({ selection, onClose }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const known = useTagNames();
   const changeTags = useChangeTags();
   const form = useZodForm(tagChanges, { add: [], remove: [] });
@@ -25,10 +23,9 @@ function TagSheet({ selection, onClose }) {
 
   return (
     <FormSheet
-      title={t('Tag {{number}} customers', {
+      title={t('Tag {{count}} customers', {
         count: selection.count,
-        number: format.number(selection.count),
-        defaultValue_one: 'Tag {{number}} customer',
+        defaultValue_one: 'Tag {{count}} customer',
       })}
       form={form}
       submitLabel={t('Save tags')}

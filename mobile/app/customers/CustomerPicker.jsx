@@ -16,12 +16,13 @@ import {
 import { formField } from '../../components/ui/fields/formField';
 import { useCustomer, useCustomers } from '../../hooks/customers';
 import { SEARCH_DELAY_MS } from '../../hooks/lists';
-import { useDebounced } from '../../hooks/ui';
+import { useDebounced, useLayout } from '../../hooks/ui';
 
 const MOST_SHOWN = 5;
 
 function Search({ status, onPick }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const [text, setText] = useState('');
   const found = useCustomers({
     q: useDebounced(text, SEARCH_DELAY_MS),
@@ -42,7 +43,7 @@ function Search({ status, onPick }) {
           {found.items.map((customer) => (
             <ListRow
               key={customer.id}
-              leading={<Avatar name={customer.name} />}
+              leading={!isNarrow && <Avatar name={customer.name} />}
               title={customer.name}
               hint={customer.streetLine}
               lines={1}

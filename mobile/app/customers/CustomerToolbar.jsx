@@ -8,14 +8,12 @@ import {
 import { ListToolbar } from '../../components/lists';
 import { Button, ChipsField, Row, Sheet } from '../../components/ui';
 import { useFilterFields } from '../../hooks/customers';
-import { useFormat } from '../../hooks/data';
 import { useDisclosure, useLayout } from '../../hooks/ui';
 
 export const LIST_WIDTH = 360;
 
 function FilterSheet({ list, fields, total, ...sheet }) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   return (
     <Sheet
@@ -30,10 +28,9 @@ function FilterSheet({ list, fields, total, ...sheet }) {
             label={
               total === undefined
                 ? t('Show customers')
-                : t('Show {{number}} customers', {
+                : t('Show {{count}} customers', {
                     count: total,
-                    number: format.number(total),
-                    defaultValue_one: 'Show {{number}} customer',
+                    defaultValue_one: 'Show {{count}} customer',
                   })
             }
             onPress={sheet.onClose}

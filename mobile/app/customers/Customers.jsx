@@ -8,7 +8,6 @@ import {
   useCustomers,
   useSelection,
 } from '../../hooks/customers';
-import { useFormat } from '../../hooks/data';
 import { useDisclosure, useLayout } from '../../hooks/ui';
 import { CatalogFirstBanner } from '../catalog/CatalogFirstBanner';
 import { AddCustomerSheet } from './AddCustomerSheet';
@@ -51,7 +50,6 @@ function NoCustomers({ list, onAdd, onImport }) {
 
 export function Customers({ navigation }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { isWide } = useLayout();
   const addSheet = useDisclosure();
 
@@ -71,18 +69,14 @@ export function Customers({ navigation }) {
     summary?.total === 0 && !customers.isPlaceholderData && !list.isFiltered;
 
   function describeTotal(count) {
-    const number = format.number(count);
-
     return list.isFiltered
-      ? t('{{number}} matches', {
+      ? t('{{count}} matches', {
           count,
-          number,
-          defaultValue_one: '{{number}} match',
+          defaultValue_one: '{{count}} match',
         })
-      : t('{{number}} customers', {
+      : t('{{count}} customers', {
           count,
-          number,
-          defaultValue_one: '{{number}} customer',
+          defaultValue_one: '{{count}} customer',
         });
   }
 
@@ -131,6 +125,7 @@ export function Customers({ navigation }) {
           <SplitView
             listWidth={LIST_WIDTH}
             list={rows}
+            isEmpty={!customers.isPending && customers.items.length === 0}
             detail={
               openId && (
                 <CustomerPage

@@ -135,6 +135,7 @@ export function BinsSheet({ customer, onClose }) {
         options={optionsOf(PLACEMENTS, t)}
       />
       <TextField
+        multiline
         control={control}
         name="placementNote"
         label={t('Note for the driver')}

@@ -17,7 +17,7 @@ import {
   WizardSteps,
 } from '../../components/ui';
 import { usePlans, useZones } from '../../hooks/catalog';
-import { useFormat, useToday } from '../../hooks/data';
+import { useToday } from '../../hooks/data';
 import { IMPORT_STEPS, useProblemRows } from '../../hooks/imports';
 
 const TITLES = [
@@ -28,7 +28,6 @@ const TITLES = [
 
 function NextButton({ wizard }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { step, columns, defaults, result } = wizard.draft;
 
   if (step === IMPORT_STEPS.columns) {
@@ -55,10 +54,9 @@ function NextButton({ wizard }) {
 
   return count > 0 ? (
     <Button
-      label={t('Import {{number}} customers', {
+      label={t('Import {{count}} customers', {
         count,
-        number: format.number(count),
-        defaultValue_one: 'Import {{number}} customer',
+        defaultValue_one: 'Import {{count}} customer',
       })}
       onPress={wizard.finish}
     />

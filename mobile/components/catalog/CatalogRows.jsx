@@ -7,7 +7,6 @@ import { ActionMenu, ListRow, Pill, Row, Stack, Text } from '../ui';
 
 function CatalogRow({ record, customerCount, actions, children, ...row }) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   return (
     <ListRow
@@ -27,10 +26,9 @@ function CatalogRow({ record, customerCount, actions, children, ...row }) {
         {customerCount > 0 && (
           <Pill
             tone="brand"
-            label={t('{{number}} customers', {
+            label={t('{{count}} customers', {
               count: customerCount,
-              number: format.number(customerCount),
-              defaultValue_one: '{{number}} customer',
+              defaultValue_one: '{{count}} customer',
             })}
           />
         )}

@@ -1,17 +1,15 @@
 import { CUSTOMER_STATUSES } from '@curbloop/domain/customers';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/data';
 import { optionsOf } from '../../utils/optionsOf';
 import { Chips } from '../ui';
 
 export function StatusChips({ counts, value, onChange }) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   const statuses = optionsOf(CUSTOMER_STATUSES, t).map((option) => ({
     ...option,
-    count: counts && format.number(counts[option.value] ?? 0),
+    count: counts && (counts[option.value] ?? 0),
   }));
 
   return (

@@ -14,10 +14,9 @@ function describeWork(work, { t, format }) {
       icon: 'trash-can-outline',
       title: t('Bins cleaned'),
       value: format.number(work.binsCleaned),
-      working: t('At {{number}} visits', {
+      working: t('At {{count}} visits', {
         count: work.done,
-        number: format.number(work.done),
-        defaultValue_one: 'At {{number}} visit',
+        defaultValue_one: 'At {{count}} visit',
       }),
       method: t(
         'The bins booked for every completed visit of the last 30 days, today included.',

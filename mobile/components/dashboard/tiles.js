@@ -18,11 +18,10 @@ export function describeTiles(dashboard, { t, format }) {
       tone: 'info',
       title: t('Monthly recurring'),
       value: format.wholeDollars(dashboard.mrrCents),
-      working: t('{{amount}} a month from {{number}} customers', {
+      working: t('{{amount}} a month from {{count}} customers', {
         amount: format.money(dashboard.mrrCents),
         count: recurringCustomers,
-        number: format.number(recurringCustomers),
-        defaultValue_one: '{{amount}} a month from {{number}} customer',
+        defaultValue_one: '{{amount}} a month from {{count}} customer',
       }),
       method: t(
         "Each running plan's price before tax, times its charges in a year, divided by 12. So $20 a week counts as $86.67. Paused and one-time plans are left out.",

@@ -72,7 +72,7 @@ export function ReviewStep({ result, onDownloadProblems }) {
             options={groups.map(({ label, rows, total }, value) => ({
               value,
               label,
-              count: format.number(total ?? rows.length),
+              count: total ?? rows.length,
             }))}
             value={shown}
             onChange={setShown}
