@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import pick from 'lodash/pick.js';
 
 import { updateCustomerLogins } from '../accounts/index.js';
+import { readdressTexts } from '../notifications/index.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
 import { describeChanges } from './change-activity.js';
@@ -65,6 +66,13 @@ export async function changeCustomers(ctx, edits) {
       ...loginColumns(customer),
       userId: customer.userId,
     })),
+  );
+
+  await readdressTexts(
+    ctx,
+    made
+      .filter(({ before }) => 'phone' in before)
+      .map(({ customer }) => customer),
   );
 
   await recordActivity(
