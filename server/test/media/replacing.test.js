@@ -1,9 +1,15 @@
 import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 
+import { storePhoto } from '@curbloop/server/modules/media';
 import { describe, expect, it } from 'vitest';
 
-import { addCustomer, openCompany, uploadPhoto } from '../support/company.js';
+import {
+  addCustomer,
+  makePhoto,
+  openCompany,
+  uploadPhoto,
+} from '../support/company.js';
 import { useServer } from '../support/use-server.js';
 
 const server = useServer();
@@ -84,4 +90,27 @@ it('keeps a replaced photo until the last record that shows it goes', async () =
   await owner.delete(`C/campaigns/${postcard.id}`);
 
   expect(await countFiles(path)).toBe(0);
+});
+
+it('removes an upload that no record has taken in 90 days', async () => {
+  const { owner } = await openCompany(server);
+  const ctx = await server.contextOf(owner);
+  const abandoned = await uploadPhoto(owner);
+  const attached = await uploadPhoto(owner);
+  const setDirectly = await storePhoto(ctx, await makePhoto());
+
+  await setPostcardPhoto(owner, await addPostcard(owner), attached);
+  await ctx.sql(
+    'UPDATE companies SET logo_path = $setDirectly WHERE id = $companyId',
+    { setDirectly },
+  );
+  await server.travelTo('2027-04-07 10:00');
+
+  expect(await countFiles(abandoned)).toBe(2);
+
+  await server.travelTo('2027-04-09 10:00');
+
+  expect(await countFiles(abandoned)).toBe(0);
+  expect(await countFiles(attached)).toBe(2);
+  expect(await countFiles(setDirectly)).toBe(2);
 });

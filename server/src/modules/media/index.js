@@ -1,4 +1,8 @@
-import { removeUnusedPhoto } from './removal.js';
+import {
+  removeAbandonedPhotos,
+  removeFiles,
+  removeUnusedPhoto,
+} from './removal.js';
 import { routes } from './routes.js';
 
 export { photoLink, presentPhoto } from './links.js';
@@ -13,5 +17,9 @@ export {
 export const mediaModule = {
   name: 'media',
   routes,
-  jobs: { 'remove-unused-photo': { handle: removeUnusedPhoto } },
+  jobs: {
+    'remove-unused-photo': { handle: removeUnusedPhoto },
+    'remove-photo-files': { handle: removeFiles },
+  },
+  sweeps: [removeAbandonedPhotos],
 };

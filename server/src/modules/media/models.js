@@ -5,4 +5,5 @@ import { defineTable } from '#platform';
 export const Photo = defineTable('photos', {
   path: DataTypes.TEXT,
   uploaderId: DataTypes.UUID,
+  attached: DataTypes.BOOLEAN,
 });

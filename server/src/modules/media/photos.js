@@ -52,6 +52,9 @@ export async function storePhoto(ctx, source) {
   });
   const path = `${ctx.company.id}/${randomUUID()}.${extension}`;
 
+  // The record comes first, so that a failure leaves no file that nothing names.
+  await Photo.of(ctx).create({ path, uploaderId: ctx.actor?.userId });
+
   try {
     await ctx.files.write(path, full);
     await ctx.files.write(thumbnailOf(path), small);
@@ -61,12 +64,13 @@ export async function storePhoto(ctx, source) {
     throw unavailable(t("Photos can't be saved right now. Try again later."));
   }
 
-  await Photo.of(ctx).create({ path, uploaderId: ctx.actor?.userId });
-
   return path;
 }
 
-/** Refuses paths that aren't the caller's uploads. The office may use any. */
+/**
+ * Call it to put photos on a record. It refuses paths that aren't the caller's
+ * uploads, though the office may use any, and holds off their removal.
+ */
 export async function requirePhotos(ctx, paths) {
   const path = [...new Set(paths)].filter(Boolean);
 
@@ -75,10 +79,20 @@ export async function requirePhotos(ctx, paths) {
   const mayUseAny = !ctx.actor || isOffice(ctx.actor.role);
   const where = mayUseAny ? { path } : { path, uploaderId: ctx.actor.userId };
 
-  if ((await Photo.of(ctx).count({ where })) < path.length) {
+  const photos = await Photo.of(ctx).findAll({
+    where,
+    lock: 'KEY SHARE',
+    raw: true,
+  });
+
+  if (photos.length < path.length) {
     throw refused(
       'unknown_photo',
       t("That photo wasn't uploaded. Add it again."),
     );
+  }
+
+  if (photos.some(({ attached }) => !attached)) {
+    await Photo.of(ctx).update({ attached: true }, { where });
   }
 }

@@ -1,39 +1,66 @@
+import { subDays } from 'date-fns/subDays';
+import { Op } from 'sequelize';
+
 import { Photo } from './models.js';
 import { thumbnailOf } from './photos.js';
 
-/** Every record that can show a photo. One upload may be on several. */
-const USES = `
-  SELECT id FROM companies WHERE id = $companyId AND logo_path = $path
-  UNION ALL SELECT id FROM campaigns
-    WHERE company_id = $companyId AND design ->> 'photoPath' = $path
-  UNION ALL SELECT id FROM customers
-    WHERE company_id = $companyId AND placement_photo_path = $path
-  UNION ALL SELECT id FROM jobs
-    WHERE company_id = $companyId AND $path = ANY(photo_paths)
-  UNION ALL SELECT id FROM notices
-    WHERE company_id = $companyId AND $path = ANY(photo_paths)
-  UNION ALL SELECT id FROM messages
-    WHERE company_id = $companyId AND photo_path = $path
-  LIMIT 1`;
+/** Far longer than a phone stays offline between an upload and its stop. */
+const UNATTACHED_DAYS = 90;
+const BATCH = 500;
 
-/** Deletes photos for good. Files don't roll back, so call it from a job. */
-export async function removePhotos(ctx, paths) {
-  for (const photo of await Photo.of(ctx).findAll({ where: { path: paths } })) {
-    await ctx.files.remove(photo.path);
-    await ctx.files.remove(thumbnailOf(photo.path));
-    await photo.destroy();
+/** Every record that can show a photo. One upload may be on several. */
+const IN_USE = `
+  SELECT DISTINCT path FROM unnest($paths::text[]) AS path JOIN (
+    SELECT id AS company_id, logo_path AS path FROM companies
+    UNION ALL SELECT company_id, design ->> 'photoPath' FROM campaigns
+    UNION ALL SELECT company_id, placement_photo_path FROM customers
+    UNION ALL SELECT company_id, unnest(photo_paths) FROM jobs
+    UNION ALL SELECT company_id, unnest(photo_paths) FROM notices
+    UNION ALL SELECT company_id, photo_path FROM messages
+  ) AS uses USING (path)
+  WHERE company_id = $companyId`;
+
+const pathsOf = (photos) => photos.map(({ path }) => path);
+
+export async function removeFiles(ctx, { paths }) {
+  for (const path of paths) {
+    await ctx.files.remove(path);
+    await ctx.files.remove(thumbnailOf(path));
   }
 }
 
-/** The same for all that someone uploaded, in use or not. */
-export async function removeUploadsOf(ctx, uploaderId) {
-  const photos = await Photo.of(ctx).findAll({ where: { uploaderId } });
+/** Files don't roll back, so they go once their records have. */
+const removeWhere = (ctx, where) =>
+  ctx.transaction(async () => {
+    const paths = pathsOf(await Photo.of(ctx).findAll({ where }));
 
-  await removePhotos(
-    ctx,
-    photos.map(({ path }) => path),
-  );
-}
+    if (paths.length === 0) return;
+
+    await Photo.of(ctx).destroy({ where: { path: paths } });
+    await ctx.enqueue('remove-photo-files', { paths });
+  });
+
+/** Deletes photos for good, in use or not. */
+export const removePhotos = (ctx, paths) => removeWhere(ctx, { path: paths });
+
+/** The same for all that someone uploaded. */
+export const removeUploadsOf = (ctx, uploaderId) =>
+  removeWhere(ctx, { uploaderId });
+
+/** The lock waits for anyone who is attaching one, so that their use is seen. */
+const removeUnused = (ctx, where) =>
+  ctx.transaction(async () => {
+    const paths = pathsOf(
+      await Photo.of(ctx).findAll({ where, limit: BATCH, lock: 'UPDATE' }),
+    );
+    const used = pathsOf(await ctx.sql(IN_USE, { paths }));
+
+    await Photo.of(ctx).update({ attached: true }, { where: { path: used } });
+    await removePhotos(
+      ctx,
+      paths.filter((path) => !used.includes(path)),
+    );
+  });
 
 /** Deletes a photo once this has committed, unless a record still shows it. */
 export const releasePhoto = (ctx, path) =>
@@ -44,8 +71,14 @@ export async function releaseReplacedPhoto(ctx, oldPath, newPath) {
   if (oldPath && oldPath !== newPath) await releasePhoto(ctx, oldPath);
 }
 
-export async function removeUnusedPhoto(ctx, { path }) {
-  const uses = await ctx.sql(USES, { path });
+export const removeUnusedPhoto = (ctx, { path }) => removeUnused(ctx, { path });
 
-  if (uses.length === 0) await removePhotos(ctx, [path]);
+/** Sweep: removes old uploads that were never put on any record. */
+export async function removeAbandonedPhotos(ctx) {
+  const where = {
+    attached: false,
+    createdAt: { [Op.lt]: subDays(ctx.now(), UNATTACHED_DAYS) },
+  };
+
+  if (await Photo.of(ctx).findOne({ where })) await removeUnused(ctx, where);
 }
