@@ -6,7 +6,7 @@ import { createServer } from './create-server.js';
 import { connectDatabase } from './platform/database/connect.js';
 import { serveAppLinks } from './platform/http/app-links.js';
 import { isWebAppBuilt, serveWebApp } from './platform/http/web-app.js';
-import { createLog } from './platform/log.js';
+import { createConsole, createLog } from './platform/log.js';
 import { checkBilling } from './ports/billing.js';
 import { createFolderStorage } from './ports/files.js';
 import { createNotifier } from './ports/notifier.js';
@@ -59,6 +59,8 @@ async function start() {
   const env = readEnvironment(process.env);
   const log = createLog(env.LOG_LEVEL);
   const appUrl = new URL(env.APP_URL).origin;
+
+  globalThis.console = createConsole(log);
 
   // Node's own report prints every property, a query's values among them.
   process.on('uncaughtException', (error) => {

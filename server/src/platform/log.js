@@ -1,3 +1,6 @@
+import { Console } from 'node:console';
+import { Writable } from 'node:stream';
+
 import pino from 'pino';
 
 // What an error's own words may quote.
@@ -25,3 +28,19 @@ const describeError = (error) => ({
 
 export const createLog = (level, destination) =>
   pino({ level, serializers: { error: describeError } }, destination);
+
+/**
+ * A console that writes to the log. Sequelize reports a failed commit or
+ * rollback with `console.warn`, whatever its `logging` option says.
+ */
+export function createConsole(log) {
+  const streamTo = (level) =>
+    new Writable({
+      write(text, _encoding, done) {
+        log[level](scrub(text).trimEnd());
+        done();
+      },
+    });
+
+  return new Console({ stdout: streamTo('info'), stderr: streamTo('warn') });
+}

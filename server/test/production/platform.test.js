@@ -1,6 +1,6 @@
 import { connectDatabase } from '@curbloop/server/platform/database/connect';
 import { toRefusal } from '@curbloop/server/platform/http/error-answers';
-import { createLog } from '@curbloop/server/platform/log';
+import { createConsole, createLog } from '@curbloop/server/platform/log';
 import { createSignals } from '@curbloop/server/platform/signals';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
@@ -18,7 +18,10 @@ it('gives up on a database that has gone silent, and uses it once it is back', a
 
   onTestFinished(() => signals.stop().then(database.close).then(link.close));
 
-  onTestFinished(() => vi.useRealTimers());
+  const warn = vi.fn();
+
+  onTestFinished(() => vi.useRealTimers().unstubAllGlobals());
+  vi.stubGlobal('console', createConsole({ warn }));
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
 
   await signals.start();
@@ -31,6 +34,7 @@ it('gives up on a database that has gone silent, and uses it once it is back', a
   });
 
   expect(await stuck.catch((error) => toRefusal(error, log).status)).toBe(503);
+  expect(warn).toHaveBeenCalledWith(expect.stringMatching(/^Rolling back/));
 
   link.restore();
 

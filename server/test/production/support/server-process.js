@@ -2,7 +2,7 @@
 import { createMovableClock } from '@curbloop/dev/stand-ins/clock';
 import { createServer } from '@curbloop/server/create-server';
 import { connectDatabase } from '@curbloop/server/platform/database/connect';
-import { createLog } from '@curbloop/server/platform/log';
+import { createConsole, createLog } from '@curbloop/server/platform/log';
 import { createFolderStorage } from '@curbloop/server/ports/files';
 import { createNotifier } from '@curbloop/server/ports/notifier';
 import { createSmtpMail } from '@curbloop/server/ports/smtp-mail';
@@ -25,6 +25,8 @@ function adapterFor(vendor, methods) {
   );
 }
 
+globalThis.console = createConsole(log);
+
 clock.set(env.NOW);
 
 const server = await createServer({
@@ -39,7 +41,7 @@ const server = await createServer({
   ]),
   notifier: createNotifier(
     createSmtpMail({ url: env.SMTP_URL, from: 'mail@example.com' }),
-    adapterFor('notifier', ['sendSms']),
+    { ...adapterFor('notifier', ['sendSms']), dropsRepeats: true },
   ),
   files: createFolderStorage(env.FILES_DIR),
   log,

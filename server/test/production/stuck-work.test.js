@@ -1,4 +1,5 @@
 import { createSweeper } from '@curbloop/server/platform/sweeps';
+import { createNotifier } from '@curbloop/server/ports/notifier';
 import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { stopSharedServer } from '../support/use-server.js';
@@ -29,4 +30,20 @@ it("sweeps the other companies while one's sweep is stuck", async () => {
   await vi.advanceTimersByTimeAsync(45_000);
 
   expect(swept).toEqual(['stuck', 'other', 'other']);
+});
+
+it('stops waiting for a text service that never answers', async () => {
+  const { sendSms } = createNotifier(
+    {},
+    { sendSms: () => new Promise(() => {}) },
+  );
+
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+
+  const failure = sendSms('customer', 'Hello', {}).catch((error) => error);
+
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(await failure).toMatchObject({ kind: 'unknown' });
 });
