@@ -1,19 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  addCustomer,
-  openCompany,
-  TUESDAYS,
-  uploadPhoto,
-} from '../support/company.js';
-import { hire, signInAs } from '../support/people.js';
+import { sendToCustomers } from '../../src/modules/notifications/index.js';
+import { Delivery } from '../../src/modules/notifications/models.js';
+import { addCustomer, openCompany, TUESDAYS } from '../support/company.js';
+import { hire } from '../support/people.js';
 import { useServer } from '../support/use-server.js';
-import { customersOf, runImport } from './support.js';
+import { ANN, customersOf, runImport } from './support.js';
 
 const server = useServer();
-
-const ANN =
-  'Name,Email,Phone,Street,ZIP,Notes\nAnn Lee,ann@example.com,4045550101,5 Oak St,30301,Old note';
 
 const home = (number) => `Person ${number},${number} Oak St,30301`;
 const homes = (count) =>
@@ -21,14 +15,6 @@ const homes = (count) =>
     'Name,Street,ZIP',
     ...Array.from({ length: count }, (_, index) => home(index + 1)),
   ].join('\n');
-
-async function cleanOn({ owner }, date) {
-  const [job] = (await owner.get('C/jobs', { date })).items;
-
-  await owner.post(`C/jobs/${job.id}/complete`, {
-    photoPaths: [await uploadPhoto(owner)],
-  });
-}
 
 describe('an import', () => {
   it('carries everything that the file has', async () => {
@@ -128,6 +114,28 @@ Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
     ]);
   });
 
+  it('sends a waiting text to the number that a file corrects', async () => {
+    const company = await openCompany(server);
+    const { owner } = company;
+
+    await runImport(company, ANN);
+
+    const [{ id }] = await customersOf(company);
+    const customer = await owner.patch(`C/customers/${id}`, {
+      smsConsent: true,
+    });
+    const ctx = await server.contextOf(owner);
+
+    server.notifier.isDown = true;
+    await sendToCustomers(ctx, [{ customer, channel: 'sms', text: 'Hello' }]);
+    await server.finishJobs();
+    await runImport(company, ANN.replace('0101', '0102'));
+
+    expect(
+      await Delivery.of(ctx).findAll({ where: { channel: 'sms' } }),
+    ).toMatchObject([{ recipient: '+14045550102' }]);
+  });
+
   it('says who is outside every zone, and schedules them once it is added', async () => {
     const company = await openCompany(server);
     const file = ANN.replace('30301', '30305');
@@ -187,141 +195,6 @@ Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
     expect(await customersOf(company)).toMatchObject([
       { smsConsent: false },
       { smsConsent: true },
-    ]);
-  });
-});
-
-describe('going live', () => {
-  const OWING =
-    'Name,Email,Address,Balance\nAnn,ann@example.com,5 Oak St 30301,40';
-
-  const issued = async ({ owner }) =>
-    (await owner.get('C/invoices')).items
-      .filter(({ status }) => status !== 'draft')
-      .map(({ amountCents }) => amountCents)
-      .sort();
-
-  it('is when reminders and billing start, and can be put off', async () => {
-    const company = await openCompany(server, {
-      plan: { billingMode: 'monthly' },
-    });
-    const { id } = await runImport(company, OWING, {
-      goLiveDate: '2027-01-10',
-    });
-
-    await company.owner.patch(`C/customer-imports/${id}`, {
-      goLiveDate: '2027-02-01',
-    });
-    await server.travelTo('2027-01-11 15:30');
-    await server.travelTo('2027-01-31 12:00');
-
-    expect(await server.emailsTo('ann@example.com')).toEqual([]);
-    expect(await issued(company)).toEqual([]);
-    expect((await company.owner.get('C/onboarding')).items).toEqual([]);
-
-    await server.travelTo('2027-02-01 15:30');
-
-    expect(await issued(company)).toEqual([4000]);
-    expect(await server.emailsTo('ann@example.com')).toHaveLength(2);
-
-    await server.travelTo('2027-02-12 12:00');
-
-    expect(await issued(company)).toEqual([1500, 4000]);
-  });
-
-  it('holds the invoices of earlier visits until the owner decides', async () => {
-    const company = await openCompany(server);
-    const { owner } = company;
-
-    await runImport(company, ANN, { goLiveDate: '2027-02-01' });
-    await cleanOn(company, '2027-01-12');
-
-    expect(await server.emailsTo('ann@example.com')).toEqual([]);
-    expect(await owner.get('C/early-visits')).toMatchObject({
-      count: 1,
-      totalCents: 1500,
-    });
-
-    await owner.post('C/early-visits/discard');
-    await cleanOn(company, '2027-01-19');
-    await Promise.all([1, 2].map(() => owner.post('C/early-visits/bill')));
-    await cleanOn(company, '2027-01-26');
-    await cleanOn(company, '2027-02-02');
-
-    const { items } = await owner.get('C/invoices');
-
-    expect(
-      items.map((each) => [each.serviceDate, each.status, each.number]).sort(),
-    ).toEqual([
-      ['2027-01-12', 'void', null],
-      ['2027-01-19', 'open', 1],
-      ['2027-01-26', 'draft', null],
-      ['2027-02-02', 'open', 2],
-    ]);
-  });
-
-  it('holds no visit where no date was named, or the owner says not to', async () => {
-    const company = await openCompany(server);
-
-    await runImport(company, ANN);
-    await cleanOn(company, '2027-01-12');
-    await company.owner.patch('C/early-visits', { isHeld: false });
-    await runImport(company, ANN, { goLiveDate: '2027-02-01' });
-    await cleanOn(company, '2027-01-19');
-
-    expect(await issued(company)).toEqual([1500, 1500]);
-  });
-});
-
-describe('undoing an import', () => {
-  it('removes its customers and visits, and restores what it changed', async () => {
-    const company = await openCompany(server);
-    const ann = await addCustomer(company, {
-      name: 'Ann Lee',
-      address: '5 Oak St 30301',
-    });
-    const { id } = await runImport(
-      company,
-      `${ANN.replace('Notes', 'Notes,Balance')}\nBo,,,6 Oak St,30301,,-5\nCy,,,7 Oak St,30301,,9`,
-    );
-
-    await company.owner.delete(`C/customer-imports/${id}`);
-
-    expect(await customersOf(company)).toMatchObject([
-      { id: ann.id, phone: null, notes: '' },
-    ]);
-    expect(
-      (await company.owner.get('C/jobs', { date: '2027-01-12' })).items,
-    ).toHaveLength(1);
-    expect((await company.owner.get('C/invoices')).items).toEqual([]);
-  });
-
-  it.each([
-    [
-      'an edit',
-      (owner, { id }) =>
-        owner.patch(`C/customers/${id}`, { phone: '4045550109' }),
-    ],
-    [
-      'a new note',
-      (owner, { id }) =>
-        owner.patch(`C/customers/${id}`, { notes: 'Typed here' }),
-    ],
-    ['a sign-in', (_, customer) => signInAs(server, customer)],
-    ['a visit', (owner) => cleanOn({ owner }, '2027-01-12')],
-  ])('is refused after %s', async (_, act) => {
-    const company = await openCompany(server);
-    const { id } = await runImport(company, ANN);
-
-    await act(company.owner, (await customersOf(company))[0]);
-
-    const { status, body } = await company.owner.try.delete(
-      `C/customer-imports/${id}`,
-    );
-
-    expect([status, body.message]).toEqual([
-      409,
-      expect.stringContaining('Ann Lee'),
     ]);
   });
 });

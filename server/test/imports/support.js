@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { fileForm } from '../support/client.js';
+import { uploadPhoto } from '../support/company.js';
 
 /** Sends a file with the company's plan as the default: `{status, body}`. */
 export const tryImport = ({ owner, plan }, contents, fields) =>
@@ -59,4 +60,15 @@ export function workbook(rows) {
       Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]),
     ),
   );
+}
+
+export const ANN =
+  'Name,Email,Phone,Street,ZIP,Notes\nAnn Lee,ann@example.com,4045550101,5 Oak St,30301,Old note';
+
+export async function cleanOn({ owner }, date) {
+  const [job] = (await owner.get('C/jobs', { date })).items;
+
+  await owner.post(`C/jobs/${job.id}/complete`, {
+    photoPaths: [await uploadPhoto(owner)],
+  });
 }

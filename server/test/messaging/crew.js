@@ -69,3 +69,12 @@ export async function addCorrespondent(server, company, details) {
 
   return { customer, thread, casey: await signInAs(server, customer) };
 }
+
+export async function openInbox(server, details) {
+  const company = await openCompany(server);
+
+  return { ...company, ...(await addCorrespondent(server, company, details)) };
+}
+
+export const lastIn = async (client, thread) =>
+  (await messagesOf(client, thread)).at(-1);

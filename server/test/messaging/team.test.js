@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, it } from 'vitest';
 
 import { uploadPhoto } from '../support/company.js';
@@ -7,13 +5,10 @@ import { hire, signInAs } from '../support/people.js';
 import { connectSocket, nextEvent } from '../support/sockets.js';
 import { useServer } from '../support/use-server.js';
 import {
-  alertsOf,
   messagesOf,
   openCrew,
   say,
   search,
-  startShift,
-  textsOf,
   threadNamed,
   threadsOf,
 } from './crew.js';
@@ -120,177 +115,6 @@ it('lets a group be renamed, joined and left', async () => {
   ]);
 });
 
-it('takes a message once, however and whenever it is sent again', async () => {
-  const { dee, rafa, everyone } = await openCrew(server);
-  const message = { id: randomUUID(), text: 'On my way' };
-
-  const answers = await Promise.all(
-    Array.from({ length: 5 }, () => say(dee, everyone, message)),
-  );
-  const taken = await rafa.try.post(
-    `C/threads/${everyone.id}/messages`,
-    message,
-  );
-
-  expect(answers.map(({ seq }) => seq)).toEqual([1, 1, 1, 1, 1]);
-  expect(taken.status).toBe(409);
-  expect(textsOf(await messagesOf(rafa, everyone))).toEqual(['On my way']);
-});
-
-it('fills a gap with what was sent, edited, deleted and reacted to', async () => {
-  const { sam, dee, everyone } = await openCrew(server);
-
-  const typo = await say(sam, everyone, 'Start at 7');
-  const mistake = await say(sam, everyone, 'Wrong chat');
-  const reply = await say(dee, everyone, {
-    text: 'Eh?',
-    replyToId: mistake.id,
-  });
-  const joke = await say(dee, everyone, 'Bin there');
-
-  await say(dee, everyone, 'Untouched');
-
-  const { revision } = await dee.get(`C/threads/${everyone.id}/messages`);
-
-  await server.travelTo('2027-01-08 10:02');
-  await say(sam, everyone, 'Are you there?');
-  await sam.patch(`C/messages/${typo.id}`, { text: 'Start at 8' });
-  await sam.delete(`C/messages/${mistake.id}`);
-  await sam.put(`C/messages/${joke.id}/reaction`, {
-    reaction: 'laugh',
-    on: true,
-  });
-  await server.travelTo('2027-01-08 10:20');
-
-  const missed = await messagesOf(await signInAs(server, dee), everyone, {
-    afterRevision: revision,
-  });
-
-  expect(missed).toMatchObject([
-    { seq: 6, text: 'Are you there?' },
-    { id: typo.id, text: 'Start at 8', editedAt: expect.any(String) },
-    { id: reply.id, replyTo: { text: '', deletedAt: expect.any(String) } },
-    { id: mistake.id, text: '', deletedAt: expect.any(String) },
-    { id: joke.id, reactions: { laugh: [sam.userId] } },
-  ]);
-});
-
-it('lets people change only their own words, and leaves none behind', async () => {
-  const { owner, dee, rafa, everyone } = await openCrew(server);
-  const { id } = await say(dee, everyone, '@Rafa you are slow');
-  const path = `C/messages/${id}`;
-
-  await rafa.put(`${path}/pin`, { on: true });
-
-  expect(await messagesOf(rafa, everyone, { pinned: true })).toHaveLength(1);
-  expect(await alertsOf(server, rafa)).toHaveLength(1);
-  expect((await rafa.try.delete(path)).status).toBe(403);
-  expect((await owner.try.patch(path, { text: 'Nice' })).status).toBe(403);
-
-  await owner.delete(path);
-
-  expect(await messagesOf(rafa, everyone, { pinned: true })).toEqual([]);
-  expect(await alertsOf(server, rafa)).toEqual([]);
-  expect(await search(rafa, 'slow')).toEqual([]);
-  expect((await rafa.get('C/threads/unread')).messages).toBe(0);
-});
-
-it('agrees on what is unread across devices, and shows who has read', async () => {
-  const { sam, dee, everyone } = await openCrew(server);
-  const tablet = await signInAs(server, dee);
-  const path = `C/threads/${everyone.id}`;
-
-  for (const text of ['One', 'Two', 'Three, @dee'])
-    await say(sam, everyone, text);
-
-  expect(await tablet.get(path)).toMatchObject({
-    unreadCount: 3,
-    mentionCount: 1,
-    lastMessage: { text: 'Three, @dee', senderName: 'Sam Okafor' },
-  });
-
-  await dee.post(`${path}/read`, { seq: 1 });
-
-  expect((await tablet.get('C/threads/unread')).messages).toBe(2);
-
-  await dee.put(`${path}/mute`, { on: true });
-
-  expect((await tablet.get('C/threads/unread')).messages).toBe(1);
-
-  await dee.post(`${path}/read`, { seq: 999 });
-  await tablet.post(`${path}/read`, { seq: 2 });
-
-  expect((await tablet.get('C/threads/unread')).messages).toBe(0);
-  expect((await sam.get(path)).reads[dee.userId]).toBe(3);
-  expect(await alertsOf(server, dee)).toEqual([]);
-});
-
-it('alerts someone off shift only by mention, direct message or announcement', async () => {
-  const { sam, dee, rafa, everyone } = await openCrew(server);
-  const titlesFor = async (client) =>
-    (await alertsOf(server, client)).map(({ title }) => title).sort();
-
-  await startShift(server, dee);
-  await say(sam, everyone, 'Donuts at the depot');
-
-  expect(await titlesFor(dee)).toEqual(['Sam Okafor in Everyone']);
-  expect(await titlesFor(rafa)).toEqual([]);
-
-  const direct = await sam.post('C/threads/direct', {
-    memberId: rafa.memberId,
-  });
-
-  await say(sam, everyone, 'Saved you one, @rafa nunez');
-  await say(sam, direct, 'Can you work Monday?');
-  await say(sam, everyone, { kind: 'announcement', text: 'Start at 9:30' });
-
-  expect(await titlesFor(rafa)).toEqual([
-    'Announcement from Sam Okafor',
-    'Sam Okafor',
-    'Sam Okafor mentioned you',
-  ]);
-});
-
-it('rings once for a burst of chatter, and loses no mention inside it', async () => {
-  const { sam, dee, everyone } = await openCrew(server);
-  const texts = ['One', 'Two', `Call me, @${dee.name}`, 'Four', 'Five', 'Six'];
-
-  await startShift(server, dee);
-  await Promise.all(texts.map((text) => say(sam, everyone, text)));
-
-  const alerts = await alertsOf(server, dee);
-
-  expect(alerts.map(({ kind }) => kind).sort()).toEqual(['mention', 'message']);
-
-  await say(sam, everyone, 'Seven');
-
-  expect(await alertsOf(server, dee)).toContainEqual(
-    expect.objectContaining({ kind: 'message', body: 'Seven' }),
-  );
-});
-
-it('keeps an announcement waiting until each person acknowledges it', async () => {
-  const { owner, sam, dee, rafa, everyone } = await openCrew(server);
-  const announcement = { kind: 'announcement', text: 'Freeze until 9' };
-  const { id } = await say(owner, everyone, announcement);
-
-  await dee.post(`C/messages/${id}/acknowledge`);
-  await dee.post(`C/messages/${id}/acknowledge`);
-  await sam.post(`C/messages/${id}/acknowledge`);
-  await rafa.post(`C/threads/${everyone.id}/read`, { seq: 1 });
-
-  expect((await dee.get('C/announcements')).items).toEqual([]);
-  expect((await rafa.get('C/announcements')).items).toMatchObject([{ id }]);
-  expect(await owner.post(`C/messages/${id}/remind`)).toMatchObject({
-    acknowledgedIds: [dee.userId, sam.userId],
-    awaitingIds: [rafa.userId],
-  });
-  expect(await alertsOf(server, rafa)).toMatchObject([
-    { body: 'Freeze until 9' },
-  ]);
-  await expect(say(dee, everyone, announcement)).rejects.toThrow('403');
-});
-
 it("closes a removed member's socket, and keeps their messages", async () => {
   const { owner, dee, everyone } = await openCrew(server);
   const closed = nextEvent(await connectSocket(server, dee), 'disconnect');
@@ -308,18 +132,4 @@ it("closes a removed member's socket, and keeps their messages", async () => {
   expect(goodbye.senderName).toBe('Dee Walker');
   expect(announcement.awaitingIds).not.toContain(dee.userId);
   await expect(say(owner, direct, 'Hello?')).rejects.toThrow('left the team');
-});
-
-it('finds words by their beginnings, whatever their case, accents or order', async () => {
-  const { dee, everyone } = await openCrew(server);
-  const text = "Café on O'Neil St has 100% full bins";
-
-  await say(dee, everyone, text);
-  await say(dee, everyone, 'Cabins are locked');
-
-  for (const typed of ['CAFE', 'oneil caf', 'bin', '100%']) {
-    expect(await search(dee, typed), typed).toEqual([text]);
-  }
-
-  expect(await search(dee, '%')).toEqual([]);
 });
