@@ -163,7 +163,7 @@ test('a refused item is listed, to try again or discard, and the rest go on', as
   await screen.findByText('Stop b needs a photo');
 
   server.use({ [COMPLETE]: () => ({}) });
-  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
   await waitFor(() => expect(queued()).toHaveLength(1));
 
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));

@@ -17,6 +17,7 @@ export function Card({
   icon,
   tone,
   action,
+  aside,
   footer,
   onPress,
   label,
@@ -34,7 +35,7 @@ export function Card({
   const floatsAction = Boolean(onPress && action);
   const bodyStyle = [styles.body, { gap: space[gap] }, padded && styles.padded];
 
-  const aside = !!action && !floatsAction && (
+  const placedAction = !!action && !floatsAction && (
     <Row gap="xs" style={styles.action}>
       {action}
     </Row>
@@ -56,7 +57,7 @@ export function Card({
             hint={subtitle}
             variant="heading"
             level={onPress ? undefined : 2}
-            aside={aside}
+            aside={aside ?? placedAction}
           />
         </Row>
       )}
