@@ -10,7 +10,7 @@ import { useSupport, useTickets } from '../../hooks/help';
 import { useDisclosure } from '../../hooks/ui';
 import { TicketSheet } from './TicketSheet';
 
-function Contacts({ support: { takesTickets, note } }) {
+function Contacts({ takesTickets, note }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMe();
@@ -42,7 +42,7 @@ function Contacts({ support: { takesTickets, note } }) {
         )}
       </Menu>
 
-      {!takesTickets && (
+      {takesTickets === false && (
         <Banner
           tone="muted"
           title={t("Support tickets aren't set up here")}
@@ -74,7 +74,6 @@ function Tickets() {
             key={ticket.id}
             title={ticket.subject}
             hint={format.dateTime(ticket.activeAt)}
-            lines={2}
             trailing={<TicketStatus ticket={ticket} />}
             onPress={() => navigation.navigate('Ticket', { id: ticket.id })}
           />
@@ -91,13 +90,12 @@ export function Support() {
   const support = useSupport();
 
   return (
-    <QueryState query={support} compact>
-      {(data) => (
-        <Stack>
-          <Contacts support={data} />
-          <Tickets />
-        </Stack>
-      )}
-    </QueryState>
+    <Stack>
+      <Contacts {...support.data} />
+
+      <QueryState query={support} compact>
+        <Tickets />
+      </QueryState>
+    </Stack>
   );
 }

@@ -12,7 +12,7 @@ import { measureText, withSender } from '@curbloop/domain/notices/texts';
 import { isOffice } from '@curbloop/domain/roles';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Attachments, MessageInput } from '../../components/messages';
 import { PhotoCapture, usePhotoSource } from '../../components/photos';
@@ -126,12 +126,13 @@ export function Composer({ ref, thread, people, usualMode, onSent }) {
         >
           <Row gap="sm">
             {suggestions.map((person) => (
-              <Chip
-                key={person.id}
-                icon="at"
-                label={person.name}
-                onPress={() => mention(person)}
-              />
+              <View key={person.id} style={styles.suggestion}>
+                <Chip
+                  icon="at"
+                  label={person.name}
+                  onPress={() => mention(person)}
+                />
+              </View>
             ))}
           </Row>
         </ScrollView>
@@ -197,5 +198,6 @@ export function Composer({ ref, thread, people, usualMode, onSent }) {
 }
 
 const styles = StyleSheet.create({
+  suggestion: { maxWidth: 200 },
   tools: { marginLeft: -8, marginRight: -6 },
 });

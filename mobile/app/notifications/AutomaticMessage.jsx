@@ -8,11 +8,11 @@ import {
   Banner,
   Button,
   Card,
+  Chips,
   EmptyState,
   QueryState,
   Row,
   Screen,
-  Chips,
   SwitchField,
 } from '../../components/ui';
 import { useMe } from '../../hooks/data';
@@ -23,7 +23,12 @@ import {
   useRestoreMessage,
   useRewordMessage,
 } from '../../hooks/notifications';
-import { useConfirm, useLayout, useZodForm } from '../../hooks/ui';
+import {
+  useAgreesToDiscard,
+  useConfirm,
+  useLayout,
+  useZodForm,
+} from '../../hooks/ui';
 import { LANGUAGE_OPTIONS } from '../../localization';
 
 // As long as a sign-in link, which is the longest that a text ends with.
@@ -40,6 +45,7 @@ function Editor({ message }) {
   const { company, services, appUrl } = useMe();
   const { isWide } = useLayout();
   const confirm = useConfirm();
+  const agreesToDiscard = useAgreesToDiscard();
   const onOff = useMessageSwitch(message);
   const reword = useRewordMessage();
   const restore = useRestoreMessage();
@@ -61,16 +67,7 @@ function Editor({ message }) {
   );
 
   async function switchLanguage(next) {
-    const mayLeave =
-      !form.isDirty ||
-      (await confirm({
-        title: t('Discard your changes?'),
-        confirmLabel: t('Discard'),
-        cancelLabel: t('Keep editing'),
-        danger: true,
-      }));
-
-    if (!mayLeave) return;
+    if (form.isDirty && !(await agreesToDiscard())) return;
 
     setLanguage(next);
     form.reset(wordingIn(message, next));

@@ -38,11 +38,7 @@ function MessageRow({ message, onPress }) {
         </Row>
       }
     >
-      {isEdited && (
-        <Row>
-          <Pill label={t('Your wording')} tone="info" />
-        </Row>
-      )}
+      {isEdited && <Pill label={t('Your wording')} tone="info" />}
     </ListRow>
   );
 }

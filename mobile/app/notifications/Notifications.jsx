@@ -53,11 +53,14 @@ export function Notifications() {
       actions={count > 0 && <MarkAllRead />}
       scroll={false}
     >
-      <PermissionBanner {...permission} />
-
       <PagedList
         label={t('Notifications')}
         query={notifications}
+        header={
+          ['askable', 'blocked'].includes(permission.state) && (
+            <PermissionBanner {...permission} />
+          )
+        }
         renderItem={({ item }) => (
           <NotificationRow
             notification={item}

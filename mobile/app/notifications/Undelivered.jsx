@@ -4,12 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/lists';
+import { HeaderButton } from '../../components/navigation';
 import {
   Banner,
   Button,
+  Card,
   EmptyState,
-  IconButton,
   ListRow,
+  Row,
   Screen,
   Text,
 } from '../../components/ui';
@@ -53,40 +55,46 @@ function FailedRow({ delivery }) {
   const { id, customerId, name, channel, recipient } = delivery;
   const address = recipient && format.phone(recipient);
 
+  const buttons = (
+    <Row gap="sm" wrap>
+      <Button
+        size="small"
+        variant="tinted"
+        icon="refresh"
+        label={t('Send again')}
+        loading={retry.isPending}
+        onPress={() => retry.mutate(id)}
+      />
+      <Button
+        size="small"
+        variant="quiet"
+        label={t('Dismiss')}
+        loading={dismiss.isPending}
+        onPress={() => dismiss.mutate([id])}
+      />
+    </Row>
+  );
+
   return (
-    <ListRow
-      card
-      title={name ?? address}
-      hint={name && address}
-      onPress={
-        customerId &&
-        (() => navigation.navigate('Customer', { id: customerId }))
-      }
-      action={
-        <>
-          <IconButton
-            variant="tinted"
-            icon="refresh"
-            label={t('Send again')}
-            onPress={() => retry.mutate(id)}
-          />
-          <IconButton
-            icon="close"
-            label={t('Dismiss')}
-            onPress={() => dismiss.mutate([id])}
-          />
-        </>
-      }
-    >
-      <Text tone="error">{t(DELIVERY_REASONS[delivery.reason])}</Text>
-      <Text variant="caption" tone="muted" numberOfLines={2}>
-        {dotted(
-          channel === 'sms' ? t('Text message') : t('Email'),
-          format.dateTime(delivery.createdAt),
-          delivery.summary,
-        )}
-      </Text>
-    </ListRow>
+    <Card padded={false} gap="none" footer={buttons}>
+      <ListRow
+        title={name ?? address}
+        hint={name && address}
+        onPress={
+          customerId &&
+          (() => navigation.navigate('Customer', { id: customerId }))
+        }
+      >
+        <Text tone="error">{t(DELIVERY_REASONS[delivery.reason])}</Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {dotted(
+            channel === 'sms' ? t('Text message') : t('Email'),
+            format.dateTime(delivery.createdAt),
+            delivery.summary,
+          )}
+        </Text>
+      </ListRow>
+    </Card>
   );
 }
 
@@ -95,6 +103,7 @@ export function Undelivered() {
   const confirm = useConfirm();
   const failed = useFailedDeliveries();
   const dismiss = useDismissDeliveries();
+  const heldUp = failed.data?.pages[0].heldUp ?? [];
 
   async function dismissAll() {
     const agreed = await confirm({
@@ -111,12 +120,14 @@ export function Undelivered() {
   return (
     <Screen
       title={t('Undelivered messages')}
-      subtitle={t('Correct the address, then send again')}
+      subtitle={
+        failed.items.length > 0 && t('Check the address, then send again')
+      }
       actions={
         failed.items.length > 1 && (
-          <Button
+          <HeaderButton
             variant="onHeader"
-            size="small"
+            icon="playlist-remove"
             label={t('Clear')}
             onPress={dismissAll}
           />
@@ -124,14 +135,16 @@ export function Undelivered() {
       }
       scroll={false}
     >
-      {failed.data?.pages[0].heldUp.map((held) => (
-        <HeldUp key={`${held.channel} ${held.reason}`} {...held} />
-      ))}
-
       <PagedList
         label={t('Undelivered messages')}
         query={failed}
-        renderItem={({ item }) => <FailedRow delivery={item} />}
+        header={
+          heldUp.length > 0 &&
+          heldUp.map((held) => (
+            <HeldUp key={`${held.channel} ${held.reason}`} {...held} />
+          ))
+        }
+        renderItem={({ item }) => <FailedRow key={item.id} delivery={item} />}
         empty={
           <EmptyState
             icon="email-check-outline"

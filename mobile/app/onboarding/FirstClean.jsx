@@ -65,7 +65,7 @@ function Review({ checklist }) {
   return (
     <>
       <Card gap="lg">
-        <PhotoGrid photos={photos} minWidth={130} maxColumns={2} />
+        <PhotoGrid photos={photos} minWidth={110} maxColumns={2} />
 
         <Text variant="heading" level={2} align="center" aria-live="polite">
           {rating ? t('Thanks for telling us') : t('How did we do?')}
@@ -97,7 +97,10 @@ export function FirstClean() {
   const date = query.data?.firstClean?.date;
 
   return (
-    <Screen title={t('Your first clean')} subtitle={date && format.date(date)}>
+    <Screen
+      title={t('Your first clean')}
+      subtitle={date && format.dateLabel(date)}
+    >
       <QueryState query={query}>
         {(checklist) =>
           checklist.firstClean ? (

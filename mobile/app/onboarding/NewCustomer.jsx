@@ -6,6 +6,7 @@ import {
   Grid,
   IconButton,
   QueryState,
+  Row,
   Screen,
 } from '../../components/ui';
 import { useChecklist } from '../../hooks/onboarding';
@@ -13,22 +14,24 @@ import { useLayout } from '../../hooks/ui';
 import { ChecklistCard } from './ChecklistCard';
 import { useFollowUp } from './useFollowUp';
 
-/** On a phone, four make a square, and three share a row without their icons. */
+/** Four make a square, and three share a row: on a phone, without their icons. */
 function FollowUpButtons({ actions }) {
   const { isWide } = useLayout();
-  const columns = !isWide && actions.length > 3 ? 2 : actions.length;
+  const columns = actions.length > 3 ? 2 : actions.length;
   const hasRoom = isWide || columns < 3;
 
   return (
     <Grid columns={columns} gap="sm">
       {actions.map(({ icon, ...action }) => (
-        <Button
-          key={action.label}
-          variant="outline"
-          size="small"
-          icon={hasRoom ? icon : undefined}
-          {...action}
-        />
+        <Row key={action.label}>
+          <Button
+            flex
+            variant="outline"
+            size="small"
+            icon={hasRoom ? icon : undefined}
+            {...action}
+          />
+        </Row>
       ))}
     </Grid>
   );

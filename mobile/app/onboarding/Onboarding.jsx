@@ -161,6 +161,7 @@ export function Onboarding({ route, navigation }) {
 
       <SplitView
         listWidth={460}
+        isEmpty={!queue.isPending && queue.items.length === 0}
         list={
           <PagedList
             label={t('New customers')}

@@ -15,13 +15,13 @@ const STEPS = {
     title: msg('Add a zone'),
     hint: msg('The ZIP codes you serve, and on which day'),
     icon: 'map-outline',
-    path: '/plans',
+    path: '/plans?add=zone',
   },
   depot: {
     title: msg('Set your depot'),
     hint: msg('Where routes start and end'),
     icon: 'warehouse',
-    path: '/plans',
+    path: '/plans?add=depot',
   },
   addressFile: {
     title: msg('Upload an address file'),

@@ -46,10 +46,11 @@ function Wizard({ checklist, card }) {
   const wizard = {
     subtitle:
       isNew && !cleanedOn && nextVisit
-        ? t('First clean: {{date}}', { date: format.date(nextVisit) })
+        ? t('First clean: {{date}}', { date: format.date(nextVisit, 'medium') })
         : company.name,
     names: steps.map((name) => t(STEPS[name].name)),
     current: steps.indexOf(step),
+    skipped: passed.map((name) => steps.indexOf(name)),
     next: () => setPassed([...passed, step]),
     back: passed.length > 0 ? () => setPassed(passed.slice(0, -1)) : undefined,
   };

@@ -37,7 +37,7 @@ export function WaiveSheet({ checklist: { customerId, name }, item, onClose }) {
       />
 
       {USUAL_REASONS[item] && (
-        <Row wrap gap="sm">
+        <Row wrap gap="xs">
           {USUAL_REASONS[item].map((reason) => (
             <Chip
               key={reason}

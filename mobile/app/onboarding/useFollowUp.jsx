@@ -71,7 +71,7 @@ function SnoozeSheet({ entry: { customerId, name }, onClose }) {
           <ListRow
             key={days}
             title={t(label)}
-            hint={format.date(addDays(today, days))}
+            hint={format.dateLabel(addDays(today, days))}
             onPress={() => snoozeUntil(addDays(today, days))}
           />
         ))}

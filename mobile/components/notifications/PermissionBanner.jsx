@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../ui';
 
+/** For a device whose alerts are `askable` or `blocked`. */
 export function PermissionBanner({ state, ask, openSettings }) {
   const { t } = useTranslation();
 
@@ -14,8 +15,6 @@ export function PermissionBanner({ state, ask, openSettings }) {
       />
     );
   }
-
-  if (state !== 'blocked') return null;
 
   return (
     <Banner

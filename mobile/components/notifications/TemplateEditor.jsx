@@ -32,7 +32,7 @@ function FieldChips({ fields, onInsert }) {
 
   return (
     <Field label={t('Insert a field')}>
-      <Row wrap gap="sm" style={{ rowGap: 0 }}>
+      <Row wrap gap="xs">
         {Object.entries({ ...fields, ...COMMON_FIELDS }).map(
           ([name, label]) => (
             <Chip

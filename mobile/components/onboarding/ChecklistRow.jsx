@@ -5,14 +5,15 @@ import { isSettled, ITEMS } from '@curbloop/domain/onboarding/checklist';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
-import { ActionMenu, Button, IconDisc, ListRow } from '../ui';
+import { useLayout } from '../../hooks/ui';
+import { ActionMenu, Button, IconDisc, ListRow, Row } from '../ui';
 import { ITEM_ICONS } from './looks';
 
 const STATE_HINTS = {
   done: msg('Done'),
   unneeded: msg('Not needed'),
   queued: msg('On its way'),
-  failed: msg('Failed: the address was refused'),
+  failed: msg('Not delivered. Check the address.'),
 };
 
 const OPEN_HINTS = {
@@ -29,11 +30,13 @@ function detailOf(item, checklist, { t, format }) {
   const { customer, firstVisitDate, cleanedOn, nextVisit, stage } = checklist;
 
   if (item === 'firstVisit' && (cleanedOn ?? nextVisit))
-    return format.date(cleanedOn ?? nextVisit);
-  if (item === 'firstClean' && cleanedOn) return format.date(cleanedOn);
+    return format.dateLabel(cleanedOn ?? nextVisit);
+  if (item === 'firstClean' && cleanedOn) return format.dateLabel(cleanedOn);
 
   if (item === 'firstClean' && stage === 'missed') {
-    return t('Missed on {{date}}', { date: format.date(firstVisitDate) });
+    return t('Missed on {{date}}', {
+      date: format.date(firstVisitDate, 'short'),
+    });
   }
 
   if (item !== 'placementNote') return null;
@@ -42,6 +45,12 @@ function detailOf(item, checklist, { t, format }) {
     customer.placement && t(PLACEMENTS[customer.placement].label),
     customer.placementNote,
   );
+}
+
+function iconOf(item, state) {
+  if (state === 'done') return 'check';
+
+  return isSettled(state) ? 'minus' : ITEM_ICONS[item];
 }
 
 function toneOf(item, { states, blockers }) {
@@ -56,6 +65,7 @@ function toneOf(item, { states, blockers }) {
 export function ChecklistRow({ item, checklist, onFix, onWaive, onUnwaive }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useLayout();
 
   const state = checklist.states[item];
   const label = t(ITEMS[item].label);
@@ -78,6 +88,16 @@ export function ChecklistRow({ item, checklist, onFix, onWaive, onUnwaive }) {
         onPress: onWaive,
       };
 
+  const fixButton = checklist.blockers.includes(item) && (
+    <Button
+      variant="tinted"
+      size="small"
+      label={t('Fix')}
+      aria-label={t('Fix: {{item}}', { item: label })}
+      onPress={onFix}
+    />
+  );
+
   return (
     <ListRow
       title={label}
@@ -85,13 +105,7 @@ export function ChecklistRow({ item, checklist, onFix, onWaive, onUnwaive }) {
       leading={
         <IconDisc
           size={32}
-          icon={
-            isSettled(state)
-              ? state === 'done'
-                ? 'check'
-                : 'minus'
-              : ITEM_ICONS[item]
-          }
+          icon={iconOf(item, state)}
           tone={toneOf(item, checklist)}
           solid={state === 'done'}
         />
@@ -99,15 +113,7 @@ export function ChecklistRow({ item, checklist, onFix, onWaive, onUnwaive }) {
       action={
         (waiver || !isSettled(state)) && (
           <>
-            {checklist.blockers.includes(item) && (
-              <Button
-                variant="tinted"
-                size="small"
-                label={t('Fix')}
-                aria-label={t('Fix: {{item}}', { item: label })}
-                onPress={onFix}
-              />
-            )}
+            {!isNarrow && fixButton}
             <ActionMenu
               label={t('More for {{item}}', { item: label })}
               title={label}
@@ -116,6 +122,8 @@ export function ChecklistRow({ item, checklist, onFix, onWaive, onUnwaive }) {
           </>
         )
       }
-    />
+    >
+      {isNarrow && fixButton && <Row>{fixButton}</Row>}
+    </ListRow>
   );
 }

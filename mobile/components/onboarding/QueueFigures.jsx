@@ -1,43 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
-import { useLayout } from '../../hooks/ui';
-import { Row, Stack, Text } from '../ui';
+import { HeaderFigures } from '../ui';
 
 export function QueueFigures({ summary = {} }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
-  const {
-    daysToFirstClean,
-    firstVisitsSucceeded,
-    firstVisitsDue,
-    averageRating,
-  } = summary;
+  const { firstVisitsSucceeded, firstVisitsDue } = summary;
 
-  const figures = [
-    [
-      t('Days to first clean'),
-      daysToFirstClean != null && format.number(daysToFirstClean, 1),
-    ],
-    [
-      t('First visits that succeed'),
-      firstVisitsDue &&
-        format.percent(firstVisitsSucceeded / firstVisitsDue, 0),
-    ],
-    [t('First clean rating'), averageRating && format.number(averageRating, 1)],
-  ];
+  const average = (value) => (value == null ? null : format.number(value, 1));
+  const successRate = firstVisitsDue
+    ? format.percent(firstVisitsSucceeded / firstVisitsDue, 0)
+    : null;
 
   return (
-    <Row align="start" gap={isWide ? 'xxxl' : 'md'}>
-      {figures.map(([label, value]) => (
-        <Stack key={label} gap="none" flex={!isWide}>
-          <Text variant="title">{value || '–'}</Text>
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
-        </Stack>
-      ))}
-    </Row>
+    <HeaderFigures
+      figures={[
+        {
+          label: t('Days to first clean'),
+          value: average(summary.daysToFirstClean),
+        },
+        { label: t('First visits that succeed'), value: successRate },
+        {
+          label: t('First clean rating'),
+          value: average(summary.averageRating),
+        },
+      ]}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { ITEMS } from '@curbloop/domain/onboarding/checklist';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
-import { makeStyles } from '../../hooks/ui';
+import { makeStyles, useLayout } from '../../hooks/ui';
 import { ActionMenu, Card, Checkbox, Chip, ListRow, Row, Text } from '../ui';
 import { ITEM_ICONS } from './looks';
 import { StagePill } from './StagePill';
@@ -14,6 +14,7 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const { isNarrow } = useLayout();
   const {
     name,
     streetLine,
@@ -36,6 +37,13 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
     stage !== 'complete' && note?.text,
   ].filter(Boolean);
 
+  const standing =
+    rating && stage === 'complete' ? (
+      <Stars value={rating} />
+    ) : (
+      <StagePill stage={stage} />
+    );
+
   return (
     <Card
       padded={false}
@@ -43,10 +51,10 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
       selected={picking ? picking.isPicked : isOpen}
     >
       <ListRow
-        lines={1}
+        lines={2}
         title={name}
         hint={dotted(
-          firstVisitDate && format.date(firstVisitDate, 'medium'),
+          firstVisitDate && format.dateLabel(firstVisitDate, 'medium'),
           streetLine,
         )}
         before={
@@ -58,13 +66,7 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
             />
           )
         }
-        trailing={
-          rating && stage === 'complete' ? (
-            <Stars value={rating} />
-          ) : (
-            <StagePill stage={stage} />
-          )
-        }
+        trailing={!isNarrow && standing}
         action={
           <ActionMenu
             label={t('Actions for {{name}}', { name })}
@@ -79,10 +81,11 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
             {dotted(...footnotes)}
           </Text>
         )}
+        {isNarrow && standing}
       </ListRow>
 
       {blockers.length > 0 && (
-        <Row wrap gap="sm" style={styles.blockers}>
+        <Row wrap gap="xs" style={styles.blockers}>
           {blockers.map((item) => (
             <Chip
               key={item}
@@ -99,7 +102,6 @@ export function QueueRow({ entry, isOpen, picking, actions, onOpen, onFix }) {
 
 const useStyles = makeStyles(({ space }) => ({
   blockers: {
-    rowGap: 0,
     marginTop: -space.xs,
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,

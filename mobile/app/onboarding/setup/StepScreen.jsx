@@ -5,7 +5,7 @@ import { Button, Row, Screen, WizardSteps } from '../../../components/ui';
 /** The frame of a step. `action` has the props of its main button. */
 export function StepScreen({ wizard, title, action, children }) {
   const { t } = useTranslation();
-  const { subtitle, names, current, next, back } = wizard;
+  const { subtitle, names, current, skipped, next, back } = wizard;
 
   return (
     <Screen
@@ -14,7 +14,9 @@ export function StepScreen({ wizard, title, action, children }) {
       subtitle={subtitle}
       onBack={back}
       header={
-        names.length > 1 && <WizardSteps steps={names} current={current} />
+        names.length > 1 && (
+          <WizardSteps steps={names} current={current} skipped={skipped} />
+        )
       }
       footer={
         <Row>
