@@ -68,6 +68,18 @@ test('a customer picks among four service days, and staff any day', async () => 
   expect(await home.dates()).toEqual(['01-14', '02-09', '03-09']);
 });
 
+test('a customer cannot pull a visit into their pause', async () => {
+  const home = await openHome(server, { plan: { billingMode: 'monthly' } });
+
+  await home.self.post(`${home.path}/pause`, { until: '2027-02-01' });
+
+  const job = await home.visitOn('02-09');
+  const { dates } = await home.self.get(`C/jobs/${job.id}/reschedule-options`);
+
+  expect(dates[0]).toBe('2027-02-02');
+  expect((await move(home.self, job, '01-19')).body.code).toBe('not_offered');
+});
+
 describe('moving onto a day that has a visit', () => {
   test('keeps the moved one, until it moves on', async () => {
     const home = await openHome(server);

@@ -10,7 +10,7 @@ import {
   Job,
   presentJob,
   presentSubscription,
-  subscriptionsOf,
+  subscriptionOf,
 } from '../schedule/index.js';
 
 const SKIP_SHOWN_DAYS = 7;
@@ -55,7 +55,7 @@ export async function describeHome(ctx, customer) {
   const next = await findNextVisit(ctx, customer);
   const last = await findVisit(ctx, customer, { status: 'done' }, 'DESC');
   const missed = await findMissedVisit(ctx, customer);
-  const subscription = (await subscriptionsOf(ctx, [id])).get(id);
+  const subscription = await subscriptionOf(ctx, id);
   const balances = (await balancesOf(ctx, [id])).get(id);
 
   return {

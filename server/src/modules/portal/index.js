@@ -1,4 +1,4 @@
-import { confirmCancellation } from './plan.js';
+import { confirmCancellation } from './cancellation-notice.js';
 import { portalRoutes } from './routes.js';
 
 export const portalModule = {

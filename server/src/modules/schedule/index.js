@@ -7,7 +7,8 @@ import {
 import { calendarRoutes } from './routes/calendar.js';
 import { jobChangeRoutes } from './routes/job-changes.js';
 import { jobReadRoutes } from './routes/job-reads.js';
-import { priceRoutes } from './routes/prices.js';
+import { priceChangeRoutes } from './routes/price-changes.js';
+import { skipReasonRoutes } from './routes/skip-reasons.js';
 import { subscriptionRoutes } from './routes/subscriptions.js';
 import {
   applyDuePrices,
@@ -28,7 +29,13 @@ export {
   presentJobPhotos,
   presentSubscription,
 } from './presenters.js';
-export { refuseIfPastDue, subscriptionsOf } from './subscriptions/find.js';
+export { requireQuotedPrice } from './price-guards.js';
+export {
+  liveSubscriptionOf,
+  refuseIfPastDue,
+  subscriptionOf,
+  subscriptionsOf,
+} from './subscriptions/find.js';
 export { moveGoLive } from './subscriptions/go-live.js';
 export { startSubscriptions } from './subscriptions/start.js';
 export {
@@ -51,7 +58,8 @@ export const scheduleModule = {
     ...jobChangeRoutes,
     ...subscriptionRoutes,
     ...calendarRoutes,
-    ...priceRoutes,
+    ...skipReasonRoutes,
+    ...priceChangeRoutes,
   ],
   emits: [
     'subscriptions.started',

@@ -22,8 +22,9 @@ import {
   requireBeforeCutoff,
   requireOpen,
 } from '../visits/access.js';
-import { addExtraVisit, reopenJob } from '../visits/add.js';
+import { addExtraVisit } from '../visits/add.js';
 import { cancelJobs } from '../visits/cancel.js';
+import { reopenJob } from '../visits/reopen.js';
 import { rebookJobs, rescheduleJob } from '../visits/reschedule.js';
 import { skipJob, skipJobs } from '../visits/skip.js';
 import { completeJob, startJob } from '../visits/work.js';

@@ -1,23 +1,21 @@
 /** Starting or changing one customer's plan, by the office or by themselves. */
 import { priceFor } from '@curbloop/domain/plans';
 import { RESCHEDULE_CHOICES } from '@curbloop/domain/schedule/calendar';
+import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 
-import { conflict, fieldError, forbidden, t } from '#platform';
+import { fieldError, t } from '#platform';
 
 import { Plan, presentPlan, Zone } from '../../catalog/index.js';
 import { refuseIfErased } from '../../customers/index.js';
 import { firstVisitDates, requireOpenDay } from '../calendar/service-days.js';
-import { Subscription } from '../models.js';
 import { presentSubscription } from '../presenters.js';
-import { LIVE, refuseIfPastDue } from './find.js';
+import { requirePriceSetter, requireQuotedPrice } from '../price-guards.js';
+import { liveSubscriptionOf, refuseIfPastDue } from './find.js';
 import { startSubscriptions } from './start.js';
 import { changeTerms, loadPlanStarts } from './terms.js';
 
 const isOnOffer = ({ actor }, plan) =>
   !plan.archived && (plan.soldOnline || actor.role !== 'customer');
-
-const findLive = (ctx, customer) =>
-  Subscription.of(ctx).findOne({ where: { customerId: customer.id, ...LIVE } });
 
 async function firstDatesFor(ctx, { zoneId }) {
   if (!zoneId) return [];
@@ -29,7 +27,7 @@ async function firstDatesFor(ctx, { zoneId }) {
 
 /** Each plan on offer, with this home's price and its next visit under it. */
 export async function planOptions(ctx, customer) {
-  const live = await findLive(ctx, customer);
+  const live = await liveSubscriptionOf(ctx, customer.id);
   const plans = await Plan.of(ctx).findAll({ order: ['createdAt', 'id'] });
   const startOf = live && (await loadPlanStarts(ctx, live, customer));
 
@@ -64,18 +62,14 @@ async function requireFirstDate(ctx, customer, date) {
 export async function choosePlan(ctx, customer, input) {
   const { firstDate, priceCents, quotedCents } = input;
   const plan = await Plan.of(ctx).find(input.planId);
-  const live = await findLive(ctx, customer);
+  const live = await liveSubscriptionOf(ctx, customer.id);
 
   refuseIfErased(customer);
 
-  if (priceCents !== undefined && ctx.actor.role !== 'owner') {
-    throw forbidden(t('Only the owner can set a price'));
-  }
+  if (priceCents !== undefined) requirePriceSetter(ctx);
 
   // Choosing the same plan again must not cost anyone their agreed price.
-  const isOver = live?.frequency === 'one_time' && !live.nextVisit;
-
-  if (live?.planId === plan.id && priceCents === undefined && !isOver) {
+  if (live?.planId === plan.id && priceCents === undefined && !isSpent(live)) {
     return live;
   }
 
@@ -87,14 +81,8 @@ export async function choosePlan(ctx, customer, input) {
     );
   }
 
-  if (
-    quotedCents !== undefined &&
-    quotedCents !== priceFor(plan, customer.bins)
-  ) {
-    throw conflict(
-      'price_changed',
-      t('The price has just changed. Check the new one and try again.'),
-    );
+  if (quotedCents !== undefined) {
+    requireQuotedPrice(quotedCents, priceFor(plan, customer.bins));
   }
 
   if (live) return changeTerms(ctx, live, { plan, priceCents });

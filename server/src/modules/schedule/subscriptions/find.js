@@ -17,6 +17,12 @@ export async function subscriptionsOf(ctx, customerIds) {
   return new Map(subscriptions.map((each) => [each.customerId, each]));
 }
 
+export const subscriptionOf = async (ctx, customerId) =>
+  (await subscriptionsOf(ctx, [customerId])).get(customerId);
+
+export const liveSubscriptionOf = (ctx, customerId) =>
+  Subscription.of(ctx).findOne({ where: { customerId, ...LIVE } });
+
 /** Starting again, at any of one's homes, is no way around a failed payment. */
 export async function refuseIfPastDue(ctx, customers) {
   if (customers.length === 0) return;

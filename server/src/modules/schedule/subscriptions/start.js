@@ -2,6 +2,7 @@ import { msg } from '@curbloop/domain/language';
 import { countBins } from '@curbloop/domain/plans';
 import { weekdayNear } from '@curbloop/domain/schedule/cadence';
 import { visitPrice } from '@curbloop/domain/schedule/prices';
+import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 import { v7 as newId } from 'uuid';
 
 import { conflict, fieldError, t } from '#platform';
@@ -25,9 +26,7 @@ async function makeWay(ctx, customerIds) {
 
   if (live.length === 0) return;
 
-  if (live.some((each) => each.frequency !== 'one_time' || each.nextVisit)) {
-    throw hasPlan();
-  }
+  if (!live.every(isSpent)) throw hasPlan();
 
   await Subscription.of(ctx).update(
     { status: 'cancelled', cancelledAt: ctx.now(), pausedUntil: null },

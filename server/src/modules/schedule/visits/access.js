@@ -1,9 +1,16 @@
 import { isOffice } from '@curbloop/domain/roles';
-import { isOpen } from '@curbloop/domain/schedule/jobs';
+import { isOpen, OPEN_STATUSES } from '@curbloop/domain/schedule/jobs';
 
-import { callerFormat, conflict, notFound, refused, t } from '#platform';
+import {
+  callerFormat,
+  conflict,
+  fieldError,
+  notFound,
+  refused,
+  t,
+} from '#platform';
 
-import { cutoffDate } from '../calendar/service-days.js';
+import { cutoffDate, requireOpenDay } from '../calendar/service-days.js';
 import { Job } from '../models.js';
 import { lockSubscriptions } from '../subscriptions/find.js';
 
@@ -71,4 +78,14 @@ export function requireBeforeCutoff(ctx, date) {
       { date: format.date(date) },
     ),
   );
+}
+
+export async function requireFreeDay(ctx, { customerId, zoneId, date }) {
+  await requireOpenDay(ctx, date, [zoneId]);
+
+  const where = { customerId, date, status: OPEN_STATUSES };
+
+  if ((await Job.of(ctx).count({ where })) > 0) {
+    throw fieldError('date', 'day_taken', t('That day already has a visit'));
+  }
 }

@@ -9,17 +9,26 @@ import {
   requireOpenDay,
   tomorrow,
 } from '../calendar/service-days.js';
-import { Job } from '../models.js';
+import { Job, Subscription } from '../models.js';
 import { tellOfMoves } from '../tell-customers.js';
 import { requireBeforeCutoff, requireOpen } from './access.js';
 import { moveJobs } from './move.js';
 import { moveMany } from './move-many.js';
 
-async function otherServiceDays(ctx, { zoneId, date }) {
+/** A pause is not billed, so the plan's visits are not offered days inside it. */
+async function earliestDayFor(ctx, { kind, subscriptionId }) {
+  const { pausedUntil } = await Subscription.of(ctx).find(subscriptionId);
+  const cutoff = cutoffDate(ctx);
+
+  return kind === 'regular' && pausedUntil > cutoff ? pausedUntil : cutoff;
+}
+
+async function otherServiceDays(ctx, job) {
+  const { zoneId, date } = job;
   const calendarOf = await loadCalendars(ctx);
 
   return calendarOf(zoneId, date)
-    .serviceDays(cutoffDate(ctx), RESCHEDULE_CHOICES + 1)
+    .serviceDays(await earliestDayFor(ctx, job), RESCHEDULE_CHOICES + 1)
     .filter((day) => day !== date)
     .slice(0, RESCHEDULE_CHOICES);
 }

@@ -1,9 +1,6 @@
-import { OFFICE, OWNER, TEAM } from '@curbloop/domain/roles';
+import { OFFICE, OWNER } from '@curbloop/domain/roles';
 import { listQuery } from '@curbloop/domain/schemas/fields';
-import {
-  priceChangeInput,
-  skipReasonsInput,
-} from '@curbloop/domain/schemas/schedule';
+import { priceChangeInput } from '@curbloop/domain/schemas/schedule';
 
 import { route } from '#platform';
 
@@ -14,37 +11,8 @@ import {
   previewPriceChange,
   withdrawPriceChange,
 } from '../subscriptions/price-changes.js';
-import { saveSkipReasons, skipReasons } from '../visits/skip-reasons.js';
 
-const withoutFee = ({ label, photoRequired }) => ({ label, photoRequired });
-
-export const priceRoutes = [
-  route('GET /companies/:companyId/skip-reasons', {
-    summary: 'List the reasons for skipping a visit. Drivers see no fees',
-    roles: TEAM,
-
-    async handle(ctx) {
-      const reasons = await skipReasons(ctx);
-
-      return {
-        items: ctx.actor.role === 'driver' ? reasons.map(withoutFee) : reasons,
-        nextCursor: null,
-      };
-    },
-  }),
-
-  route('PUT /companies/:companyId/skip-reasons', {
-    summary: 'Replace the reasons for skipping a visit',
-    roles: OWNER,
-    body: skipReasonsInput,
-
-    async handle(ctx, { body }) {
-      await ctx.changed(['skip-reasons'], { roles: TEAM });
-
-      return saveSkipReasons(ctx, body.items);
-    },
-  }),
-
+export const priceChangeRoutes = [
   route('GET /companies/:companyId/price-changes', {
     summary: 'List price changes for existing customers, latest first',
     roles: OFFICE,
