@@ -26,7 +26,7 @@ export function Finished({ route: { params = {} }, navigation }) {
     <Screen
       title={t('Finished')}
       subtitle={route && dotted(format.dateLabel(route.date), route.truckName)}
-      scroll={false}
+      scroll={!query.data}
     >
       <QueryState query={query}>
         <StopsList

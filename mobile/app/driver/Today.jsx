@@ -78,7 +78,7 @@ export function Today({ route: { params = {} }, navigation }) {
     <Screen
       variant={isDriver ? 'home' : 'page'}
       width={hasStopsLeft ? 'wide' : 'readable'}
-      scroll={false}
+      scroll={!query.data}
       eyebrow={query.data && dotted(route?.truckName, shiftWords)}
       title={isLater ? format.dateLabel(route.date, 'medium') : t('Today')}
       actions={route && <IconButton {...action} />}

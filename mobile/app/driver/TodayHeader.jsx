@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ProgressBar, Row, Stack, Text } from '../../components/ui';
 import { useShift } from '../../hooks/driver';
+import { useLayout } from '../../hooks/ui';
 import { ShiftButton } from './ShiftButton';
+
+const TIGHT_BUTTON = { icon: undefined, style: { paddingHorizontal: 10 } };
 
 function Progress({ total, left }) {
   const { t } = useTranslation();
@@ -30,12 +33,13 @@ function Progress({ total, left }) {
 export function TodayHeader({ day }) {
   const { t } = useTranslation();
   const { shift } = useShift();
+  const { isNarrow } = useLayout();
 
   // A finished route's summary has End shift itself.
   const isEnding = shift && day.route && day.progress.left === 0;
 
   return (
-    <Row gap="xl">
+    <Row gap="lg">
       {day.route ? (
         <Progress {...day.progress} />
       ) : (
@@ -45,7 +49,11 @@ export function TodayHeader({ day }) {
       )}
 
       {!isEnding && (
-        <ShiftButton day={day} variant={shift ? 'tinted' : 'filled'} />
+        <ShiftButton
+          day={day}
+          variant={shift ? 'tinted' : 'filled'}
+          {...(isNarrow && TIGHT_BUTTON)}
+        />
       )}
     </Row>
   );

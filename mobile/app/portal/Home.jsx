@@ -10,6 +10,7 @@ import {
   PlanRow,
   ReferCard,
 } from '../../components/portal';
+import { PauseBanner } from '../../components/schedule';
 import {
   Banner,
   Columns,
@@ -20,14 +21,21 @@ import {
 } from '../../components/ui';
 import { useMe } from '../../hooks/data';
 import { useHome } from '../../hooks/portal';
-import { useCutoffDate } from '../../hooks/schedule';
+import { useCutoffDate, useResumeAction } from '../../hooks/schedule';
 import { SetupCard } from '../onboarding/SetupCard';
 import { NoVisitCard } from './NoVisitCard';
 
 function WhatIsNext({ home, navigation }) {
   const { t } = useTranslation();
   const cutoffDate = useCutoffDate();
-  const { nextVisit, missedVisit } = home;
+  const resume = useResumeAction(home.customer.id);
+  const { subscription, nextVisit, missedVisit } = home;
+
+  // Where the debt is why nothing is booked, the card below says so itself.
+  const isStoppedByDebt =
+    !nextVisit &&
+    (subscription?.pauseCause === 'payment' ||
+      subscription?.status === 'cancelled');
 
   const message = () => navigation.navigate('Messages');
   const reschedule = () =>
@@ -35,7 +43,7 @@ function WhatIsNext({ home, navigation }) {
 
   return (
     <>
-      {home.isPastDue && (
+      {home.isPastDue && !isStoppedByDebt && (
         <Banner
           tone="error"
           title={t("A payment didn't go through")}
@@ -48,6 +56,10 @@ function WhatIsNext({ home, navigation }) {
 
       {missedVisit && (
         <MissedVisitBanner visit={missedVisit} onMessage={message} />
+      )}
+
+      {nextVisit && subscription?.status === 'paused' && (
+        <PauseBanner subscription={subscription} action={resume} />
       )}
 
       {nextVisit ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, QueryState } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useHome } from '../../hooks/portal';
-import { useResumePlan } from '../../hooks/schedule';
+import { useResumeAction } from '../../hooks/schedule';
 import { useDisclosure } from '../../hooks/ui';
 import { openPath } from '../../stores/destination';
 import { ChoosePlanSheet } from '../schedule/sheets/ChoosePlanSheet';
@@ -15,7 +15,7 @@ function useReason({ customer, subscription, isPastDue }, choosePlan) {
   const format = useFormat();
   const navigation = useNavigation();
   const { company } = useMe();
-  const resume = useResumePlan();
+  const resume = useResumeAction(customer.id);
 
   const toWallet = {
     label: t('Open your wallet'),
@@ -52,11 +52,7 @@ function useReason({ customer, subscription, isPastDue }, choosePlan) {
       message: pausedUntil
         ? t('Paused until {{date}}', { date: format.date(pausedUntil) })
         : t('Pick it up again whenever you like.'),
-      button: {
-        label: t('Resume'),
-        loading: resume.isPending,
-        onPress: () => resume.mutate({ customerId: customer.id }),
-      },
+      button: resume,
     };
   }
 

@@ -48,6 +48,7 @@ function TooLate() {
         {Boolean(phone) && (
           <Button
             variant="quiet"
+            size="small"
             icon="phone-outline"
             label={t('Call us')}
             onPress={() => callPhone(phone)}

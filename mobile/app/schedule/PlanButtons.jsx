@@ -4,25 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../components/ui';
 import { useMe } from '../../hooks/data';
-import { useResumePlan } from '../../hooks/schedule';
+import { useResumeAction } from '../../hooks/schedule';
 
 export function PlanButtons({ subscription, openSheet }) {
   const { t } = useTranslation();
   const isCustomer = useMe().role === 'customer';
-  const resume = useResumePlan();
+  const resume = useResumeAction(subscription.customerId);
 
-  const { customerId, status, pauseCause } = subscription;
+  const { status, pauseCause } = subscription;
   const isPaused = status === 'paused';
   const isOver = !isPaused && isSpent(subscription);
   const mayResume = isPaused && !(isCustomer && pauseCause === 'payment');
 
   const buttons = [
-    mayResume && {
-      label: t('Resume'),
-      variant: 'filled',
-      loading: resume.isPending,
-      onPress: () => resume.mutate({ customerId }),
-    },
+    mayResume && { ...resume, variant: 'filled' },
     {
       label: isOver ? t('Book a clean') : t('Change plan'),
       onPress: () => openSheet('plan'),

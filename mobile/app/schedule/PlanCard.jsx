@@ -1,10 +1,11 @@
 import { msg } from '@curbloop/domain/language';
-import { BILLING_MODES, FREQUENCIES } from '@curbloop/domain/plans';
+import { BILLING_MODES, FREQUENCIES, priceFor } from '@curbloop/domain/plans';
 import { describeCancelReason } from '@curbloop/domain/schedule/cancel-reasons';
 import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PauseBanner } from '../../components/schedule';
 import {
   Banner,
   Button,
@@ -33,36 +34,7 @@ const SHEETS = {
   cancel: CancelPlanSheet,
 };
 
-function PauseBanner({ subscription: { pauseCause, pausedUntil }, onChange }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-
-  if (pauseCause === 'payment') {
-    return (
-      <Banner
-        tone="error"
-        message={t(
-          'Paused because a payment failed. Visits start again once it is paid.',
-        )}
-      />
-    );
-  }
-
-  return (
-    <Banner
-      tone="warning"
-      icon="pause-circle-outline"
-      message={
-        pausedUntil
-          ? t('Paused until {{date}}', { date: format.date(pausedUntil) })
-          : t('Paused with no end date')
-      }
-      action={{ label: t('Change'), onPress: onChange }}
-    />
-  );
-}
-
-function LivePlan({ subscription, openSheet }) {
+function LivePlan({ subscription, bins, openSheet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isCustomer = useMe().role === 'customer';
@@ -83,7 +55,7 @@ function LivePlan({ subscription, openSheet }) {
       {isPaused && (
         <PauseBanner
           subscription={subscription}
-          onChange={() => openSheet('pause')}
+          action={{ label: t('Change'), onPress: () => openSheet('pause') }}
         />
       )}
 
@@ -101,20 +73,19 @@ function LivePlan({ subscription, openSheet }) {
       />
       <KeyValue
         label={t('Next visit')}
-        value={nextVisit ? format.dateLabel(nextVisit) : t('None booked')}
+        value={
+          nextVisit ? format.dateLabel(nextVisit, 'medium') : t('None booked')
+        }
       />
 
       {comingPrice && (
         <Banner
           tone="info"
-          message={t(
-            'From {{date}} this plan costs {{price}}, plus {{extra}} for each extra bin.',
-            {
-              date: format.date(comingPrice.date, 'short'),
-              price: format.money(comingPrice.priceCents),
-              extra: format.money(comingPrice.extraBinCents),
-            },
-          )}
+          message={t('From {{date}} the price is {{price}} {{unit}}.', {
+            date: format.date(comingPrice.date, 'short'),
+            price: format.money(priceFor(comingPrice, bins)),
+            unit: t(billing.unit),
+          })}
         />
       )}
 
@@ -168,7 +139,11 @@ export function PlanCard({ customer, empty }) {
       <QueryState query={query} compact>
         {(subscription) =>
           subscription && subscription.status !== 'cancelled' ? (
-            <LivePlan subscription={subscription} openSheet={openSheet} />
+            <LivePlan
+              subscription={subscription}
+              bins={customer.bins}
+              openSheet={openSheet}
+            />
           ) : (
             (empty ?? (
               <NoPlan last={subscription} onStart={() => openSheet('plan')} />

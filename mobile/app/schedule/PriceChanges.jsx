@@ -90,7 +90,10 @@ export function PriceChanges({ route, navigation }) {
   const action =
     recurring.length > 0
       ? { label: t('Change a price'), onPress: () => edit(recurring[0].id) }
-      : { label: t('Add a plan'), onPress: () => navigation.navigate('Plans') };
+      : {
+          label: t('Add a plan'),
+          onPress: () => navigation.navigate('Plans', { add: 'plan' }),
+        };
 
   return (
     <Screen

@@ -68,7 +68,7 @@ function Links({ job }) {
 function Details({ job }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pill, isLongAgo } = useVisitWords(job);
+  const { day, pill } = useVisitWords(job);
 
   const history = job.history.map(({ id, text, actorName, createdAt }) => ({
     id,
@@ -81,7 +81,7 @@ function Details({ job }) {
   return (
     <>
       <Card
-        title={format.dateLabel(job.date, isLongAgo ? 'full' : 'long')}
+        title={day}
         subtitle={job.isFirst ? t('First visit') : t(JOB_KINDS[job.kind])}
         action={<Pill {...pill} />}
       >

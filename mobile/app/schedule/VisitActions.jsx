@@ -3,8 +3,9 @@ import { isOpen } from '@curbloop/domain/schedule/jobs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Grid } from '../../components/ui';
+import { Button, Row } from '../../components/ui';
 import { useCancelJob, useReopenJob, useSkipJob } from '../../hooks/schedule';
 import { useConfirm } from '../../hooks/ui';
 import { CompleteSheet } from './sheets/CompleteSheet';
@@ -95,16 +96,18 @@ export function VisitActions({ job }) {
 
   return (
     <>
-      <Grid columns={2} gap="sm">
+      <Row wrap gap="sm" align="stretch">
         {buttons.map((button) => (
           <Button
             key={button.label}
+            flex
             variant="tinted"
             size="small"
+            style={styles.half}
             {...button}
           />
         ))}
-      </Grid>
+      </Row>
 
       {sheet === 'complete' && <CompleteSheet job={job} onClose={close} />}
 
@@ -127,3 +130,5 @@ export function VisitActions({ job }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { minWidth: '40%' } });

@@ -8,7 +8,8 @@ import {
   Screen,
   Stack,
 } from '../../components/ui';
-import { useFormat, useMe } from '../../hooks/data';
+import { useFormat } from '../../hooks/data';
+import { useHome } from '../../hooks/portal';
 import {
   useCutoffDate,
   useJobs,
@@ -60,7 +61,7 @@ function VisitChoices({ job }) {
 export function Visits() {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { customerId } = useMe();
+  const customer = useHome().data?.customer;
   const cutoffDate = useCutoffDate();
   const upcoming = useJobs({ view: 'upcoming', limit: 4 });
   const history = useJobs({ view: 'history', limit: 6 });
@@ -82,8 +83,8 @@ export function Visits() {
             })}
           />
 
-          {isWide && upcoming.items.length > 0 && (
-            <PlanCard customer={{ id: customerId }} empty={<NoVisitCard />} />
+          {isWide && customer && upcoming.items.length > 0 && (
+            <PlanCard customer={customer} empty={<NoVisitCard />} />
           )}
         </Stack>
 

@@ -46,7 +46,7 @@ export function NextStopCard({ stop, photoUri, onOpen, onNavigate, onStart }) {
         </Text>
       </Stack>
 
-      {hasDirections && <Placement stop={stop} photoUri={photoUri} />}
+      {hasDirections && <Placement brief stop={stop} photoUri={photoUri} />}
       <Cautions stop={stop} />
     </Card>
   );

@@ -5,8 +5,11 @@ import { useLayout } from '../../hooks/ui';
 import { Photo } from '../photos';
 import { IconDisc, Row, Stack, Text } from '../ui';
 
-/** Where the bins stand, as the customer described and photographed it. */
-export function Placement({ stop, photoUri, zoomable }) {
+/**
+ * Where the bins stand, as the customer described and photographed it. In a
+ * `brief` one, a long note is cut and the photo does not open.
+ */
+export function Placement({ stop, photoUri, brief }) {
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const { placement, placementNote, placementPhoto } = stop;
@@ -25,12 +28,14 @@ export function Placement({ stop, photoUri, zoomable }) {
         <Text variant="strong">
           {placement ? t(PLACEMENTS[placement].label) : label}
         </Text>
-        {!!placementNote && <Text>{placementNote}</Text>}
+        {!!placementNote && (
+          <Text numberOfLines={brief ? 3 : undefined}>{placementNote}</Text>
+        )}
       </Stack>
 
       {placementPhoto && (
         <Photo
-          zoomable={zoomable}
+          zoomable={!brief}
           uri={photoUri}
           label={label}
           width={80}

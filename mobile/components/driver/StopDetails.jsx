@@ -5,6 +5,9 @@ import { Card, IconDisc, Row, Text } from '../ui';
 import { Placement } from './Placement';
 import { Cautions, VisitBadge } from './StopFlags';
 
+/** So that a line never ends on the number of the next line's bins. */
+const keepCountsWhole = (text) => text.replace(/(\d) /g, '$1\u00A0');
+
 export function StopDetails({ stop, photoUri }) {
   const { t } = useTranslation();
 
@@ -15,11 +18,11 @@ export function StopDetails({ stop, photoUri }) {
       <Row>
         <IconDisc icon="trash-can-outline" />
         <Text flex variant="heading">
-          {describeBins(stop.bins, t)}
+          {keepCountsWhole(describeBins(stop.bins, t))}
         </Text>
       </Row>
 
-      <Placement zoomable stop={stop} photoUri={photoUri} />
+      <Placement stop={stop} photoUri={photoUri} />
       <Cautions stop={stop} />
     </Card>
   );

@@ -31,7 +31,7 @@ function LastClean({ visit, onSeeAll }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { isLongAgo } = useVisitWords(visit);
+  const { day } = useVisitWords(visit);
 
   return (
     <Card
@@ -39,7 +39,7 @@ function LastClean({ visit, onSeeAll }) {
       subtitle={
         visit.date === today
           ? t('Today at {{time}}', { time: format.time(visit.completedAt) })
-          : format.dateLabel(visit.date, isLongAgo ? 'full' : 'long')
+          : day
       }
       action={
         <Button

@@ -27,7 +27,7 @@ export function NextVisitCard({ visit, stopsAhead, onReschedule, onMessage }) {
   const { t } = useTranslation();
   const format = useFormat();
   const days = daysBetween(useToday(), visit.date);
-  const { summary } = useVisitWords(visit);
+  const { day, summary } = useVisitWords(visit);
 
   const isOnRoute = stopsAhead !== null;
 
@@ -42,9 +42,7 @@ export function NextVisitCard({ visit, stopsAhead, onReschedule, onMessage }) {
         </Row>
 
         <Text variant="title" aria-live="polite">
-          {isOnRoute
-            ? progress(visit, stopsAhead, t)
-            : format.dateLabel(visit.date)}
+          {isOnRoute ? progress(visit, stopsAhead, t) : day}
         </Text>
         <Text tone="muted">{summary}</Text>
       </Stack>

@@ -2,6 +2,7 @@ export { CalendarGrid } from './CalendarGrid';
 export { CLOSURE_KINDS } from './closureKinds';
 export { JobRow } from './JobRow';
 export { PastVisitCard } from './PastVisitCard';
+export { PauseBanner } from './PauseBanner';
 export { Preview } from './Preview';
 export { RebookSheet } from './RebookSheet';
 export { SkipReasonSheet } from './SkipReasonSheet';

@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useFormat, useToday } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 
 const STATES = {
   scheduled: { label: msg('Scheduled'), tone: 'info' },
@@ -53,19 +54,24 @@ function factsOf(job, t, format) {
   ];
 }
 
-/**
- * A visit's `pill` (a label and a tone), and a `summary` of one line. The date
- * of one that `isLongAgo` needs its year.
- */
+/** An old visit needs its year, and a small phone has no room for full words. */
+function dateStyleOf({ date }, today, isNarrow) {
+  if (date < addMonths(today, -6)) return 'full';
+
+  return isNarrow ? 'medium' : 'long';
+}
+
+/** A visit's `day`, its `pill` (a label and a tone), and a one-line `summary`. */
 export function useVisitWords(job) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { isNarrow } = useLayout();
   const { label, tone } = stateOf(job, today);
 
   return {
+    day: format.dateLabel(job.date, dateStyleOf(job, today, isNarrow)),
     pill: { label: t(label), tone },
     summary: dotted(...factsOf(job, t, format)),
-    isLongAgo: job.date < addMonths(today, -6),
   };
 }

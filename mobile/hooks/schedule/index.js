@@ -34,6 +34,6 @@ export {
   useChoosePlan,
   usePausePlan,
   usePlanOptions,
-  useResumePlan,
+  useResumeAction,
   useSubscription,
 } from './useSubscription';

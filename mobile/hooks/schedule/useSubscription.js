@@ -1,5 +1,6 @@
 import { msg } from '@curbloop/domain/language';
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { subscriptionsApi } from '../../services/api/subscriptions';
 import { useMe } from '../data';
@@ -26,8 +27,20 @@ export const useChoosePlan = () =>
 export const usePausePlan = () =>
   useScheduleAction(subscriptionsApi.pause, msg('Plan paused'));
 
-export const useResumePlan = () =>
-  useScheduleAction(subscriptionsApi.resume, msg('Plan resumed'));
+/** The Resume button's props. */
+export function useResumeAction(customerId) {
+  const { t } = useTranslation();
+  const resume = useScheduleAction(
+    subscriptionsApi.resume,
+    msg('Plan resumed'),
+  );
+
+  return {
+    label: t('Resume'),
+    loading: resume.isPending,
+    onPress: () => resume.mutate({ customerId }),
+  };
+}
 
 /** A customer is told by the notice that confirms it. */
 export const useCancelPlan = () =>
