@@ -1,18 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/ui';
-import { size, space } from '../../styles';
-import {
-  Banner,
-  Button,
-  QueryState,
-  Spinner,
-  Stack,
-  useBottomClearance,
-} from '../ui';
+import { space } from '../../styles';
+import { QueryState, Stack, useBottomClearance } from '../ui';
+import { ShowMore } from './ShowMore';
 
 const IS_WEB = Platform.OS === 'web';
 
@@ -22,32 +15,6 @@ const FROM_THE_TOP = { disabled: true };
 const idOf = (item) => String(item.id);
 
 const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
-
-function NextPage({ query }) {
-  const { t } = useTranslation();
-
-  if (!query.hasNextPage) return null;
-
-  if (query.isFetchNextPageError && !query.isFetching) {
-    return (
-      <Banner
-        tone={query.error.isOffline ? 'warning' : 'error'}
-        message={query.error.message}
-        action={{ label: t('Retry'), onPress: query.fetchNextPage }}
-      />
-    );
-  }
-
-  return query.isFetchingNextPage ? (
-    <Spinner style={styles.spinner} />
-  ) : (
-    <Button
-      variant="quiet"
-      label={t('Show more')}
-      onPress={query.fetchNextPage}
-    />
-  );
-}
 
 export function PagedList({
   query,
@@ -84,7 +51,7 @@ export function PagedList({
           header ? <Stack style={styles.header}>{header}</Stack> : null
         }
         ListEmptyComponent={<QueryState query={query}>{empty}</QueryState>}
-        ListFooterComponent={<NextPage query={query} />}
+        ListFooterComponent={<ShowMore query={query} />}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FROM_THE_TOP}
@@ -107,5 +74,4 @@ const styles = StyleSheet.create({
   // The list reaches past its column, so that it doesn't cut off cards' shadows.
   list: { flex: 1, marginHorizontal: -space.sm, marginTop: -space.xs },
   header: { paddingBottom: space.md },
-  spinner: { height: size.control },
 });

@@ -3,17 +3,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useOnline } from '../../hooks/data';
 import { mediaUrl } from '../../utils/mediaUrl';
 import { Icon, Stack } from '../ui';
 
 /** An image that fills its parent, or a sign that it could not be loaded. */
 export function Picture({ uri, label, fit = 'cover' }) {
   const { t } = useTranslation();
-  const [failedUri, setFailedUri] = useState(null);
+  const isOnline = useOnline();
+  const [failed, setFailed] = useState(null);
+
+  // A picture that failed is tried again when the connection changes.
+  const attempt = `${uri} ${isOnline}`;
 
   if (!uri) return null;
 
-  if (uri === failedUri) {
+  if (attempt === failed) {
     return (
       <Stack flex align="center" justify="center">
         <Icon
@@ -35,7 +40,7 @@ export function Picture({ uri, label, fit = 'cover' }) {
       recyclingKey={cacheKey}
       accessibilityLabel={label ?? t('Photo')}
       contentFit={fit}
-      onError={() => setFailedUri(uri)}
+      onError={() => setFailed(attempt)}
       style={StyleSheet.absoluteFill}
     />
   );
