@@ -8,6 +8,7 @@ import { removePhotos, removeUploadsOf } from '../media/index.js';
 import { forgetRecipient } from '../notifications/index.js';
 import { recordActivity } from './activity.js';
 import { announceCustomers } from './announce.js';
+import { foldCustomerCounts } from './kept-counts.js';
 import { Activity, Customer } from './models.js';
 import { newReferralCodes } from './referral-codes.js';
 import { setCustomerStatus } from './status.js';
@@ -67,6 +68,8 @@ export async function eraseCustomer(ctx, customer) {
     { customerId, text: msg('Deleted the account') },
   ]);
 
+  // A tag that was theirs alone would otherwise stay until the next sweep.
+  await foldCustomerCounts(ctx);
   await ctx.enqueue('remove-customer-photos', { userId, placementPhotoPath });
   await announceCustomers(ctx, []);
 

@@ -18,7 +18,10 @@ export const listTags = (ctx) =>
      GROUP BY tag HAVING sum(count) > 0 ORDER BY 2 DESC, 1`,
   );
 
-/** Sweep: folds what the triggers have added into one row a tag, status and zone. */
+/**
+ * Sweep: folds what the triggers have added into one row a tag, status and zone.
+ * Two folds at once can leave a sum below zero, which the next one takes in.
+ */
 export const foldCustomerCounts = (ctx) =>
   ctx.sql(
     `WITH parts AS (
@@ -30,6 +33,6 @@ export const foldCustomerCounts = (ctx) =>
        RETURNING *
      )
      INSERT INTO customer_counts (company_id, tag, status, zone_id, count, folded)
-     SELECT company_id, tag, status, zone_id, sum(count), true FROM parts
-     GROUP BY company_id, tag, status, zone_id HAVING sum(count) <> 0`,
+     SELECT company_id, tag, status, zone_id, sum(count), sum(count) > 0
+     FROM parts GROUP BY company_id, tag, status, zone_id HAVING sum(count) <> 0`,
   );
