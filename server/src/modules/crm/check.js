@@ -1,8 +1,9 @@
+import { zonesFor } from '@curbloop/domain/customers';
 import { parsePhone } from '@curbloop/domain/schemas/fields';
 import { Op } from 'sequelize';
 
 import { openZones, presentZone } from '../catalog/index.js';
-import { Customer, zonesFor } from '../customers/index.js';
+import { Customer } from '../customers/index.js';
 import { parseAddress, suggestAddresses } from '../places/index.js';
 import { firstVisitDates } from '../schedule/index.js';
 

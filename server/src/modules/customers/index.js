@@ -3,8 +3,6 @@ import { foldCustomerCounts } from './kept-counts.js';
 import { customerRoutes } from './routes.js';
 import { rezoneCustomers } from './zoning.js';
 
-export { zonesFor } from '@curbloop/domain/customers';
-
 export {
   customerScope,
   loadCustomer,

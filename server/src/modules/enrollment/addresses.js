@@ -1,7 +1,8 @@
+import { zonesFor } from '@curbloop/domain/customers';
+
 import { fieldError, t } from '#platform';
 
 import { openZones } from '../catalog/index.js';
-import { zonesFor } from '../customers/index.js';
 import {
   geocode,
   lookupPostcode,

@@ -1,11 +1,12 @@
 /** A form that is left after its contact details becomes a lead. */
+import { zonesFor } from '@curbloop/domain/customers';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Op } from 'sequelize';
 
 import { currentLanguage } from '#platform';
 
 import { openZones } from '../catalog/index.js';
-import { createCustomers, Customer, zonesFor } from '../customers/index.js';
+import { createCustomers, Customer } from '../customers/index.js';
 import { notifyCustomers } from '../notifications/index.js';
 import { geocodeMany, parseAddress } from '../places/index.js';
 import { Signup } from './models.js';

@@ -1,11 +1,9 @@
+import { zonesFor } from '@curbloop/domain/customers';
+
 import { conflict, fieldError, t } from '#platform';
 
 import { openZones } from '../catalog/index.js';
-import {
-  changeCustomer,
-  setCustomerStatus,
-  zonesFor,
-} from '../customers/index.js';
+import { changeCustomer, setCustomerStatus } from '../customers/index.js';
 import { geocode } from '../places/index.js';
 import { findNextVisit } from './home.js';
 import { endAnyPlan } from './plan.js';
