@@ -48,11 +48,13 @@ function Sections({ tab, onTab, ...panel }) {
   const { t } = useTranslation();
   const { width } = useLayout();
 
+  const { erasedAt } = panel.customer;
+
   const options = optionsOf(TABS, t).filter(
-    ({ value }) => !(panel.customer.erasedAt && TABS[value].isPersonal),
+    ({ value }) => !(erasedAt && TABS[value].isPersonal),
   );
-  const shown = (options.find(({ value }) => value === tab) ?? options[0])
-    .value;
+  const usualTab = erasedAt ? 'billing' : 'overview';
+  const shown = options.some(({ value }) => value === tab) ? tab : usualTab;
   const { Panel } = TABS[shown];
 
   return (

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '../../components/customers';
 import { PagedList } from '../../components/lists';
-import { Button, EmptyState, Screen, SplitView } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScrollArea,
+  SplitView,
+} from '../../components/ui';
 import {
   useCustomerParams,
   useCustomers,
@@ -102,7 +108,7 @@ export function Customers({ navigation }) {
       title={t('Customers')}
       subtitle={summary && !hasNobody && describeTotal(summary.total)}
       width="full"
-      scroll={hasNobody}
+      scroll={false}
       actions={
         <ListActions
           filter={filter}
@@ -114,10 +120,10 @@ export function Customers({ navigation }) {
       footer={selection.isPicking && <BulkActions selection={selection} />}
     >
       {hasNobody ? (
-        <>
+        <ScrollArea>
           <CatalogFirstBanner />
           <NoCustomers list={list} {...ways} />
-        </>
+        </ScrollArea>
       ) : (
         <>
           <CustomerToolbar list={list} summary={summary} />

@@ -16,12 +16,6 @@ export function Standing({ customer }) {
     <Row wrap gap="xs">
       <CustomerStatus customer={customer} />
 
-      {zone && (
-        <Pill
-          tone="muted"
-          label={`${format.weekdayLabel(zone.serviceWeekday)} · ${zone.name}`}
-        />
-      )}
       {owedCents > 0 && (
         <Pill tone="error" label={t('Owes {{amount}}', amount(owedCents))} />
       )}
@@ -35,6 +29,13 @@ export function Standing({ customer }) {
         <Pill
           tone="violet"
           label={t('{{amount}} gift balance', amount(giftBalanceCents))}
+        />
+      )}
+
+      {zone && (
+        <Pill
+          tone="muted"
+          label={`${format.weekdayLabel(zone.serviceWeekday)} · ${zone.name}`}
         />
       )}
     </Row>
