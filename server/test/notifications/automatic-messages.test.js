@@ -68,4 +68,15 @@ describe('every standard message', () => {
       expect(measureText(body).costly, kind).toEqual([]);
     }
   });
+
+  it("names its fields in the owner's language", async () => {
+    const { owner } = await setUp(server);
+    const { items } = await owner.get('C/automatic-messages', undefined, {
+      'Accept-Language': 'es',
+    });
+
+    expect(items.find(({ kind }) => kind === 'welcome').fields).toMatchObject({
+      date: 'Fecha de la visita',
+    });
+  });
 });

@@ -34,7 +34,9 @@ function presentMessage(ctx, choices, definition) {
     group: t(GROUPS[definition.group]),
     when: when ? t(when) : null,
     enabled: isOn(choices, definition),
-    fields,
+    fields: Object.fromEntries(
+      Object.entries(fields).map(([name, label]) => [name, t(label)]),
+    ),
     wordings: Object.fromEntries(
       LANGUAGES.map((language) => [
         language,
