@@ -2,6 +2,7 @@ import { REPORT_REASONS } from '@curbloop/domain/messaging/reports';
 import { describeStep } from '@curbloop/domain/messaging/words';
 
 import { activeMembers } from '../accounts/index.js';
+import { threadPath } from '../messaging/index.js';
 import { alertUsers } from '../notifications/index.js';
 
 /** Tells a driver who is still out what the office did about their report. */
@@ -15,7 +16,7 @@ export async function alertDriver(ctx, { driverId, threadId, reason }, step) {
     { userIds: [driver.userId] },
     {
       kind: 'stop_report',
-      path: `/messages?threadId=${threadId}`,
+      path: threadPath(threadId),
       title: ({ t }) =>
         t('{{name}} answered your report: {{reason}}', {
           name: ctx.actor.name,

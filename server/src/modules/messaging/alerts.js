@@ -9,7 +9,7 @@ import { teamIn } from './access.js';
 import { Message, Reader, Thread } from './models.js';
 import { excerptOf, namesOf } from './present-messages.js';
 
-export const pathOf = (thread) => `/messages?threadId=${thread.id}`;
+export const threadPath = (id) => `/messages?threadId=${id}`;
 
 /** Chatter shares one alert. What is meant for someone isn't replaced by it. */
 export const topicsOf = ({ id }) => ({
@@ -111,7 +111,7 @@ async function sendAlerts(ctx, thread, messages) {
         kind,
         topic: topics[kind],
         key: message.id,
-        path: pathOf(thread),
+        path: threadPath(thread.id),
         title: ({ t }) => titleOf(kind, thread, name, t),
         body: (reader) => excerptOf(summarize(message, reader)),
       },

@@ -6,7 +6,7 @@ import { conflict, t } from '#platform';
 
 import { alertUsers, markNoticesRead } from '../notifications/index.js';
 import { lockMessage, teamIn } from './access.js';
-import { pathOf, topicsOf } from './alerts.js';
+import { threadPath, topicsOf } from './alerts.js';
 import { Message } from './models.js';
 import { reviseMessage } from './posting.js';
 import { excerptOf, presentMessage } from './present-messages.js';
@@ -46,7 +46,7 @@ export async function remind(ctx, { thread, message }) {
     {
       kind: 'announcement',
       topic: topicsOf(thread).announcement,
-      path: pathOf(thread),
+      path: threadPath(thread.id),
       title: (reader) => reader.t('Reminder: please acknowledge this'),
       body: (reader) => excerptOf(summarize(message, reader)),
     },

@@ -14,6 +14,7 @@ import { typing } from './typing.js';
 import { emailUnreadReplies } from './unread-emails.js';
 
 export { lockMessage } from './access.js';
+export { threadPath } from './alerts.js';
 export { messageCustomers } from './bulk-messages.js';
 export { lockCustomerThread } from './customer-threads.js';
 export { Message } from './models.js';

@@ -7,10 +7,11 @@ import { Customer } from '../customers/index.js';
 import { requirePhotos } from '../media/index.js';
 import { sendToCustomers } from '../notifications/index.js';
 import { teamIn, visibleMessages } from './access.js';
+import { postFromCustomer, setNeedsReply } from './inbox.js';
 import { Message } from './models.js';
 import { postMessage } from './posting.js';
 import { presentMessage } from './present-messages.js';
-import { asText, postFromCustomer, setNeedsReply } from './texting.js';
+import { asText } from './texting.js';
 import { emailTimeFor } from './unread-emails.js';
 
 function requireRightToSend({ actor }, thread, { kind, channel }) {

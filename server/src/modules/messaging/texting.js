@@ -4,8 +4,9 @@ import { OFFICE } from '@curbloop/domain/roles';
 import { conflict, t } from '#platform';
 
 import { alertUsers, retryDeliveries } from '../notifications/index.js';
+import { postFromCustomer } from './inbox.js';
 import { Thread } from './models.js';
-import { postMessage, reviseMessage } from './posting.js';
+import { reviseMessage } from './posting.js';
 
 /** A text can't hold a photo, so it links to the thread instead. */
 export const asText = (ctx, customer, { text, photoPath }) => ({
@@ -23,31 +24,6 @@ export async function retryMessage(ctx, locked) {
   }
 
   return reviseMessage(ctx, locked, {});
-}
-
-export async function setNeedsReply(ctx, thread, needsReply) {
-  if (thread.needsReply === needsReply) return;
-
-  await thread.update({ needsReply });
-  await ctx.changed(['threads', 'dashboard']);
-}
-
-/** Adds what a customer wrote, in the app or by text, to their locked thread. */
-export async function postFromCustomer(ctx, thread, fields) {
-  const message = await postMessage(ctx, thread, {
-    ...fields,
-    kind: 'text',
-    senderId: thread.userIds[0],
-  });
-
-  await thread.update({ inboundSeq: message.seq });
-
-  // "Cancel" only stops texts, so someone should ask what was meant.
-  if (fields.details?.keyword !== 'start') {
-    await setNeedsReply(ctx, thread, true);
-  }
-
-  return message;
 }
 
 // Of several homes with one number, the reply is about the one last texted.

@@ -14,11 +14,11 @@ import { notFound, route } from '#platform';
 import { loadCustomer } from '../../customers/index.js';
 import { loadThread, myThreads } from '../access.js';
 import { changeGroup, createGroup, leaveGroup } from '../groups.js';
+import { setNeedsReply } from '../inbox.js';
 import { Thread } from '../models.js';
 import { presentThread, presentThreads } from '../present-threads.js';
 import { markRead, setMuted } from '../reading.js';
 import { openDirectThread } from '../team-threads.js';
-import { setNeedsReply } from '../texting.js';
 import { countUnread, INBOX_FILTERS } from '../unread.js';
 
 /** Opening a direct thread tells the other person nothing until it is used. */
