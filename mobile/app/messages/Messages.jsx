@@ -130,7 +130,7 @@ export function Messages({ route: { params = {} }, navigation }) {
             <EmptyState
               icon="forum-outline"
               title={t('Choose a conversation')}
-              message={t('Its messages will show here.')}
+              message={t('Or start one with New message.')}
             />
           }
         />

@@ -51,11 +51,13 @@ export function NewCustomer({ route }) {
       subtitle={query.data?.customer.address}
       onRefresh={query.refetch}
       actions={
-        <IconButton
-          icon="account-arrow-right-outline"
-          label={t("Open the customer's page")}
-          onPress={() => navigation.navigate('Customer', { id: customerId })}
-        />
+        query.data && (
+          <IconButton
+            icon="account-arrow-right-outline"
+            label={t("Open the customer's page")}
+            onPress={() => navigation.navigate('Customer', { id: customerId })}
+          />
+        )
       }
     >
       <QueryState query={query}>

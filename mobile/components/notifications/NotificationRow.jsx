@@ -42,14 +42,15 @@ export function NotificationRow({ notification, time, onPress }) {
             </Row>
           )}
 
-          <Text variant="caption" tone="muted">
-            {time}
-          </Text>
+          <Row justify="between">
+            <Text variant="caption" tone="muted">
+              {time}
+            </Text>
+            {!readAt && (
+              <View role="img" aria-label={t('Unread')} style={styles.dot} />
+            )}
+          </Row>
         </Stack>
-
-        {!readAt && (
-          <View role="img" aria-label={t('Unread')} style={styles.dot} />
-        )}
       </Row>
     </Card>
   );
@@ -67,7 +68,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   dot: {
     width: 10,
     height: 10,
-    marginTop: 6,
     borderRadius: radius.round,
     backgroundColor: colors.brand,
   },
