@@ -11,3 +11,6 @@ export function seededRandom(seed) {
     return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
   };
 }
+
+/** One of the whole numbers from 0 to `count - 1`. */
+export const randomBelow = (random, count) => Math.floor(random() * count);

@@ -1,6 +1,5 @@
 /** With no road map to ask, distances and times come from straight lines. */
-import { latestStop } from './order.js';
-import { isFinished, legsTo } from './stops.js';
+import { isFinished, latestStop, legsTo } from './stops.js';
 
 /** Between close stops, roads run about this much longer than the line. */
 const ROAD_FACTOR = 2.1;
@@ -28,7 +27,7 @@ const isUnplaced = (place) => [null, 'postcode'].includes(place?.pinSource);
 function shortestLikelyM(from, to) {
   if (!isUnplaced(from) && !isUnplaced(to)) return 0;
 
-  return from?.street && from.street === to?.street
+  return isUnplaced(from) && isUnplaced(to) && from.street === to.street
     ? ALONG_A_STREET_M
     : ACROSS_A_POSTCODE_M;
 }

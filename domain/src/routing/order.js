@@ -4,27 +4,13 @@ import {
   centreOf,
   groupsOf,
   hasPin,
-  isFinished,
+  isSettled,
+  latestStop,
   pathLength,
   pinKey,
-  without,
+  placeStops,
 } from './stops.js';
 import { shortestTour } from './tour/shortest-tour.js';
-
-/** A stop that is finished or under way keeps its place. */
-export const isSettled = (stop) =>
-  isFinished(stop) || stop.status === 'in_progress';
-
-/** Where the truck is: at the stop under way, or the one finished last. */
-export function latestStop(stops) {
-  const timeOf = (stop) => new Date(stop.finishedAt ?? 0).getTime();
-  const reached = stops.filter((stop) => isSettled(stop) && hasPin(stop));
-
-  return (
-    reached.findLast((stop) => !isFinished(stop)) ??
-    reached.sort((a, b) => timeOf(a) - timeOf(b)).at(-1)
-  );
-}
 
 /** Each group shares one pin, and is a single point to the search. */
 function orderGroups(groups, truck, depot) {
@@ -34,7 +20,10 @@ function orderGroups(groups, truck, depot) {
     points.map((to) => metresBetween(from, to)),
   );
 
-  const found = shortestTour(matrix, { last: truck && 1 })
+  // A truck that is under way makes a one-way trip, which ends at the depot.
+  const last = truck && ends.indexOf(depot);
+
+  const found = shortestTour(matrix, { last })
     .filter((point) => point >= ends.length)
     .map((point) => groups[point - ends.length]);
 
@@ -93,15 +82,4 @@ export function insertStop({ depot, stops }, stop) {
   }
 
   return placeStops(stops, [stop], best.index + 1);
-}
-
-/** The stops with some put at a place in the order, which counts from 1. */
-export function placeStops(stops, moved, sequence) {
-  const others = without(stops, moved);
-
-  return [
-    ...others.slice(0, sequence - 1),
-    ...moved,
-    ...others.slice(sequence - 1),
-  ];
 }

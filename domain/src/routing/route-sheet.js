@@ -79,7 +79,7 @@ export function routeSheetHtml(routes, { companyName, t, format }) {
     title: t('Route sheet'),
     columns: ['#', t('Around'), t('Address'), t('Bins'), t('Notes'), t('Done')],
     routes: routes.map((route) => ({
-      heading: dotted(route.truckName, format.date(route.date)),
+      heading: dotted(route.truckName, format.dateLabel(route.date)),
       summary: dotted(
         companyName,
         route.driverName,

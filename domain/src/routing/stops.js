@@ -11,6 +11,22 @@ export const hasPin = (place) => place?.lat != null && place.lng != null;
 export const isFinished = ({ status }) =>
   status === 'done' || status === 'skipped';
 
+/** A stop that is finished or under way keeps its place. */
+export const isSettled = (stop) =>
+  isFinished(stop) || stop.status === 'in_progress';
+
+/** Where the truck is: at the stop under way, or the one finished last. */
+export function latestStop(stops) {
+  const timeOf = (stop) => new Date(stop.finishedAt ?? 0).getTime();
+  const reached = stops.filter((stop) => isSettled(stop) && hasPin(stop));
+  const times = reached.map(timeOf);
+
+  return (
+    reached.findLast((stop) => !isFinished(stop)) ??
+    reached[times.lastIndexOf(Math.max(...times))]
+  );
+}
+
 /** The middle of the places that have a pin, or null if none has. */
 export function centreOf(places) {
   const pins = places.filter(hasPin);
@@ -77,4 +93,15 @@ export function arrange(stops, ids) {
   const byId = new Map(stops.map((stop) => [stop.id, stop]));
 
   return ids.map((id) => byId.get(id));
+}
+
+/** The stops with some put at a place in the order, which counts from 1. */
+export function placeStops(stops, moved, sequence) {
+  const others = without(stops, moved);
+
+  return [
+    ...others.slice(0, sequence - 1),
+    ...moved,
+    ...others.slice(sequence - 1),
+  ];
 }

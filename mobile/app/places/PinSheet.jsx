@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { PinEditor } from '../../components/map';
 import { CoordinatesField } from '../../components/places';
 import { Button, Sheet, Text } from '../../components/ui';
+import { MAPS_KEY } from '../../config';
 import { useMe } from '../../hooks/data';
 import { useAddressDots, useMovePin } from '../../hooks/places';
 
 const TOWN_ZOOM = 14.5;
 const WHOLE_COUNTRY = { lat: 39, lng: -98, zoom: 4 };
+const BLANK_MAP = { height: 180 };
 
 /** Where the search for a home begins, and how closely. */
 function startingPoint({ lat, lng, pinSource }, depot) {
@@ -29,6 +31,8 @@ function OpenPinSheet({ customer, onClose }) {
 
   // The middle of a town is nobody's home, so it can't be confirmed as it is.
   const isChosen = Boolean(moved) || !start.zoom;
+
+  const isBlank = !MAPS_KEY && dots?.length === 0;
 
   const save = () =>
     movePin.mutate(
@@ -52,13 +56,20 @@ function OpenPinSheet({ customer, onClose }) {
       }
     >
       <Text tone="muted">
-        {t('Drag the map, or tap it, until the pin is where the bins stand.')}
+        {isBlank
+          ? t(
+              'The map has no streets here yet. Find the home in a maps app, and paste its coordinates.',
+            )
+          : t(
+              'Drag the map, or tap it, until the pin is where the bins stand.',
+            )}
       </Text>
       <PinEditor
         value={pin}
         startZoom={start.zoom}
         dots={dots}
         onChange={setMoved}
+        style={isBlank && BLANK_MAP}
       />
       <CoordinatesField
         value={moved ?? (isChosen ? customer : null)}

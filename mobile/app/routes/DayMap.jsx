@@ -10,6 +10,7 @@ import {
   Chips,
   IconButton,
   Stack,
+  Text,
   useBottomClearance,
 } from '../../components/ui';
 import { useAddressDots } from '../../hooks/places';
@@ -41,6 +42,13 @@ const linesOf = (groups, openId) =>
       stopIds: idsOf(stops),
       isFaint: openId !== null && id !== openId,
     }));
+
+function isByPostcode(groups) {
+  const stops = groups.flatMap((group) => group.stops);
+  const atCentre = stops.filter((stop) => stop.pinSource === 'postcode');
+
+  return atCentre.length > stops.length / 2;
+}
 
 /** With `showsTrucks`, chips stand in for the list that a phone has put away. */
 export function DayMap({ day, board, showsTrucks }) {
@@ -105,6 +113,14 @@ export function DayMap({ day, board, showsTrucks }) {
           </Card>
         )}
       </View>
+
+      {isByPostcode(groups) && (
+        <Text variant="caption" tone="muted" align="center">
+          {t(
+            'Stops are drawn around the middle of their ZIP code until they have pins.',
+          )}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -13,6 +13,7 @@ import {
   Row,
   Stack,
   Text,
+  Titles,
 } from '../ui';
 
 const SIGNALS = {
@@ -113,12 +114,11 @@ export function TruckCard({ truck, selected, onPress, onMessage, onCall }) {
       <Row>
         <IconDisc icon="truck" color={color} />
 
-        <Stack flex gap="none">
-          <Text variant="strong">{truckName ?? driverName}</Text>
-          {!!truckName && <Text tone="muted">{driverName}</Text>}
-        </Stack>
-
-        <Pill {...signal} label={t(signal.label)} />
+        <Titles
+          title={truckName ?? driverName}
+          hint={truckName && driverName}
+          aside={<Pill {...signal} label={t(signal.label)} />}
+        />
       </Row>
 
       <Progress truck={truck} />

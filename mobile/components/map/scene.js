@@ -27,7 +27,7 @@ export function fanOut(stops, depot) {
 
     if (crowds.get(spot) === 1) continue;
 
-    const room = stop.number == null ? DOT_ROOM : NUMBER_ROOM;
+    const room = stop.number || stop.icon ? NUMBER_ROOM : DOT_ROOM;
     const { radius, angle } = spirals.get(spot) ?? { radius: 32, angle: 0 };
     const turn = (room + 2) / radius;
 

@@ -15,7 +15,7 @@ export function DateStepper({ date, today, onChange, onPress, style }) {
   const nearby = { [today]: t('Today'), [addDays(today, 1)]: t('Tomorrow') };
   const label = nearby[date]
     ? dotted(nearby[date], format.date(date, 'short'))
-    : format.date(date, 'medium');
+    : format.dateLabel(date, 'medium');
 
   return (
     <Row gap="none" style={[styles.track, style]}>

@@ -18,7 +18,16 @@ export function GroupCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const gap = useLayout().isNarrow ? '\n' : '  ';
+  const { isNarrow } = useLayout();
+
+  const load = (
+    <Text variant="caption" tone="muted">
+      {hint}
+    </Text>
+  );
+
+  // A narrow phone has no room for it beside the disc and the menu.
+  const isLoadBelow = isNarrow && Boolean(status);
 
   return (
     <Card
@@ -37,24 +46,25 @@ export function GroupCard({
           <IconDisc {...disc} />
 
           <View style={styles.words}>
-            <Row gap="sm">
-              <Text variant="heading" numberOfLines={2} flex>
-                {title}
+            <Row gap="sm" align="start">
+              <View style={styles.names}>
+                <Text variant="heading" numberOfLines={2} style={styles.name}>
+                  {title}
+                </Text>
                 {!!aside && (
-                  <Text variant="body" tone="muted" style={styles.aside}>
-                    {gap + aside}
+                  <Text tone="muted" numberOfLines={1} style={styles.name}>
+                    {aside}
                   </Text>
                 )}
-              </Text>
+              </View>
+
               <Icon
                 name={isOpen ? 'chevron-up' : 'chevron-down'}
                 tone="muted"
               />
             </Row>
 
-            <Text variant="caption" tone="muted">
-              {hint}
-            </Text>
+            {!isLoadBelow && load}
           </View>
         </Touchable>
 
@@ -66,7 +76,12 @@ export function GroupCard({
         />
       </Row>
 
-      {!!status && <View style={styles.status}>{status}</View>}
+      {!!status && (
+        <View style={[styles.status, isNarrow && styles.flush]}>
+          {isLoadBelow && load}
+          {status}
+        </View>
+      )}
       {isOpen && !!children && <View style={styles.stops}>{children}</View>}
     </Card>
   );
@@ -84,13 +99,22 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   alone: { paddingRight: space.lg },
   words: { flex: 1 },
-  aside: { fontWeight: '400' },
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  name: { maxWidth: '100%' },
   menu: { marginTop: 2, marginRight: space.xs },
   status: {
+    gap: space.sm,
     marginTop: -space.xs,
     paddingLeft: 68,
     paddingRight: space.lg,
     paddingBottom: space.md,
   },
+  flush: { paddingLeft: space.lg },
   stops: { padding: space.xs, borderTopWidth: 1, borderColor: colors.border },
 }));

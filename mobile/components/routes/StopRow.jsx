@@ -79,7 +79,7 @@ export function StopRow({
             )}
           </Row>
 
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {dotted(
               isCramped && tag.label,
               time && format.time(time),

@@ -1,5 +1,5 @@
 import { msg } from '@curbloop/domain/language';
-import { placeStops } from '@curbloop/domain/routing/order';
+import { placeStops } from '@curbloop/domain/routing/stops';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 

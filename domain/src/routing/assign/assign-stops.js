@@ -1,6 +1,13 @@
 import { seededRandom } from '../../random.js';
-import { isSettled, latestStop } from '../order.js';
-import { byAddress, centreOf, groupsOf, MAX_STOPS, pinKey } from '../stops.js';
+import {
+  byAddress,
+  centreOf,
+  groupsOf,
+  isSettled,
+  latestStop,
+  MAX_STOPS,
+  pinKey,
+} from '../stops.js';
 import { describeDay } from './day.js';
 import { firstDraft } from './first-draft.js';
 import { improve } from './improve.js';
@@ -73,13 +80,13 @@ export function assignStops({ depot, trucks, stops, seed = 1 }) {
     shares: fairShares(keptCounts, free.length),
   });
 
-  const fleet = firstDraft(day);
+  const sharing = firstDraft(day);
 
-  improve(fleet, seededRandom(seed));
+  improve(sharing, seededRandom(seed));
 
   const routes = day.trucks.map((truck, index) => [
     ...truck.stops.slice(0, truck.passedCount),
-    ...fleet.route(index).map((stop) => day.stops[stop]),
+    ...sharing.route(index).map((stop) => day.stops[stop]),
   ]);
 
   return { routes: keepStreetsTogether(routes, free), unrouted };

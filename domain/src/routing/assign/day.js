@@ -9,7 +9,10 @@ const HOPS_PER_ZONE = 5;
 /** A truck that is 10% busier takes a stop only to save half a hop. */
 const HOPS_PER_MEAN_LOAD = 5;
 
-/** The usual drive between close stops, which sets the day's scale. */
+/**
+ * A hop is the usual drive between close stops, and sets the day's scale. A
+ * route needs two neighbours for each stop, so it is taken to the second closest.
+ */
 function typicalHop(plane, neighbours) {
   const total = neighbours.reduce(
     (sum, near, stop) => sum + plane.distance(stop, near[1] ?? stop),
@@ -42,6 +45,8 @@ export function describeDay({ depot, trucks, stops, shares }) {
     zoneCount: zoneIds.length,
     zoneEntryM: HOPS_PER_ZONE * hopM,
     crowdingM: (HOPS_PER_MEAN_LOAD * hopM) / Math.max(...shares.even),
+
+    // These are looked up by a stop's or a truck's number.
     zone: Int32Array.from(all, (stop) => zoneIds.indexOf(stop.zoneId)),
     isRouted: Uint8Array.from(all, (stop) => Boolean(stop.routeId)),
     isPublished: Uint8Array.from(trucks, (truck) => Boolean(truck.published)),

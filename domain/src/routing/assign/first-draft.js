@@ -1,5 +1,5 @@
 import { groupsOf } from '../stops.js';
-import { Fleet, UNASSIGNED } from './fleet.js';
+import { Sharing, UNASSIGNED } from './sharing.js';
 
 /** The free stops, zone by zone, going round the depot. */
 function sweepOrder({ plane, zone, freeCount }) {
@@ -13,17 +13,17 @@ function sweepOrder({ plane, zone, freeCount }) {
     .flat();
 }
 
-function insertCheapest(fleet, stop, truck) {
-  let best = fleet.head(truck);
-  let lowest = fleet.price(stop, best);
+function insertCheapest(sharing, stop, truck) {
+  let best = sharing.head(truck);
+  let lowest = sharing.price(stop, best);
 
-  for (const after of fleet.route(truck)) {
-    const price = fleet.price(stop, after);
+  for (const after of sharing.route(truck)) {
+    const price = sharing.price(stop, after);
 
     if (price < lowest) [best, lowest] = [after, price];
   }
 
-  fleet.insert(stop, best);
+  sharing.insert(stop, best);
 }
 
 /**
@@ -31,27 +31,27 @@ function insertCheapest(fleet, stop, truck) {
  * rest fill the trucks in turn.
  */
 export function firstDraft(day) {
-  const fleet = new Fleet(day);
+  const sharing = new Sharing(day);
   const stops = sweepOrder(day);
-  const hasRoom = (truck) => fleet.counts[truck] < day.shares.even[truck];
+  const hasRoom = (truck) => sharing.counts[truck] < day.shares.even[truck];
 
   for (const stop of stops) {
     const usual = day.usualTruck[stop];
 
     if (usual !== UNASSIGNED && hasRoom(usual)) {
-      insertCheapest(fleet, stop, usual);
+      insertCheapest(sharing, stop, usual);
     }
   }
 
   let truck = 0;
 
   for (const stop of stops) {
-    if (fleet.truckOf[stop] !== UNASSIGNED) continue;
+    if (sharing.truckOf[stop] !== UNASSIGNED) continue;
 
     while (!hasRoom(truck)) truck++;
 
-    insertCheapest(fleet, stop, truck);
+    insertCheapest(sharing, stop, truck);
   }
 
-  return fleet;
+  return sharing;
 }

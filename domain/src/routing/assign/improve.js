@@ -3,7 +3,8 @@
  * lift short runs of stops from routes that pass close to each other, put each
  * stop back wherever it is cheapest, and keep the result by annealing.
  */
-import { UNASSIGNED } from './fleet.js';
+import { randomBelow } from '../../random.js';
+import { UNASSIGNED } from './sharing.js';
 
 const LONGEST_RUN = 25;
 const MOST_ROUTES_RUINED = 3;
@@ -20,39 +21,42 @@ const COLD = 0.3;
 /** The last share of the rounds keeps only what is no worse. */
 const POLISH = 0.05;
 
-function liftRun(fleet, around, random, lifted) {
-  const { freeCount } = fleet.day;
-  const length = 1 + Math.floor(random() * LONGEST_RUN);
+/** Only numbers below `freeCount` may move, so any other ends the run. */
+function liftRun(sharing, around, random, lifted) {
+  const { freeCount } = sharing.day;
+  const length = 1 + randomBelow(random, LONGEST_RUN);
   let stop = around;
 
-  for (let back = Math.floor(random() * length); back > 0; back--) {
-    if (fleet.previous[stop] < freeCount) stop = fleet.previous[stop];
+  for (let back = randomBelow(random, length); back > 0; back--) {
+    if (sharing.previous[stop] < freeCount) stop = sharing.previous[stop];
   }
 
   for (let left = length; left > 0 && stop < freeCount; left--) {
-    lifted.push({ stop, wasAfter: fleet.previous[stop] });
-    fleet.remove(stop);
-    stop = fleet.next[stop];
+    const next = sharing.next[stop];
+
+    lifted.push({ stop, wasAfter: sharing.previous[stop] });
+    sharing.remove(stop);
+    stop = next;
   }
 }
 
-function ruin(fleet, random) {
-  const { freeCount, neighbours } = fleet.day;
-  const centre = Math.floor(random() * freeCount);
-  const routeCount = 1 + Math.floor(random() * MOST_ROUTES_RUINED);
-  const trucks = [fleet.truckOf[centre]];
+function ruin(sharing, random) {
+  const { freeCount, neighbours } = sharing.day;
+  const centre = randomBelow(random, freeCount);
+  const routeCount = 1 + randomBelow(random, MOST_ROUTES_RUINED);
+  const trucks = [sharing.truckOf[centre]];
   const lifted = [];
 
-  liftRun(fleet, centre, random, lifted);
+  liftRun(sharing, centre, random, lifted);
 
   for (const stop of neighbours[centre]) {
     if (trucks.length === routeCount) break;
 
-    const truck = fleet.truckOf[stop];
+    const truck = sharing.truckOf[stop];
 
     if (stop < freeCount && truck !== UNASSIGNED && !trucks.includes(truck)) {
       trucks.push(truck);
-      liftRun(fleet, stop, random, lifted);
+      liftRun(sharing, stop, random, lifted);
     }
   }
 
@@ -60,12 +64,12 @@ function ruin(fleet, random) {
 }
 
 /**
- * Lists in `places` those beside a neighbour or at either end of a route, on a
- * truck with room, and gives their number.
+ * Fills `places` with what the stop could follow, so as to be beside a neighbour
+ * or at either end of a route, on a truck with room. Gives their number.
  */
-function listPlaces(fleet, stop, limits, places) {
-  const { counts, truckOf, previous } = fleet;
-  const neighbours = fleet.day.neighbours[stop];
+function listPlaces(sharing, stop, limits, places) {
+  const { counts, truckOf, previous } = sharing;
+  const neighbours = sharing.day.neighbours[stop];
   let count = 0;
 
   for (
@@ -84,8 +88,8 @@ function listPlaces(fleet, stop, limits, places) {
 
   for (let truck = 0; truck < counts.length; truck++) {
     if (counts[truck] < limits[truck]) {
-      places[count++] = fleet.head(truck);
-      places[count++] = fleet.last(truck);
+      places[count++] = sharing.head(truck);
+      places[count++] = sharing.last(truck);
     }
   }
 
@@ -93,13 +97,13 @@ function listPlaces(fleet, stop, limits, places) {
 }
 
 // This is where the search spends its time, so it allocates nothing.
-function cheapestPlace(fleet, stop, limits, places) {
-  const count = listPlaces(fleet, stop, limits, places);
+function cheapestPlace(sharing, stop, limits, places) {
+  const count = listPlaces(sharing, stop, limits, places);
   let best = UNASSIGNED;
   let lowest = Infinity;
 
   for (let index = 0; index < count; index++) {
-    const price = fleet.price(stop, places[index]);
+    const price = sharing.price(stop, places[index]);
 
     if (price < lowest) {
       best = places[index];
@@ -110,10 +114,10 @@ function cheapestPlace(fleet, stop, limits, places) {
   return best;
 }
 
-function recreate(fleet, lifted, random, places) {
+function recreate(sharing, lifted, random, places) {
   const stops = lifted.map(({ stop }) => stop);
-  const { counts } = fleet;
-  const { fewest, most } = fleet.day.shares;
+  const { counts } = sharing;
+  const { fewest, most } = sharing.day.shares;
 
   while (stops.length > 0) {
     let owed = 0;
@@ -124,36 +128,36 @@ function recreate(fleet, lifted, random, places) {
 
     // The last stops are held for the trucks that are still short.
     const limits = stops.length > owed ? most : fewest;
-    const pick = Math.floor(random() * stops.length);
+    const pick = randomBelow(random, stops.length);
     const stop = stops[pick];
 
     stops[pick] = stops.at(-1);
     stops.pop();
-    fleet.insert(stop, cheapestPlace(fleet, stop, limits, places));
+    sharing.insert(stop, cheapestPlace(sharing, stop, limits, places));
   }
 }
 
-function undo(fleet, lifted) {
-  for (const { stop } of lifted) fleet.remove(stop);
+function undo(sharing, lifted) {
+  for (const { stop } of lifted) sharing.remove(stop);
 
   for (const { stop, wasAfter } of lifted.reverse()) {
-    fleet.insert(stop, wasAfter);
+    sharing.insert(stop, wasAfter);
   }
 }
 
-export function improve(fleet, random) {
-  const { freeCount, hopM, trucks } = fleet.day;
+export function improve(sharing, random) {
+  const { freeCount, hopM, trucks } = sharing.day;
   const rounds = BASE_ROUNDS + ROUNDS_PER_STOP * freeCount;
   const places = new Int32Array(2 * (NEIGHBOURS_TRIED + trucks.length));
 
   for (let round = 0; round < rounds; round++) {
     const progress = round / rounds / (1 - POLISH);
     const heat = progress < 1 ? HOT * (COLD / HOT) ** progress : 0;
-    const allowed = fleet.cost - heat * hopM * Math.log(1 - random());
-    const lifted = ruin(fleet, random);
+    const allowed = sharing.cost - heat * hopM * Math.log(1 - random());
+    const lifted = ruin(sharing, random);
 
-    recreate(fleet, lifted, random, places);
+    recreate(sharing, lifted, random, places);
 
-    if (fleet.cost > allowed) undo(fleet, lifted);
+    if (sharing.cost > allowed) undo(sharing, lifted);
   }
 }

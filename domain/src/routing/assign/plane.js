@@ -42,6 +42,7 @@ export class Plane {
     westToEast.forEach((place, rank) => {
       const closest = new Shortlist(Math.min(limit, size - 1));
 
+      // Says whether anything further out on that side could still be closer.
       const consider = (other) => {
         if (other === undefined) return false;
 

@@ -19,6 +19,8 @@ function evenCounts(keptCounts, freeCount) {
 export function fairShares(keptCounts, freeCount) {
   const counts = evenCounts(keptCounts, freeCount);
   const total = counts.reduce((sum, count) => sum + count, 0);
+
+  // In tenths, since multiplying by 0.9 or 1.1 can just miss a whole number.
   const ofMean = (tenths) => (total * tenths) / (counts.length * 10);
 
   const fewest = Math.min(Math.floor(ofMean(10)), Math.ceil(ofMean(9)));

@@ -6,9 +6,11 @@ import { Shortlist } from '../shortlist.js';
  */
 function longestTreeLegs(costs, size) {
   const longest = new Float64Array(size * size);
-  const reach = costs.slice(0, size);
-  const parent = new Int32Array(size);
   const inTree = new Uint8Array(size);
+
+  // For each point outside the tree, its closest point inside and the cost.
+  const parent = new Int32Array(size);
+  const reach = costs.slice(0, size);
 
   inTree[0] = 1;
 

@@ -11,14 +11,15 @@ export const TOLERANCE = 1e-6;
  *
  * A move drops the legs a–b, c–d and e–f, and adds b–c, d–e and f–a. It is
  * given up as soon as the legs added so far cost more than those dropped.
+ * `costs` is the matrix as one flat array, row after row.
  */
 export class LocalSearch {
   constructor(costs, tour) {
     this.costs = costs;
     this.tour = tour;
     this.size = tour.size;
-    this.width = Math.min(CANDIDATES_PER_POINT, tour.size - 1);
-    this.candidates = candidateLegs(costs, this.size, this.width);
+    this.perPoint = Math.min(CANDIDATES_PER_POINT, tour.size - 1);
+    this.candidates = candidateLegs(costs, this.size, this.perPoint);
     this.waiting = new Int32Array(this.size);
     this.waitingCount = 0;
     this.isWaiting = new Uint8Array(this.size);
@@ -63,12 +64,13 @@ export class LocalSearch {
     return change;
   }
 
+  /** Makes the first move that pays for dropping a leg of `a`, if there is one. */
   improve(a, direction) {
-    const { tour, candidates, width } = this;
+    const { tour, candidates, perPoint } = this;
     const b = tour.step(a, direction);
 
-    for (let rank = 0; rank < width; rank++) {
-      const c = candidates[b * width + rank];
+    for (let rank = 0; rank < perPoint; rank++) {
+      const c = candidates[b * perPoint + rank];
       const gain = this.cost(a, b) - this.cost(b, c);
 
       if (gain <= TOLERANCE) break;
@@ -86,14 +88,14 @@ export class LocalSearch {
 
   /** With d before c, the tour can close at once or after one more swap. */
   reverseStretch(a, b, c, gainSoFar, direction) {
-    const { tour, candidates, width } = this;
+    const { tour, candidates, perPoint } = this;
     const d = tour.step(c, -direction);
     const opened = gainSoFar + this.cost(c, d);
 
     if (opened - this.cost(d, a) > TOLERANCE) return this.exchange(a, b, d, c);
 
-    for (let rank = 0; rank < width; rank++) {
-      const e = candidates[d * width + rank];
+    for (let rank = 0; rank < perPoint; rank++) {
+      const e = candidates[d * perPoint + rank];
       const gain = opened - this.cost(d, e);
 
       if (gain <= TOLERANCE) break;
@@ -112,17 +114,18 @@ export class LocalSearch {
 
   /** With d after c, b to c becomes a loop, which e–f must open again. */
   moveStretch(a, b, c, gainSoFar, direction) {
-    const { tour, candidates, width } = this;
+    const { tour, candidates, perPoint } = this;
     const d = tour.step(c, direction);
     const opened = gainSoFar + this.cost(c, d);
 
-    for (let rank = 0; rank < width; rank++) {
-      const e = candidates[d * width + rank];
+    for (let rank = 0; rank < perPoint; rank++) {
+      const e = candidates[d * perPoint + rank];
       const gain = opened - this.cost(d, e);
 
       if (gain <= TOLERANCE) break;
       if (e === c || !tour.passes(b, e, c, direction)) continue;
 
+      // The loop can be opened on either side of e.
       let f = tour.step(e, direction);
 
       if (gain + this.cost(e, f) - this.cost(f, a) > TOLERANCE) {

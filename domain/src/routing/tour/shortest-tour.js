@@ -1,4 +1,4 @@
-import { seededRandom } from '../../random.js';
+import { randomBelow, seededRandom } from '../../random.js';
 import { LocalSearch, TOLERANCE } from './local-search.js';
 import { Tour } from './tour.js';
 
@@ -17,6 +17,7 @@ export const tourLength = (matrix, order) =>
     0,
   );
 
+/** A tour to improve on, which always goes to the closest point that is left. */
 function nearestFirst(matrix, last) {
   const left = new Set(matrix.keys());
   const order = [0];
@@ -50,10 +51,10 @@ function kick(search, random) {
     Math.floor((tour.size - 1) / 3),
   );
 
-  const first = Math.floor(random() * tour.size);
-  const second = first + 1 + Math.floor(random() * longest);
-  const third = second + 1 + Math.floor(random() * longest);
-  const fourth = third + 1 + Math.floor(random() * longest);
+  const first = randomBelow(random, tour.size);
+  const second = first + 1 + randomBelow(random, longest);
+  const third = second + 1 + randomBelow(random, longest);
+  const fourth = third + 1 + randomBelow(random, longest);
 
   const [a, b] = [tour.at(first), tour.at(first + 1)];
   const [c, d] = [tour.at(second), tour.at(second + 1)];
@@ -78,7 +79,10 @@ function explore(search, temperature, random) {
   for (let kicks = KICKS_PER_POINT * tour.size; kicks > 0; kicks--) {
     const change = kick(search, random) + search.settle();
 
-    if (change > -temperature * Math.log(1 - random())) {
+    // Annealing: the more a kick has cost, the less likely it is to stay.
+    const allowed = -temperature * Math.log(1 - random());
+
+    if (change > allowed) {
       tour.copyFrom(accepted);
       continue;
     }

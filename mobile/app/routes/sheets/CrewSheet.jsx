@@ -28,7 +28,7 @@ export function CrewSheet({ day, onClose }) {
   return (
     <FormSheet
       title={t('Who is driving')}
-      subtitle={format.date(day.date)}
+      subtitle={format.dateLabel(day.date)}
       submitLabel={t('Auto-assign')}
       form={form}
       dirty={false}

@@ -28,7 +28,7 @@ export function RoutePrintSheet({ day, subject: route, onClose }) {
   return (
     <PrintSheet
       title={t('Route sheet')}
-      subtitle={format.date(day.date)}
+      subtitle={format.dateLabel(day.date)}
       html={html}
       onClose={onClose}
     >

@@ -1,5 +1,9 @@
-import { isSettled } from '@curbloop/domain/routing/order';
-import { arrange, idsOf, without } from '@curbloop/domain/routing/stops';
+import {
+  arrange,
+  idsOf,
+  isSettled,
+  without,
+} from '@curbloop/domain/routing/stops';
 
 import { fieldError, t } from '#platform';
 

@@ -1,57 +1,59 @@
 /** What the Routes and Fleet Map screens read. */
+import { toColumns } from '@curbloop/domain/routing/columns';
 import { MAX_STOPS } from '@curbloop/domain/routing/stops';
-import { Op } from 'sequelize';
 
-import { Job } from '../schedule/index.js';
 import { loadDay } from './day.js';
 import { Route, routeSettings } from './models.js';
-import {
-  presentOutline,
-  presentRoutesWith,
-  presentStop,
-} from './presenters.js';
-import { measureProgress, progressOf } from './progress.js';
-import { IN_FULL, OUTLINE, stopsById } from './stops.js';
+import { presentRoutesWith, presentStop } from './presenters.js';
+import { progressMeter, progressOf } from './progress.js';
+import { stopsById } from './stops.js';
 
-/** On a larger day, a screen gets outlines and asks for the stops that it shows. */
+// A larger day gives only these fields of its stops, as columns. A screen then
+// asks for the rest of those that it shows.
 const MOST_IN_FULL = 3 * MAX_STOPS;
+const OUTLINED = ['id', 'streetLine', 'lat', 'lng', 'pinSource', 'status'];
 
-async function detailFor(ctx, date) {
-  const where = { date, status: { [Op.ne]: 'cancelled' } };
+async function isLarge(ctx, date) {
+  const beyond = await ctx.sql(
+    `SELECT 1 FROM jobs
+     WHERE company_id = $companyId AND date = $date AND status <> 'cancelled'
+     OFFSET ${MOST_IN_FULL} LIMIT 1`,
+    { date },
+  );
 
-  return (await Job.of(ctx).count({ where })) <= MOST_IN_FULL
-    ? { columns: IN_FULL, present: presentStop }
-    : { columns: OUTLINE, present: presentOutline };
+  return beyond.length > 0;
 }
 
 /** A date as the office plans it: routes with their stops, and what is left. */
 export async function readDay(ctx, date) {
-  const { columns, present } = await detailFor(ctx, date);
-  const day = await loadDay(ctx, date, { columns });
+  const isOutline = await isLarge(ctx, date);
+  const day = await loadDay(ctx, date, { isOutline });
   const settings = await routeSettings.read(ctx);
+  const measure = progressMeter(ctx, settings.startTime);
 
-  function stopsOf(itinerary) {
-    const progress = measureProgress(ctx, itinerary, settings.startTime);
+  const presentStops = (stops, arrivals) =>
+    isOutline
+      ? toColumns(stops, OUTLINED)
+      : stops.map((stop) => presentStop(stop, arrivals?.get(stop.id)));
 
-    return {
-      finishAt: progress.finishAt,
-      stops: itinerary.stops.map((stop) =>
-        present(stop, progress.arrivals.get(stop.id)),
-      ),
-    };
+  function progressOn(itinerary) {
+    const { finishAt, arrivals } = measure(itinerary);
+
+    return { finishAt, stops: presentStops(itinerary.stops, arrivals) };
   }
 
   return {
     date,
+    isOutline,
     depot: day.depot,
     isDepotSet: Boolean(ctx.company.depot),
     settings,
     routes: await presentRoutesWith(
       ctx,
       day.itineraries.map(({ route }) => route),
-      (index) => stopsOf(day.itineraries[index]),
+      (index) => progressOn(day.itineraries[index]),
     ),
-    unrouted: day.unrouted.map((stop) => present(stop)),
+    unrouted: presentStops(day.unrouted),
     team: day.team.map((member) => ({
       id: member.id,
       name: member.name,

@@ -3,14 +3,14 @@ import { findItineraries } from './itineraries.js';
 import { depotsOn, unroutedStops } from './stops.js';
 
 /** All that there is to plan on a date. `driverIds` is a new choice of crew. */
-export async function loadDay(ctx, date, { driverIds, columns } = {}) {
-  const itineraries = await findItineraries(ctx, { date }, columns);
+export async function loadDay(ctx, date, { driverIds, ...detail } = {}) {
+  const itineraries = await findItineraries(ctx, { date }, detail);
 
   return {
     date,
     itineraries,
     depot: (await depotsOn(ctx, [date])).get(date) ?? null,
-    unrouted: await unroutedStops(ctx, date, columns),
+    unrouted: await unroutedStops(ctx, date, detail),
     ...(await crewOn(ctx, { date, itineraries, driverIds })),
   };
 }

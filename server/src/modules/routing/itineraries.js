@@ -15,14 +15,14 @@ export const lockRoutes = (ctx) => ctx.lock('routes');
 
 const byTruck = (a, b) => compare(a.truckName, b.truckName);
 
-export async function itinerariesOf(ctx, routes, columns) {
+export async function itinerariesOf(ctx, routes, detail) {
   if (routes.length === 0) return [];
 
   const dates = routes.map((route) => route.date);
   const depots = await depotsOn(ctx, dates);
   const stopsOf = new Map(routes.map((route) => [route.id, []]));
 
-  for (const stop of await stopsOnRoutes(ctx, idsOf(routes), columns)) {
+  for (const stop of await stopsOnRoutes(ctx, idsOf(routes), detail)) {
     stopsOf.get(stop.routeId).push(stop);
   }
 
@@ -35,10 +35,10 @@ export async function itinerariesOf(ctx, routes, columns) {
   }));
 }
 
-export async function findItineraries(ctx, where, columns) {
+export async function findItineraries(ctx, where, detail) {
   const routes = await Route.of(ctx).findAll({ where, order: ['id'] });
 
-  return itinerariesOf(ctx, routes.sort(byTruck), columns);
+  return itinerariesOf(ctx, routes.sort(byTruck), detail);
 }
 
 /** One route's itinerary, or a 404. */

@@ -1,5 +1,10 @@
-import { insertStop, placeStops } from '@curbloop/domain/routing/order';
-import { isFinished, MAX_STOPS, without } from '@curbloop/domain/routing/stops';
+import { insertStop } from '@curbloop/domain/routing/order';
+import {
+  isFinished,
+  MAX_STOPS,
+  placeStops,
+  without,
+} from '@curbloop/domain/routing/stops';
 
 import { conflict, fieldError, notFound, refused, t } from '#platform';
 

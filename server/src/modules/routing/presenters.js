@@ -46,16 +46,13 @@ export async function presentItinerary(ctx, itinerary) {
   return (await presentItineraries(ctx, [itinerary]))[0];
 }
 
-export const presentOutline = (stop) => ({
+export const presentStop = (stop, arrivesAt = null) => ({
   id: stop.id,
   streetLine: stop.streetLine,
   lat: stop.lat,
   lng: stop.lng,
   pinSource: stop.pinSource,
   status: stop.status,
-});
-
-export const presentStop = (stop, arrivesAt = null) => ({
   customerId: stop.customerId,
   name: stop.name,
   address: stop.address,
@@ -68,5 +65,4 @@ export const presentStop = (stop, arrivesAt = null) => ({
   placedByHand: stop.placedByHand,
   finishedAt: stop.finishedAt,
   arrivesAt,
-  ...presentOutline(stop),
 });

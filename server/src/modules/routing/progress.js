@@ -1,32 +1,39 @@
 import { instantAt } from '@curbloop/domain/dates';
 import { tallyStops } from '@curbloop/domain/fieldwork/day';
 import { estimateArrivals } from '@curbloop/domain/routing/estimates';
-import { isSettled } from '@curbloop/domain/routing/order';
+import { isSettled } from '@curbloop/domain/routing/stops';
+import memoize from 'lodash/memoize.js';
 
 import { itinerariesOf } from './itineraries.js';
 import { routeSettings } from './models.js';
-import { OUTLINE } from './stops.js';
 
 const NO_ESTIMATE = { arrivals: new Map(), finishAt: null };
 
-/** A truck leaves at the usual time, or now if it is late or under way. */
-function departure(ctx, { route, stops }, startTime) {
-  const planned = instantAt(route.date, startTime, ctx.company.timeZone);
-  const isUnderWay = route.date === ctx.today() && stops.some(isSettled);
+/** Gives a function from an itinerary to its progress at this moment. */
+export function progressMeter(ctx, startTime) {
+  const now = ctx.now();
+  const today = ctx.today();
+  const startOn = memoize((date) =>
+    instantAt(date, startTime, ctx.company.timeZone),
+  );
 
-  return isUnderWay || planned < ctx.now() ? ctx.now() : planned;
-}
+  // A truck leaves at the usual time, or now if it is late or under way.
+  function departure({ route: { date }, stops }) {
+    const isUnderWay = date === today && stops.some(isSettled);
 
-export function measureProgress(ctx, itinerary, startTime) {
-  const { route, stops } = itinerary;
-  const tally = tallyStops(stops);
-  const isAhead = tally.left > 0 && route.date >= ctx.today();
+    return isUnderWay || startOn(date) < now ? now : startOn(date);
+  }
 
-  return {
-    ...tally,
-    ...(isAhead
-      ? estimateArrivals(itinerary, departure(ctx, itinerary, startTime))
-      : NO_ESTIMATE),
+  return (itinerary) => {
+    const tally = tallyStops(itinerary.stops);
+    const isAhead = tally.left > 0 && itinerary.route.date >= today;
+
+    return {
+      ...tally,
+      ...(isAhead
+        ? estimateArrivals(itinerary, departure(itinerary))
+        : NO_ESTIMATE),
+    };
   };
 }
 
@@ -36,12 +43,10 @@ export function measureProgress(ctx, itinerary, startTime) {
  */
 export async function progressOf(ctx, routes) {
   const { startTime } = await routeSettings.read(ctx);
-  const itineraries = await itinerariesOf(ctx, routes, OUTLINE);
+  const itineraries = await itinerariesOf(ctx, routes, { isOutline: true });
+  const measure = progressMeter(ctx, startTime);
 
   return new Map(
-    itineraries.map((itinerary) => [
-      itinerary.route.id,
-      measureProgress(ctx, itinerary, startTime),
-    ]),
+    itineraries.map((itinerary) => [itinerary.route.id, measure(itinerary)]),
   );
 }

@@ -1,6 +1,10 @@
 import { estimateRoute } from '@curbloop/domain/routing/estimates';
-import { isSettled } from '@curbloop/domain/routing/order';
-import { idsOf, isFinished, without } from '@curbloop/domain/routing/stops';
+import {
+  idsOf,
+  isFinished,
+  isSettled,
+  without,
+} from '@curbloop/domain/routing/stops';
 import pick from 'lodash/pick.js';
 
 import { placeJobs } from '../schedule/index.js';

@@ -1,46 +1,92 @@
+import { fromColumns } from '@curbloop/domain/routing/columns';
+
+const STREET = "split_part(c.address_key, '|', 2)";
+
+const FINISHED_AT = `CASE WHEN j.status IN ('done', 'skipped')
+  THEN coalesce(j.completed_at, j.edited_at) END`;
+
 /** Enough to name a stop, map it, and estimate when the truck gets there. */
-export const OUTLINE = `
-  j.id, j.route_id AS "routeId", j.status, j.bin_count AS "binCount",
-  j.placed_by_hand AS "placedByHand",
-  CASE WHEN j.status IN ('done', 'skipped')
-    THEN coalesce(j.completed_at, j.edited_at) END AS "finishedAt",
-  c.street_line AS "streetLine", split_part(c.address_key, '|', 2) AS street,
-  c.lat, c.lng, c.pin_source AS "pinSource"`;
+const OUTLINE = {
+  id: 'j.id',
+  status: 'j.status',
+  binCount: 'j.bin_count',
+  placedByHand: 'j.placed_by_hand',
+  finishedAt: `1000 * date_part('epoch', ${FINISHED_AT})`,
+  streetLine: 'c.street_line',
+  street: `CASE WHEN coalesce(c.pin_source, 'postcode') = 'postcode' THEN ${STREET} END`,
+  lat: 'c.lat',
+  lng: 'c.lng',
+  pinSource: 'c.pin_source',
+};
 
-export const IN_FULL = `${OUTLINE},
-  j.date, j.sequence, j.kind, j.is_first AS "isFirst",
-  j.driver_id AS "driverId", j.zone_id AS "zoneId",
-  z.usual_driver_id AS "usualDriverId",
-  c.id AS "customerId", c.name, c.address, c.bins, c.placement,
-  c.placement_note AS "placementNote", c.has_dog AS "hasDog",
-  split_part(c.address_key, '|', 3) AS "houseNumber"`;
+const IN_FULL = {
+  ...OUTLINE,
+  date: 'j.date',
+  sequence: 'j.sequence',
+  kind: 'j.kind',
+  isFirst: 'j.is_first',
+  driverId: 'j.driver_id',
+  finishedAt: FINISHED_AT,
+  zoneId: 'j.zone_id',
+  usualDriverId: 'z.usual_driver_id',
+  customerId: 'c.id',
+  name: 'c.name',
+  address: 'c.address',
+  street: STREET,
+  houseNumber: "split_part(c.address_key, '|', 3)",
+  bins: 'c.bins',
+  placement: 'c.placement',
+  placementNote: 'c.placement_note',
+  hasDog: 'c.has_dog',
+};
 
-/** In their index's order, so that rows arrive as they are found, with no sort. */
-const selectStops = (ctx, condition, values, columns = IN_FULL) =>
-  ctx.sql(
-    `SELECT ${columns}
-     FROM jobs j
-     JOIN customers c ON c.id = j.customer_id
-     LEFT JOIN zones z ON z.id = j.zone_id
-     WHERE j.company_id = $companyId AND ${condition}
-     ORDER BY j.route_id, j.sequence, j.id`,
+const listOf = (fields) =>
+  Object.entries(fields)
+    .map(([field, sql]) => `${sql} AS "${field}"`)
+    .join(', ');
+
+const GATHERED = Object.keys(OUTLINE)
+  .map((field) => `to_json(array_agg("${field}")) AS "${field}"`)
+  .join(', ');
+
+/** In their index's order, so that they need no sort. */
+const stopsWhere = (condition, fields) => `
+  SELECT j.route_id AS "routeId", ${listOf(fields)}
+  FROM jobs j
+  JOIN customers c ON c.id = j.customer_id
+  LEFT JOIN zones z ON z.id = j.zone_id
+  WHERE j.company_id = $companyId AND ${condition}
+  ORDER BY j.route_id, j.sequence, j.id`;
+
+async function selectStops(ctx, condition, values, { isOutline } = {}) {
+  if (!isOutline) return ctx.sql(stopsWhere(condition, IN_FULL), values);
+
+  const routes = await ctx.sql(
+    `SELECT "routeId", ${GATHERED}
+     FROM (${stopsWhere(condition, OUTLINE)}) AS stops
+     GROUP BY "routeId"`,
     values,
   );
+
+  return routes.flatMap(({ routeId, ...columns }) =>
+    fromColumns(columns).map((stop) => Object.assign(stop, { routeId })),
+  );
+}
 
 export const stopsById = (ctx, ids) =>
   selectStops(ctx, 'j.id = ANY($ids)', { ids });
 
-export const stopsOnRoutes = (ctx, routeIds, columns) =>
-  selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds }, columns);
+export const stopsOnRoutes = (ctx, routeIds, detail) =>
+  selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds }, detail);
 
 /** The visits still to be made on a date that no route has. */
-export const unroutedStops = (ctx, date, columns) =>
+export const unroutedStops = (ctx, date, detail) =>
   selectStops(
     ctx,
     `j.date = $date AND j.route_id IS NULL
      AND j.status IN ('scheduled', 'in_progress')`,
     { date },
-    columns,
+    detail,
   );
 
 /** By route id, the ids of its stops in order. */

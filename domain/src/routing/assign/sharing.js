@@ -8,7 +8,7 @@ export const UNASSIGNED = -1;
  * One way of sharing out the day, and its cost. Each truck's route is a linked
  * list from its own head to its own tail, so a stop moves in constant time.
  */
-export class Fleet {
+export class Sharing {
   constructor(day) {
     const size = day.stops.length + 2 * day.trucks.length;
 
@@ -24,7 +24,7 @@ export class Fleet {
 
     day.trucks.forEach(({ kept }, truck) => {
       this.truckOf[this.head(truck)] = truck;
-      this.link(this.head(truck), this.head(truck) + 1);
+      this.link(this.head(truck), this.tail(truck));
       kept.forEach(() => this.insert(stop++, this.last(truck)));
     });
   }
@@ -33,8 +33,12 @@ export class Fleet {
     return this.day.stops.length + 2 * truck;
   }
 
+  tail(truck) {
+    return this.head(truck) + 1;
+  }
+
   last(truck) {
-    return this.previous[this.head(truck) + 1];
+    return this.previous[this.tail(truck)];
   }
 
   link(from, to) {
@@ -42,6 +46,7 @@ export class Fleet {
     this.previous[to] = from;
   }
 
+  /** Where `inZone` counts a truck's stops in this stop's zone. */
   zoneSlot(stop, truck) {
     return truck * this.day.zoneCount + this.day.zone[stop];
   }
@@ -50,12 +55,12 @@ export class Fleet {
   price(stop, after) {
     const { plane, zoneEntryM, usualTruck, isRouted, isPublished } = this.day;
     const truck = this.truckOf[after];
-    const before = this.next[after];
+    const next = this.next[after];
 
     let price =
       plane.distance(after, stop) +
-      plane.distance(stop, before) -
-      plane.distance(after, before) +
+      plane.distance(stop, next) -
+      plane.distance(after, next) +
       this.day.crowdingM * this.counts[truck];
 
     if (this.inZone[this.zoneSlot(stop, truck)] === 0) price += zoneEntryM;
@@ -91,9 +96,9 @@ export class Fleet {
 
   route(truck) {
     const stops = [];
-    const head = this.head(truck);
+    const first = this.next[this.head(truck)];
 
-    for (let at = this.next[head]; at !== head + 1; at = this.next[at]) {
+    for (let at = first; at !== this.tail(truck); at = this.next[at]) {
       stops.push(at);
     }
 
