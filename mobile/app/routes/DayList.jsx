@@ -23,7 +23,7 @@ function DepotNotice() {
       action={
         role === 'owner' && {
           label: t('Set the depot'),
-          onPress: () => navigation.navigate('Plans'),
+          onPress: () => navigation.navigate('Plans', { add: 'depot' }),
         }
       }
     />

@@ -12,7 +12,7 @@ const plain = (word) => plainWords(word).join('');
 const spelledOut = (text) => plainWords(text).map(fullWord).join(' ');
 
 /** How many of the words are the street, where no comma says so. */
-export function streetLength(words, { city, hasState }) {
+export function streetLength(words, { city, hasState, guessesTown = true }) {
   const town = city && spelledOut(city);
   const keys = words.map(plain);
   const isDirection = (index) => DIRECTIONS.has(keys[index]);
@@ -24,6 +24,7 @@ export function streetLength(words, { city, hasState }) {
   );
 
   if (townStart > 0) return townStart;
+  if (!guessesTown && !hasState) return words.length;
   if (isDirection(0) && isNumber(1) && isDirection(2)) return 3;
 
   const endsName = (key, index) =>

@@ -62,7 +62,7 @@ export function parseHouseNumber(text) {
 }
 
 /** Splits what follows the house number into street, unit, city and state. */
-function splitAfterNumber(typedParts, known) {
+function splitAfterNumber(typedParts, known, guessesTown) {
   const units = typedParts.flatMap(unitsIn);
 
   // A unit ends the street as a comma would.
@@ -85,6 +85,7 @@ function splitAfterNumber(typedParts, known) {
   const length = streetLength(words, {
     city: known?.city,
     hasState: Boolean(state),
+    guessesTown,
   });
 
   return {
@@ -138,9 +139,10 @@ export function describeAddress({
 /**
  * Reads one typed line. Gives `{problem}` (`no_postcode`, `po_box` or
  * `no_street`), or the parts, the tidied `line`, and a `key` that is the same
- * for every spelling of one home.
+ * for every spelling of one home. Turn off `guessesTown` for a field that asks
+ * only for the street, so that the end of "3 Park Place Commons" stays in it.
  */
-export function parseAddress(text) {
+export function parseAddress(text, { guessesTown } = {}) {
   const cleaned = clean(text.slice(0, MAX_LENGTH));
   const withoutBox = cleaned.replace(PO_BOX, ',');
   const ending = POSTCODE.exec(withoutBox);
@@ -167,6 +169,7 @@ export function parseAddress(text) {
       ...parts.slice(start + 1),
     ],
     known,
+    guessesTown,
   );
 
   if (!/\p{L}/u.test(typed.street)) return { problem: 'no_street', postcode };
