@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { complete, openHome } from '../schedule/home.js';
+import { addHome, complete, openHome } from '../schedule/home.js';
 import { giveCard } from '../support/cards.js';
 import { useServer } from '../support/use-server.js';
 
@@ -35,6 +35,16 @@ it('changes one consent and leaves the other', async () => {
     smsConsent: true,
     marketingEmail: false,
   });
+});
+
+it('leaves a first plan to the sign-up page', async () => {
+  const company = await openHome(server);
+  const { self, path } = await addHome(server, company, { planId: undefined });
+  const start = self.try.post(`${path}/subscription`, {
+    planId: company.plan.id,
+  });
+
+  expect(await codeOf(start)).toBe('sign_up_first');
 });
 
 it('cancels when past due, in writing, and starts again once paid', async () => {

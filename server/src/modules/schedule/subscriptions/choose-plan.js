@@ -3,14 +3,14 @@ import { priceFor } from '@curbloop/domain/plans';
 import { RESCHEDULE_CHOICES } from '@curbloop/domain/schedule/calendar';
 import { isSpent } from '@curbloop/domain/schedule/subscriptions';
 
-import { fieldError, t } from '#platform';
+import { conflict, fieldError, t } from '#platform';
 
 import { Plan, presentPlan, Zone } from '../../catalog/index.js';
 import { refuseIfErased } from '../../customers/index.js';
 import { firstVisitDates, requireOpenDay } from '../calendar/service-days.js';
 import { presentSubscription } from '../presenters.js';
 import { requirePriceSetter, requireQuotedPrice } from '../price-guards.js';
-import { liveSubscriptionOf, refuseIfPastDue } from './find.js';
+import { liveSubscriptionOf, refuseIfPastDue, subscriptionOf } from './find.js';
 import { startSubscriptions } from './start.js';
 import { changeTerms, loadPlanStarts } from './terms.js';
 
@@ -59,6 +59,18 @@ async function requireFirstDate(ctx, customer, date) {
   }
 }
 
+/** Only sign-up takes a newcomer's card and their agreement to the terms. */
+async function requireMayRestart(ctx, customer) {
+  if (!(await subscriptionOf(ctx, customer.id))) {
+    throw conflict(
+      'sign_up_first',
+      t('Book your first plan on the sign-up page'),
+    );
+  }
+
+  await refuseIfPastDue(ctx, [customer]);
+}
+
 export async function choosePlan(ctx, customer, input) {
   const { firstDate, priceCents, quotedCents } = input;
   const plan = await Plan.of(ctx).find(input.planId);
@@ -87,7 +99,7 @@ export async function choosePlan(ctx, customer, input) {
 
   if (live) return changeTerms(ctx, live, { plan, priceCents });
 
-  if (ctx.actor.role === 'customer') await refuseIfPastDue(ctx, [customer]);
+  if (ctx.actor.role === 'customer') await requireMayRestart(ctx, customer);
 
   if (firstDate) await requireFirstDate(ctx, customer, firstDate);
 
