@@ -2,13 +2,8 @@ import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { DayChips, LocationBanner, NoRoute } from '../../components/driver';
-import {
-  Banner,
-  IconButton,
-  QueryState,
-  Screen,
-  ScrollArea,
-} from '../../components/ui';
+import { HeaderButton } from '../../components/navigation';
+import { Banner, QueryState, Screen, ScrollArea } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useOwnRoute, useShift } from '../../hooks/driver';
 import { useDisclosure, useLayout } from '../../hooks/ui';
@@ -81,7 +76,7 @@ export function Today({ route: { params = {} }, navigation }) {
       scroll={!query.data}
       eyebrow={query.data && dotted(route?.truckName, shiftWords)}
       title={isLater ? format.dateLabel(route.date, 'medium') : t('Today')}
-      actions={route && <IconButton {...action} />}
+      actions={route && <HeaderButton variant="tinted" {...action} />}
       header={query.data && <TodayHeader day={day} />}
     >
       <QueryState query={query}>

@@ -17,10 +17,10 @@ import {
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
 import { useSubscription } from '../../hooks/schedule';
-import { CancelPlanSheet } from './CancelPlanSheet';
-import { PauseSheet } from './PauseSheet';
 import { PlanButtons } from './PlanButtons';
+import { CancelPlanSheet } from './sheets/CancelPlanSheet';
 import { ChoosePlanSheet } from './sheets/ChoosePlanSheet';
+import { PauseSheet } from './sheets/PauseSheet';
 
 const STATUSES = {
   active: { label: msg('Active'), tone: 'success' },

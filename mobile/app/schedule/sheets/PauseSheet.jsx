@@ -2,14 +2,20 @@ import { addDays, addMonths } from '@curbloop/domain/dates';
 import { pauseInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Chips, DateField, FormSheet, Text } from '../../components/ui';
-import { useFormat, useMe, useToday } from '../../hooks/data';
+import {
+  Banner,
+  Chips,
+  DateField,
+  FormSheet,
+  Text,
+} from '../../../components/ui';
+import { useFormat, useMe, useToday } from '../../../hooks/data';
 import {
   useCutoffDate,
   usePausePlan,
   useSubscription,
-} from '../../hooks/schedule';
-import { useFormField, useZodForm } from '../../hooks/ui';
+} from '../../../hooks/schedule';
+import { useFormField, useZodForm } from '../../../hooks/ui';
 
 export function PauseSheet({ customer, ...sheet }) {
   const { t } = useTranslation();

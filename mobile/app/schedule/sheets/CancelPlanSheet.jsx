@@ -5,9 +5,9 @@ import {
 import { cancelInput } from '@curbloop/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { Chips, FormSheet, Text, TextField } from '../../components/ui';
-import { useCancelPlan } from '../../hooks/schedule';
-import { useFormField, useZodForm } from '../../hooks/ui';
+import { Chips, FormSheet, Text, TextField } from '../../../components/ui';
+import { useCancelPlan } from '../../../hooks/schedule';
+import { useFormField, useZodForm } from '../../../hooks/ui';
 
 export function CancelPlanSheet({ customer, ...sheet }) {
   const { t } = useTranslation();
