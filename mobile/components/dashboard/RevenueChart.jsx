@@ -25,6 +25,8 @@ function Curve({ months, spacing, height, scale }) {
   return (
     <LineChart
       areaChart
+      // Otherwise it sets timers for seconds ahead, and never clears them.
+      animateTogether
       disableScroll
       hideDataPoints
       data={points}
