@@ -9,11 +9,13 @@ const refusal = (responseCode, message) =>
 /**
  * A real SMTP server that keeps what it is sent. It refuses for good any
  * address that ends in `.invalid`, and everything for now while `isDown`.
+ * While it `losesAnswers`, it keeps a message and then hangs up.
  */
 export async function startMailCatcher() {
-  const catcher = { emails: [], isDown: false };
+  const catcher = { emails: [], isDown: false, losesAnswers: false };
+  const sockets = new Map();
 
-  async function keep(stream, { envelope }) {
+  async function keep(stream, { envelope, remotePort }) {
     const mail = await simpleParser(stream, { skipTextToHtml: true });
 
     catcher.emails.push({
@@ -33,6 +35,8 @@ export async function startMailCatcher() {
       ),
       attachments: mail.attachments.map(({ filename }) => filename),
     });
+
+    if (catcher.losesAnswers) sockets.get(remotePort).destroy();
   }
 
   const smtp = new SMTPServer({
@@ -55,6 +59,9 @@ export async function startMailCatcher() {
 
   // A sender that is killed mid-message is not the catcher's failure.
   smtp.on('error', () => {});
+  smtp.server.on('connection', (socket) =>
+    sockets.set(socket.remotePort, socket),
+  );
 
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 

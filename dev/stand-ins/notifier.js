@@ -8,7 +8,9 @@ export class NotifierStandIn {
   texts = [];
   pushes = [];
   isDown = false;
+  dropsRepeats = true;
 
+  #keys = new Set();
   #receive;
 
   async send(userId, title, body, { path }) {
@@ -16,8 +18,10 @@ export class NotifierStandIn {
     this.pushes.push({ userId, title, body, path });
   }
 
-  async sendSms(customerId, text, { to }) {
+  async sendSms(customerId, text, { key, to }) {
     this.#requireService();
+
+    if (this.#keys.has(key)) return;
 
     if (UNREACHABLE.test(to)) {
       const error = new Error('This number cannot receive texts');
@@ -25,6 +29,7 @@ export class NotifierStandIn {
       throw Object.assign(error, { kind: 'refused' });
     }
 
+    this.#keys.add(key);
     this.texts.push({ customerId, to, text });
   }
 

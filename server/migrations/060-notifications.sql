@@ -48,6 +48,9 @@ CREATE TABLE deliveries (
   reason text,
   attempts integer NOT NULL DEFAULT 0,
   next_try_at timestamptz,
+  expires_at timestamptz,
+  -- Handed to its channel, with no answer recorded.
+  in_flight boolean NOT NULL DEFAULT false,
   settled_at timestamptz,
   dismissed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,

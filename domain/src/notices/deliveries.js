@@ -7,6 +7,7 @@ export const DELIVERY_REASONS = {
   settings: msg("On hold until the server's sending settings are fixed"),
   email_refused: msg('The mail server refused this address'),
   sms_refused: msg("This number can't get texts"),
+  unconfirmed: msg('Sending was cut off, so this may or may not have arrived'),
   no_email: msg('No email address'),
   no_phone: msg('No mobile number'),
   no_consent: msg("Hasn't agreed to texts"),

@@ -1,8 +1,13 @@
+import { Readable } from 'node:stream';
+
 import { createTransport } from 'nodemailer';
 
 const TIMEOUT_MS = 30_000;
 
-function kindOf(error) {
+function kindOf(error, isWritten) {
+  // The whole message went, and the line died before the server's verdict.
+  if (isWritten && !error.responseCode) return 'unknown';
+
   // A refused sign-in or sender would refuse every message, not just this one.
   const isOurFault =
     ['EAUTH', 'ENOAUTH'].includes(error.code) ||
@@ -26,9 +31,16 @@ export function createSmtpMail({ url, from }) {
     socketTimeout: TIMEOUT_MS,
   });
 
+  transport.use('stream', ({ message, data }, done) => {
+    message.processFunc((stream) => Readable.from(data.relay(stream)));
+    done();
+  });
+
   return {
-    async sendEmail(to, subject, body, options = {}) {
+    async sendEmail(to, subject, body, options) {
       const {
+        key,
+        onHandOver,
         senderName = 'Curbloop',
         replyTo,
         html,
@@ -36,8 +48,19 @@ export function createSmtpMail({ url, from }) {
         attachments,
       } = options;
 
+      let isWritten = false;
+
+      // This is read only once the server has accepted the recipient.
+      async function* relay(stream) {
+        await onHandOver?.();
+        yield* stream;
+
+        isWritten = true;
+      }
+
       try {
         await transport.sendMail({
+          messageId: `<${key}@${from.split('@').at(-1)}>`,
           from: { name: senderName, address: from },
           to: { address: to },
           replyTo,
@@ -46,9 +69,10 @@ export function createSmtpMail({ url, from }) {
           html,
           headers,
           attachments,
+          relay,
         });
       } catch (error) {
-        throw Object.assign(error, { kind: kindOf(error) });
+        throw Object.assign(error, { kind: kindOf(error, isWritten) });
       }
     },
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { startMailCatcher } from '@curbloop/dev/stand-ins/mail-catcher';
 import { NotifierStandIn } from '@curbloop/dev/stand-ins/notifier';
-import { createNotifier } from '@curbloop/server/ports/notifier';
 import { createSmtpMail } from '@curbloop/server/ports/smtp-mail';
 
 import { enterCard } from '../support/cards.js';
@@ -22,8 +21,17 @@ export async function openNotifier() {
   const mail = createSmtpMail({ url: catcher.url, from: 'mail@curbloop.test' });
   const phone = '+14045550142';
 
+  // Like a vendor with no keys of its own, whose sent mail can be searched.
+  standIn.sendEmail = async (to, subject, body, options) => {
+    const isRepeat = catcher.emails.some(({ headers }) =>
+      headers['message-id'].includes(options.key),
+    );
+
+    if (!isRepeat) await mail.sendEmail(to, subject, body, options);
+  };
+
   return {
-    adapter: createNotifier(mail, standIn),
+    adapter: standIn,
     companyId,
     phone,
     refusedPhone: '+14045550000',

@@ -40,6 +40,18 @@ describe('triggers', () => {
     expect(await texted()).toEqual(['hi Ana', 'tips']);
   });
 
+  it('skips the steps that downtime has made over a week late', async () => {
+    const { add, start, emailed } = await setUp(server);
+
+    await start('enrolled', [email(1, 'tips'), email(14, 'offer')]);
+
+    const customer = await add();
+
+    await server.travelTo('2027-01-25 12:00');
+
+    expect(await emailed(customer)).toEqual(['offer']);
+  });
+
   it('stops at a pause, and resuming starts nothing', async () => {
     const { owner, add, start, read, emailed } = await setUp(server);
     const campaign = await start('enrolled', [email(2, 'tips')]);

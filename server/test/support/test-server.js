@@ -92,6 +92,7 @@ export async function startTestServer({
       for (const standIn of [billing, mail, notifier]) standIn.isDown = false;
 
       billing.losesAnswer = () => false;
+      mail.losesAnswers = false;
 
       await ctx.database.exclusively('sweeps', async () => {
         await server.finishJobs();

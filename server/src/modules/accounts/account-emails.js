@@ -1,4 +1,4 @@
-import { layOutEmail } from '#platform';
+import { digest, layOutEmail } from '#platform';
 
 /** These hold codes and links, so they wait in the queue sealed. */
 export async function queueAccountEmail(ctx, email) {
@@ -13,6 +13,7 @@ export async function sendAccountEmail(ctx, { sealed }) {
   try {
     await ctx.notifier.sendEmail(to, subject, text, {
       companyId: ctx.company?.id,
+      key: digest(sealed),
       senderName,
       html,
     });

@@ -1,11 +1,18 @@
 import { extname } from 'node:path';
 
-import { layOutEmail } from '#platform';
+import { digest, layOutEmail } from '#platform';
 
 import { createSignInLink } from '../accounts/index.js';
 import { unsubscribeLink } from './unsubscribe-links.js';
 
 const MAX_ATTACHED_PHOTOS = 4;
+
+/**
+ * The same on every try, and for a once-only message that a restored database
+ * makes again. A corrected address makes it another message.
+ */
+const keyOf = ({ id, userId, key }, to) =>
+  digest(`${userId} ${key ?? id} ${to}`);
 
 /** Made only now, so that no kept copy of the message can sign anyone in. */
 function linkOf(ctx, { userId, extras }) {
@@ -37,7 +44,7 @@ async function contentsOf(ctx, delivery, t) {
   return { body: delivery.body, action: url && { label, url } };
 }
 
-async function sendEmail(ctx, delivery, { to, t }) {
+async function sendEmail(ctx, delivery, { to, t, onHandOver }) {
   const { company } = ctx;
   const { body, action, replyTo } = await contentsOf(ctx, delivery, t);
 
@@ -56,6 +63,8 @@ async function sendEmail(ctx, delivery, { to, t }) {
 
   await ctx.notifier.sendEmail(to, subject, text, {
     companyId: company.id,
+    key: keyOf(delivery, to),
+    onHandOver,
     senderName: company.name,
     replyTo: replyTo ?? company.email ?? undefined,
     html,
@@ -69,7 +78,7 @@ async function sendEmail(ctx, delivery, { to, t }) {
   });
 }
 
-async function sendText(ctx, delivery, { to, t }) {
+async function sendText(ctx, delivery, { to, t, onHandOver }) {
   const lines = [
     delivery.body,
     await linkOf(ctx, delivery),
@@ -79,7 +88,7 @@ async function sendText(ctx, delivery, { to, t }) {
   await ctx.notifier.sendSms(
     delivery.customerId,
     lines.filter(Boolean).join('\n'),
-    { companyId: ctx.company.id, to },
+    { companyId: ctx.company.id, key: keyOf(delivery, to), onHandOver, to },
   );
 }
 

@@ -37,6 +37,8 @@ export const Delivery = defineTable('deliveries', {
   reason: TEXT,
   attempts: INTEGER,
   nextTryAt: DATE,
+  expiresAt: DATE,
+  inFlight: BOOLEAN,
   settledAt: DATE,
   dismissed: BOOLEAN,
 });

@@ -16,7 +16,7 @@ import { readersOf, wordFor } from './readers.js';
 import { isOn, ownerChoices, wordingOf } from './templates.js';
 
 function compose(ctx, { definition, wordings, reader }, recipient) {
-  const { customer, key, path, signIn, postscript } = recipient;
+  const { customer, key, path, signIn, postscript, expiresAt } = recipient;
   const { subject, body, action } = wordings.get(reader);
 
   const photoPaths = recipient.photoPaths ?? [];
@@ -38,10 +38,16 @@ function compose(ctx, { definition, wordings, reader }, recipient) {
     key,
   };
 
+  const copyFor = (channel) => ({
+    ...addressedTo(customer, channel),
+    noticeId: notice.id,
+    key: key && `${notice.kind} ${key}`,
+    expiresAt,
+  });
+
   const deliveries = [
     {
-      ...addressedTo(customer, 'email'),
-      noticeId: notice.id,
+      ...copyFor('email'),
       subject: notice.title,
       body: notice.body,
       extras: { path, signIn, action, photoPaths },
@@ -50,8 +56,7 @@ function compose(ctx, { definition, wordings, reader }, recipient) {
 
   if (customer.phone && ctx.notifier.sendSms) {
     deliveries.push({
-      ...addressedTo(customer, 'sms'),
-      noticeId: notice.id,
+      ...copyFor('sms'),
       body: withSender(text, ctx.company.name),
       extras: { path, signIn },
     });
@@ -62,8 +67,9 @@ function compose(ctx, { definition, wordings, reader }, recipient) {
 
 /**
  * Sends an automatic message in the app, by email, and by text with consent,
- * to `[{customer, values, key, path, signIn, photoPaths, postscript}]`. A `key`
- * makes it once for that customer, and a `postscript` stays out of the text.
+ * to `[{customer, values, key, path, signIn, photoPaths, postscript,
+ * expiresAt}]`. A `key` makes it once for that customer, a `postscript` stays
+ * out of the text, and what has not gone by `expiresAt` is skipped.
  * Gives the notices that it made, which is none where it is switched off.
  */
 export async function notifyCustomers(ctx, definition, recipients) {

@@ -66,8 +66,9 @@ export const addressedTo = (customer, channel) => ({
 
 /**
  * Queues `[{customer, channel, subject, text, marketing, atOnce, key, ref,
- * path, signIn}]`, and gives the deliveries, less those whose `key` was used
- * for that customer before. `atOnce` frees a marketing text from its hours.
+ * path, signIn, expiresAt}]`, and gives the deliveries, less those whose `key`
+ * was used for that customer before. `atOnce` frees a marketing text from its
+ * hours.
  */
 export const sendToCustomers = (ctx, messages) =>
   queueDeliveries(
@@ -124,8 +125,14 @@ export async function retryDeliveries(ctx, ids) {
 export const settleDeliveries = (ctx, where, outcome) =>
   ctx.transaction(async () => {
     const deliveries = await Delivery.of(ctx).update(
-      { reason: null, ...outcome, nextTryAt: null, settledAt: ctx.now() },
-      { where: { ...where, status: 'queued' } },
+      {
+        reason: null,
+        ...outcome,
+        inFlight: false,
+        nextTryAt: null,
+        settledAt: ctx.now(),
+      },
+      { where: { status: 'queued', ...where } },
     );
 
     if (deliveries.length === 0) return;

@@ -1,19 +1,12 @@
-import { minutesUntilRetry } from '@curbloop/domain/notices/deliveries';
 import { nextMarketingTime } from '@curbloop/domain/notices/texts';
-import { OWNER } from '@curbloop/domain/roles';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { throughOutage, translatorFor } from '#platform';
-
-import { alertUsers } from './alerts.js';
-import { CHANNELS } from './channels.js';
 import { latestConsents } from './consents.js';
-import { Delivery } from './models.js';
+import { handOver, leaveUnconfirmed, putOff } from './handing-over.js';
 import { SENDERS_BY_LANE, settleDeliveries, wakeLane } from './queueing.js';
 
 const SENDS_A_TURN = 50;
 const CLAIM_MINUTES = 5;
-const HOLD_MINUTES = 5;
 
 // A claim only puts off the next try, so one whose process dies comes back.
 const CLAIM = `
@@ -25,14 +18,17 @@ const CLAIM = `
     ORDER BY marketing, next_try_at, id
     LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED)
   RETURNING id, user_id AS "userId", customer_id AS "customerId", channel,
-    recipient, subject, body, extras, sealed, marketing, attempts,
-    keeps_hours AS "keepsHours",
+    recipient, subject, body, extras, sealed, marketing, attempts, key,
+    keeps_hours AS "keepsHours", in_flight AS "wasCutOff",
+    expires_at <= $now AS "hasExpired",
     (SELECT json_build_object('email', email, 'language', language, 'active', active)
      FROM logins WHERE logins.id = deliveries.user_id) AS login`;
 
-async function reasonToSkip(ctx, { channel, userId, login, marketing }, to) {
+async function reasonToSkip(ctx, delivery, to) {
+  const { channel, userId, login, marketing, hasExpired } = delivery;
   const isText = channel === 'sms';
 
+  if (hasExpired) return 'outdated';
   if (login && !login.active) return 'closed';
   if (!to) return isText ? 'no_phone' : 'no_email';
   if (isText && !ctx.notifier.sendSms) return 'not_connected';
@@ -45,71 +41,20 @@ async function reasonToSkip(ctx, { channel, userId, login, marketing }, to) {
   return isText && !granted ? 'no_consent' : null;
 }
 
-const putOff = (ctx, { id }, reason, nextTryAt) =>
-  Delivery.of(ctx).update(
-    { reason, nextTryAt },
-    { where: { id, status: 'queued' } },
-  );
-
-/** Nothing can go on this channel, so the rest aren't tried one by one. */
-const holdChannel = (ctx, { id, channel }) =>
-  ctx.transaction(async () => {
-    const now = ctx.now();
-
-    await ctx.lock('hold-deliveries');
-    await ctx.sql(
-      `UPDATE deliveries SET reason = 'settings', next_try_at = $until
-       WHERE company_id = $companyId AND status = 'queued'
-         AND channel = $channel AND (id = $id OR next_try_at <= $now)`,
-      { id, channel, now, until: addMinutes(now, HOLD_MINUTES) },
-    );
-
-    await alertUsers(
-      ctx,
-      { roles: OWNER },
-      {
-        kind: 'delivery_held',
-        key: `${channel} ${ctx.today()}`,
-        title: ({ t }) =>
-          channel === 'sms' ? t('Texts are on hold') : t('Email is on hold'),
-        body: ({ t }) =>
-          t(
-            "The service refused this server's settings. Nothing is lost: it all goes out once they are fixed.",
-          ),
-        path: '/undelivered',
-      },
-    );
-  });
-
-function recordFailure(ctx, delivery, to, error) {
-  const { id, channel, attempts } = delivery;
-
-  ctx.log.warn({ error, channel }, 'A message was not accepted');
-
-  if (error.kind === 'settings') return holdChannel(ctx, delivery);
-
-  if (error.kind === 'refused') {
-    return settleDeliveries(
-      ctx,
-      { id },
-      { status: 'failed', reason: `${channel}_refused`, recipient: to },
-    );
-  }
-
-  const nextTryAt = addMinutes(ctx.now(), minutesUntilRetry(attempts));
-
-  return putOff(ctx, delivery, 'outage', nextTryAt);
-}
-
 async function attempt(ctx, delivery) {
   const { id, channel, login } = delivery;
-  const settle = (outcome) => settleDeliveries(ctx, { id }, outcome);
 
   // A corrected address gets the mail, and its sign-in link, not the old one.
   const to = channel === 'email' && login ? login.email : delivery.recipient;
+
+  if (delivery.wasCutOff && !ctx.notifier.dropsRepeats[channel]) {
+    return leaveUnconfirmed(ctx, delivery, to);
+  }
+
   const reason = await reasonToSkip(ctx, delivery, to);
 
-  if (reason) return settle({ status: 'skipped', reason });
+  if (reason)
+    return settleDeliveries(ctx, { id }, { status: 'skipped', reason });
 
   if (delivery.keepsHours) {
     const now = ctx.now();
@@ -118,17 +63,7 @@ async function attempt(ctx, delivery) {
     if (opening > now) return putOff(ctx, delivery, 'hours', opening);
   }
 
-  try {
-    const t = translatorFor(login?.language ?? 'en');
-
-    await CHANNELS[channel](ctx, delivery, { to, t });
-  } catch (error) {
-    return recordFailure(ctx, delivery, to, error);
-  }
-
-  return throughOutage(() =>
-    settle({ status: 'sent', recipient: to, sealed: null }),
-  );
+  return handOver(ctx, delivery, to);
 }
 
 /** Sends what is due, a turn at a time so that companies share the lane. */

@@ -29,7 +29,10 @@ export const letterhead = (ctx) => ({
 const customersDue = (ctx, campaignId) =>
   ctx.sql(
     `SELECT id, user_id AS "userId", name, email, phone, status,
-       street_line AS "streetLine", referral_code AS "referralCode"
+       street_line AS "streetLine", referral_code AS "referralCode",
+       (SELECT started_at FROM campaign_runs
+        WHERE company_id = $companyId AND campaign_id = $campaignId
+          AND customer_id = customers.id) AS "startedAt"
      FROM customers WHERE id = ANY(ARRAY(
        SELECT customer_id FROM campaign_runs
        WHERE company_id = $companyId AND campaign_id = $campaignId
@@ -44,7 +47,7 @@ async function sendSteps(ctx, campaign, customers) {
 
   const messagesTo = (customer) =>
     campaign.steps
-      .filter(({ id }) => due.get(customer.id)?.ids.includes(id))
+      .filter(({ id }) => due.get(customer.id)?.includes(id))
       .map((step) => ({
         ...writeStep(step, customer, sender),
         customer,
@@ -52,7 +55,7 @@ async function sendSteps(ctx, campaign, customers) {
         marketing: true,
         atOnce: campaign.trigger === 'enrolled' && step.delayDays === 0,
         expiresAt: addHours(
-          due.get(customer.id).startedAt,
+          customer.startedAt,
           (step.delayDays + LATEST_DAYS) * 24,
         ),
         key: refOf(campaign, step),
