@@ -1,3 +1,4 @@
+import { dotted } from '@curbloop/domain/facts';
 import { useTranslation } from 'react-i18next';
 
 import { ROLE_LABELS } from '../../utils/roleLabels';
@@ -19,7 +20,7 @@ export function LoginChoice({ logins, isPending, choose, cancelChoice }) {
             key={loginId}
             leading={<Avatar name={companyName} />}
             title={companyName}
-            hint={`${t(ROLE_LABELS[role])} · ${name}`}
+            hint={dotted(t(ROLE_LABELS[role]), name)}
             disabled={isPending}
             onPress={() => choose(loginId)}
           />

@@ -1,7 +1,6 @@
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 
 import { makeStyles } from '../../../hooks/ui';
-import { mediaUrl } from '../../../utils/mediaUrl';
 import { IconDisc } from './IconDisc';
 
 const TONES = ['brand', 'info', 'warning', 'violet'];
@@ -21,22 +20,18 @@ const toneOf = (name) =>
       TONES.length
   ];
 
-export function Avatar({ name, uri, size = 40, online }) {
+export function Avatar({ name, size = 40, online }) {
   const styles = useStyles();
   const initials = initialsOf(name ?? '');
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {uri ? (
-        <Image source={{ uri: mediaUrl(uri) }} style={styles.picture} />
-      ) : (
-        <IconDisc
-          icon={initials ? undefined : 'account'}
-          text={initials}
-          tone={toneOf(name ?? '')}
-          size={size}
-        />
-      )}
+      <IconDisc
+        icon={initials ? undefined : 'account'}
+        text={initials}
+        tone={toneOf(name ?? '')}
+        size={size}
+      />
 
       {online && <View style={styles.online} />}
     </View>
@@ -44,11 +39,6 @@ export function Avatar({ name, uri, size = 40, online }) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  picture: {
-    flex: 1,
-    borderRadius: radius.round,
-    backgroundColor: colors.paper,
-  },
   online: {
     position: 'absolute',
     right: -1,

@@ -31,7 +31,6 @@ export function ListRow({
   card,
   before,
   action,
-  testID,
   chevron = Boolean(onPress) && !action && !card,
 }) {
   const styles = useStyles();
@@ -69,10 +68,7 @@ export function ListRow({
   );
 
   const row = (
-    <View
-      testID={testID}
-      style={[styles.row, selected && !card && styles.selected]}
-    >
+    <View style={[styles.row, selected && !card && styles.selected]}>
       {!!before && <View style={{ paddingLeft: inset / 4 }}>{before}</View>}
 
       {onPress ? (

@@ -6,10 +6,10 @@ import { useTheme } from '../../../hooks/ui';
 import { OnHeaderContext } from '../contexts';
 import { useInk } from './useInk';
 
-export function ProgressBar({ value, max = 1, label, tone = 'brand', color }) {
+export function ProgressBar({ value, max = 1, label, color }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const ink = useInk(tone);
+  const ink = useInk('brand');
   const track = use(OnHeaderContext) ? colors.onHeaderFill : colors.border;
 
   const share = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;

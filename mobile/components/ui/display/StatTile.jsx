@@ -19,7 +19,6 @@ export function StatTile({
   onPress,
   action,
   stacked,
-  testID,
 }) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
@@ -48,7 +47,7 @@ export function StatTile({
   );
 
   return (
-    <Surface testID={testID} style={styles.tile}>
+    <Surface style={styles.tile}>
       {onPress ? (
         <Touchable feedback="fill" onPress={onPress} style={styles.content}>
           {content}

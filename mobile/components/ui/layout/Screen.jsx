@@ -23,7 +23,6 @@ export function Screen({
   centered,
   width = 'readable',
   scroll = true,
-  padded = true,
   footer,
   onRefresh,
   onBack,
@@ -53,7 +52,7 @@ export function Screen({
     <Stack
       style={[
         column,
-        padded && padding,
+        padding,
         scroll ? { flexGrow: 1, paddingBottom: clearance } : styles.fill,
       ]}
     >

@@ -4,7 +4,7 @@ import { space } from '../../../styles';
 import { Titles } from '../display/Titles';
 import { Row, Stack } from './Stack';
 
-export function Section({ title, hint, action, gap, children }) {
+export function Section({ title, hint, action, children }) {
   return (
     <Stack gap="sm">
       <Row style={styles.heading}>
@@ -17,7 +17,7 @@ export function Section({ title, hint, action, gap, children }) {
         />
       </Row>
 
-      <Stack gap={gap}>{children}</Stack>
+      <Stack>{children}</Stack>
     </Stack>
   );
 }

@@ -20,7 +20,6 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   danger,
-  icon,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,7 +36,7 @@ export function ConfirmDialog({
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Stack gap="sm" align="center">
             <IconDisc
-              icon={icon ?? (danger ? 'alert-outline' : 'help')}
+              icon={danger ? 'alert-outline' : 'help'}
               tone={danger ? 'error' : 'brand'}
               size={56}
             />

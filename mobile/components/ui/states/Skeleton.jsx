@@ -31,7 +31,7 @@ function usePulse() {
   return opacity;
 }
 
-export function Skeleton({ rows = 4, height, width }) {
+export function Skeleton({ rows = 4, height }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = usePulse();
@@ -41,7 +41,7 @@ export function Skeleton({ rows = 4, height, width }) {
       accessible
       role="progressbar"
       aria-label={t('Loading')}
-      style={[styles.rows, { opacity, width }]}
+      style={[styles.rows, { opacity }]}
     >
       {height ? (
         <View style={[styles.bone, { height }]} />
