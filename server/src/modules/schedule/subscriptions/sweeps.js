@@ -14,42 +14,57 @@ const dueIds = async (ctx, where) =>
     await Subscription.of(ctx).findAll({ attributes: ['id'], where, raw: true })
   ).map(({ id }) => id);
 
-/** Runs before billing's sweep, so a month that starts today has the new price. */
-export function applyDuePrices(ctx) {
-  return ctx.transaction(async () => {
-    const due = await ctx.sql(
-      `SELECT subscriptions.id, coming_price AS price, bins
-       FROM subscriptions JOIN customers ON customers.id = customer_id
-       WHERE subscriptions.company_id = $companyId AND coming_price IS NOT NULL
-         AND coming_price ->> 'date' <= $today
-       ORDER BY subscriptions.id FOR NO KEY UPDATE OF subscriptions`,
-      { today: ctx.today() },
-    );
+const PRICE_IS_DUE = `coming_price IS NOT NULL
+  AND coming_price ->> 'date' <= $today`;
 
-    if (due.length === 0) return;
+async function applyPrices(ctx, ids) {
+  const due = await ctx.sql(
+    `SELECT subscriptions.id, coming_price AS price, bins
+     FROM subscriptions JOIN customers ON customers.id = customer_id
+     WHERE subscriptions.company_id = $companyId AND subscriptions.id = ANY($ids)
+       AND ${PRICE_IS_DUE}
+     ORDER BY subscriptions.id FOR NO KEY UPDATE OF subscriptions`,
+    { ids, today: ctx.today() },
+  );
 
-    await ctx.emit('subscriptions.repricing', {
-      changes: due.map(({ id, price }) => ({
-        subscriptionId: id,
-        date: price.date,
-      })),
-    });
-    await Subscription.of(ctx).updateEach(
-      due.map(({ id, price, bins }) => ({
-        id,
-        priceCents: price.priceCents,
-        extraBinCents: price.extraBinCents,
-        binsIncluded: price.binsIncluded,
-        totalCents: priceFor(price, bins),
-        hasOwnPrice: false,
-        comingPrice: null,
-      })),
-    );
-    await settle(
-      ctx,
-      due.map(({ id }) => id),
-    );
+  if (due.length === 0) return;
+
+  await ctx.emit('subscriptions.repricing', {
+    changes: due.map(({ id, price }) => ({
+      subscriptionId: id,
+      date: price.date,
+    })),
   });
+  await Subscription.of(ctx).updateEach(
+    due.map(({ id, price, bins }) => ({
+      id,
+      priceCents: price.priceCents,
+      extraBinCents: price.extraBinCents,
+      binsIncluded: price.binsIncluded,
+      totalCents: priceFor(price, bins),
+      hasOwnPrice: false,
+      comingPrice: null,
+    })),
+  );
+  await settle(
+    ctx,
+    due.map(({ id }) => id),
+  );
+}
+
+/** Runs before billing's sweep, so a month that starts today has the new price. */
+export async function applyDuePrices(ctx) {
+  const due = await ctx.sql(
+    `SELECT id FROM subscriptions
+     WHERE company_id = $companyId AND ${PRICE_IS_DUE}`,
+    { today: ctx.today() },
+  );
+
+  for (const batch of chunk(due, BATCH_SIZE)) {
+    const ids = batch.map(({ id }) => id);
+
+    await ctx.transaction(() => applyPrices(ctx, ids));
+  }
 }
 
 export async function endPauses(ctx) {
