@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
 
-import { addDays, dateIn, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { seededRandom } from '@curbloop/domain/random';
 import { access } from '@curbloop/server/modules/accounts';
 
 import { foundCompany } from './company.js';
-import { DEMO } from './logins.js';
+import { dayOf, timeOn } from './times.js';
 
 const STEPS = new URL('steps/', import.meta.url);
 
@@ -70,7 +70,7 @@ function actingAs(ctx, { id, userId, name, role = 'customer' }) {
 export async function bringDemoUpToDate(server, sizeChanges) {
   const size = { ...DEMO_SIZE, ...sizeChanges };
   const saved = await server.store.get('state', 'demo');
-  const today = dateIn(server.clock.now(), DEMO.timeZone);
+  const today = dayOf(server.clock.now());
 
   if (saved?.day >= today) return;
 
@@ -80,9 +80,7 @@ export async function bringDemoUpToDate(server, sizeChanges) {
   const phases = saved ? ['catchUp'] : ['seed', 'catchUp', 'garnish'];
 
   const found = () =>
-    helpers.at(instantAt(since, '08:00', DEMO.timeZone), () =>
-      foundCompany(server.ctx, size),
-    );
+    helpers.at(timeOn(since, '08:00'), () => foundCompany(server.ctx, size));
 
   const companyId = await server.ctx.transaction(async () => {
     const id = saved?.companyId ?? (await found()).id;

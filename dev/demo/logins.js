@@ -13,3 +13,10 @@ export const DEMO = {
     { title: 'Customer', role: 'customer', email: 'customer@curbloop.test' },
   ],
 };
+
+/** The email address of a role's first test login. */
+export const testEmailOf = (role) =>
+  DEMO.logins.find((login) => login.role === role).email;
+
+export const isTestLogin = ({ email }) =>
+  DEMO.logins.some((login) => login.email === email);

@@ -1,4 +1,4 @@
-import { addDays, instantAt, weekdayOf } from '@curbloop/domain/dates';
+import { addDays, weekdayOf } from '@curbloop/domain/dates';
 import { activeMembers } from '@curbloop/server/modules/accounts';
 import { openZones, Plan } from '@curbloop/server/modules/catalog';
 import { createCustomers } from '@curbloop/server/modules/customers';
@@ -14,9 +14,9 @@ import {
   changeFollowUp,
   setWaiver,
 } from '../../server/src/modules/onboarding/follow-up.js';
-import { DEMO } from './logins.js';
 import { inventCustomer } from './people.js';
 import { homesByPostcode } from './street-grid.js';
+import { timeOn } from './times.js';
 
 const NOTHING_SAID = {
   placement: null,
@@ -102,8 +102,7 @@ export async function addNewcomers(demo) {
   );
   const [{ label: reason }] = await skipReasons(ctx);
 
-  const on = (date, work) =>
-    demo.at(instantAt(date, '11:20', DEMO.timeZone), work);
+  const on = (date, work) => demo.at(timeOn(date, '11:20'), work);
 
   for (const [index, story] of NEWCOMERS.entries()) {
     const { date, zone } = serviceDay(demo, zones, story.visit);

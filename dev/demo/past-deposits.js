@@ -1,8 +1,8 @@
 import { sumCents } from '@curbloop/domain/billing/bills';
 import { applyMovements, spendBalances } from '@curbloop/domain/billing/ledger';
-import { dateIn } from '@curbloop/domain/dates';
 
 import { LedgerEntry } from '../../server/src/modules/billing/models.js';
+import { dayOf } from './times.js';
 
 /** No deposit in the demo outlasts this many invoices. */
 const INVOICES_A_DEPOSIT = 8;
@@ -105,7 +105,7 @@ export async function writePastDeposits(ctx, deposits) {
       ...deposit,
       kind: 'deposit',
       taxCents: 0,
-      date: dateIn(deposit.createdAt, ctx.company.timeZone),
+      date: dayOf(deposit.createdAt),
     })),
     ...restated.flatMap(({ entries }) => entries),
   ]);

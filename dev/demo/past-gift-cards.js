@@ -1,5 +1,5 @@
 import { drawCode } from '@curbloop/domain/codes';
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { GIFT_CODE_LENGTH } from '@curbloop/domain/rewards/gift-cards';
 import { activeMembers } from '@curbloop/server/modules/accounts';
 import { Customer } from '@curbloop/server/modules/customers';
@@ -12,8 +12,8 @@ import {
   GiftCard,
   GiftCardBatch,
 } from '../../server/src/modules/gift-cards/models.js';
-import { DEMO } from './logins.js';
 import { writePastDeposits } from './past-deposits.js';
+import { timeOn } from './times.js';
 
 /** Dates are in days ago. */
 const EMAILED = [
@@ -76,10 +76,9 @@ async function draftCards({ ctx, today, random }) {
   const holderAt = (index) => holders[index % holders.length];
   const ago = (days) =>
     days
-      ? instantAt(
+      ? timeOn(
           addDays(today, -days),
           `1${days % 8}:${10 + Math.floor(random() * 50)}`,
-          DEMO.timeZone,
         )
       : null;
 

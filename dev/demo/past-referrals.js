@@ -3,12 +3,10 @@ import { Customer } from '@curbloop/server/modules/customers';
 
 import { grantOf } from '../../server/src/modules/billing/ledger/deposits.js';
 import { Referral } from '../../server/src/modules/referrals/models.js';
-import { DEMO } from './logins.js';
+import { isTestLogin } from './logins.js';
 import { writePastDeposits } from './past-deposits.js';
 
 const REFERRED_SHARE = 0.45;
-
-const TEST_EMAIL = DEMO.logins.find(({ role }) => role === 'customer').email;
 
 /** Has some of those who came by no advertisement referred by an older customer. */
 export async function writeReferrals({ ctx, random }) {
@@ -21,7 +19,7 @@ export async function writeReferrals({ ctx, random }) {
 
   const founders = customers.filter(({ origin }) => origin === 'import');
   const online = customers.filter(({ origin }) => origin === 'online');
-  const testAt = online.findIndex(({ email }) => email === TEST_EMAIL);
+  const testAt = online.findIndex(isTestLogin);
   const later = online.slice(testAt + 1);
 
   // A few customers bring most of the friends.

@@ -1,11 +1,40 @@
 import { Plan, Zone } from '@curbloop/server/modules/catalog';
 
+const USUAL_TERMS = { billingMode: 'per_visit', binsIncluded: 2 };
+
 const PLANS = [
-  ['Weekly', 'weekly', 'per_visit', 1, 1500, 500],
-  ['Every 4 weeks', 'every_4_weeks', 'per_visit', 2, 2900, 700],
-  ['Fresh Club', 'biweekly', 'monthly', 2, 4500, 1000],
-  ['Seasonal', 'quarterly', 'per_visit', 2, 4900, 1000],
-  ['One time', 'one_time', 'per_visit', 2, 6900, 1500],
+  {
+    name: 'Weekly',
+    frequency: 'weekly',
+    binsIncluded: 1,
+    priceCents: 1500,
+    extraBinCents: 500,
+  },
+  {
+    name: 'Every 4 weeks',
+    frequency: 'every_4_weeks',
+    priceCents: 2900,
+    extraBinCents: 700,
+  },
+  {
+    name: 'Fresh Club',
+    frequency: 'biweekly',
+    billingMode: 'monthly',
+    priceCents: 4500,
+    extraBinCents: 1000,
+  },
+  {
+    name: 'Seasonal',
+    frequency: 'quarterly',
+    priceCents: 4900,
+    extraBinCents: 1000,
+  },
+  {
+    name: 'One time',
+    frequency: 'one_time',
+    priceCents: 6900,
+    extraBinCents: 1500,
+  },
 ];
 
 // A zone for every day of the week, so that the demo always has work today.
@@ -21,23 +50,7 @@ const ZONES = [
 
 export async function seed({ ctx, size }) {
   await Plan.of(ctx).createMany(
-    PLANS.map(
-      ([
-        name,
-        frequency,
-        billingMode,
-        binsIncluded,
-        priceCents,
-        extraBinCents,
-      ]) => ({
-        name,
-        frequency,
-        billingMode,
-        binsIncluded,
-        priceCents,
-        extraBinCents,
-      }),
-    ),
+    PLANS.map((plan) => ({ ...USUAL_TERMS, ...plan })),
   );
 
   const zones = ZONES.map(([name, postcodes], serviceWeekday) => ({

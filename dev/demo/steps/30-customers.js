@@ -1,13 +1,14 @@
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
+import { Login } from '@curbloop/server/modules/accounts';
 import { openZones } from '@curbloop/server/modules/catalog';
 import { createCustomers } from '@curbloop/server/modules/customers';
 import { geocodeMany, parseAddress } from '@curbloop/server/modules/places';
 
-import { Login } from '../../../server/src/modules/accounts/models.js';
 import { hashPassword } from '../../../server/src/modules/accounts/passwords.js';
-import { DEMO } from '../logins.js';
+import { DEMO, testEmailOf } from '../logins.js';
 import { inventCustomer } from '../people.js';
 import { homesByPostcode } from '../street-grid.js';
+import { timeOn } from '../times.js';
 
 const SHARES = { waitlist: 0.035, lead: 0.025, cancelled: 0.07, paused: 0.025 };
 const UNSERVED_POSTCODES = [
@@ -31,7 +32,7 @@ const NEW_BUILD_SHARE = 0.02;
 
 const TEST_CUSTOMER = {
   name: 'Jordan Avery',
-  email: DEMO.logins.find(({ role }) => role === 'customer').email,
+  email: testEmailOf('customer'),
   status: 'active',
   origin: 'online',
   bins: [
@@ -60,7 +61,7 @@ function daysAgo({ today, random }, days) {
   const minute = 10 + Math.floor(random() * 50);
   const date = addDays(today, -Math.max(1, Math.round(days)));
 
-  return instantAt(date, `${hour}:${minute}`, DEMO.timeZone);
+  return timeOn(date, `${hour}:${minute}`);
 }
 
 /** When and how they joined, and when they reached their status. */

@@ -1,4 +1,4 @@
-import { addDays, dateIn } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { cadenceDates, weekdayAfter } from '@curbloop/domain/schedule/cadence';
 import { Plan, Zone } from '@curbloop/server/modules/catalog';
 import { Customer } from '@curbloop/server/modules/customers';
@@ -10,8 +10,9 @@ import {
 } from '../../../server/src/modules/schedule/models.js';
 import { settle } from '../../../server/src/modules/schedule/subscriptions/settle.js';
 import { agreedTerms } from '../../../server/src/modules/schedule/subscriptions/terms.js';
-import { DEMO } from '../logins.js';
+import { isTestLogin } from '../logins.js';
 import { writePastVisits } from '../past-visits.js';
+import { dayOf } from '../times.js';
 
 const CANCEL_REASONS = [
   'Moving away',
@@ -23,8 +24,7 @@ const CANCEL_REASONS = [
 const OVERDUE_VISITS = 4;
 
 function drawFrequency({ random, pick, size, today }, customer, joined) {
-  if (DEMO.logins.some(({ email }) => email === customer.email))
-    return 'weekly';
+  if (isTestLogin(customer)) return 'weekly';
   if (joined > addDays(today, -10) && random() < 0.2) return 'one_time';
 
   const others = Object.entries(size.otherFrequencies).flatMap(
@@ -60,7 +60,7 @@ export async function seed(demo) {
 
   await Subscription.of(ctx).createMany(
     customers.map((customer) => {
-      const joined = dateIn(customer.createdAt, DEMO.timeZone);
+      const joined = dayOf(customer.createdAt);
       const frequency = drawFrequency(demo, customer, joined);
       const plan = plans.find((each) => each.frequency === frequency);
       const first = weekdayAfter(
@@ -94,9 +94,7 @@ export async function seed(demo) {
 /** The days since the last start on which a subscription was served. */
 function daysServed({ since, today }, subscription) {
   const stoppedAt = subscription.cancelledAt ?? subscription.pausedAt;
-  const last = stoppedAt
-    ? addDays(dateIn(stoppedAt, DEMO.timeZone), -1)
-    : today;
+  const last = stoppedAt ? addDays(dayOf(stoppedAt), -1) : today;
   const days = [];
 
   for (const day of cadenceDates(subscription, since)) {

@@ -1,10 +1,10 @@
-import { dateIn } from '@curbloop/domain/dates';
 import { Customer } from '@curbloop/server/modules/customers';
 
 import {
   CustomerImport,
   ImportedCustomer,
 } from '../../../server/src/modules/imports/customers/models.js';
+import { dayOf } from '../times.js';
 
 /** The import that brought the company's first customers. */
 export async function garnish({ ctx }) {
@@ -21,7 +21,7 @@ export async function garnish({ ctx }) {
 
   const { id: importId } = await CustomerImport.of(ctx).create({
     fileName: 'clients-export.csv',
-    goLiveDate: dateIn(createdAt, ctx.company.timeZone),
+    goLiveDate: dayOf(createdAt),
     created: customers.length,
     updated: 0,
     unchanged: 0,

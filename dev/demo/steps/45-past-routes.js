@@ -1,13 +1,13 @@
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import {
   DEFAULT_START_TIME,
   estimateArrivals,
 } from '@curbloop/domain/routing/estimates';
 import { centreOf } from '@curbloop/domain/routing/stops';
 
-import { DEMO } from '../logins.js';
 import { planRoutes } from '../plan-routes.js';
 import { homesByPostcode } from '../street-grid.js';
+import { timeOn } from '../times.js';
 
 const DAYS_WITH_ROUTES = 7;
 
@@ -26,7 +26,7 @@ export async function seed({ ctx, size }) {
 /** Has a route's visits finished by its own driver, in its own order. */
 function recordDrive(ctx, itinerary) {
   const { date, driverId } = itinerary.route;
-  const leftAt = instantAt(date, DEFAULT_START_TIME, DEMO.timeZone);
+  const leftAt = timeOn(date, DEFAULT_START_TIME);
   const { arrivals } = estimateArrivals(itinerary, leftAt);
 
   return ctx.sql(
@@ -42,7 +42,7 @@ function recordDrive(ctx, itinerary) {
 export async function catchUp({ ctx, since, today }) {
   for (let back = DAYS_WITH_ROUTES; back > 0; back--) {
     const date = addDays(today, -back);
-    const publishedAt = instantAt(date, '07:00', DEMO.timeZone);
+    const publishedAt = timeOn(date, '07:00');
 
     for (const itinerary of await planRoutes(ctx, date, { publishedAt })) {
       await recordDrive(ctx, itinerary);

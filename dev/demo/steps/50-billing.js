@@ -1,6 +1,6 @@
 import { warningDateOf } from '@curbloop/domain/billing/cards';
 import { nextRetry } from '@curbloop/domain/billing/dunning';
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { activeMembers } from '@curbloop/server/modules/accounts';
 import { openZones } from '@curbloop/server/modules/catalog';
 import { Customer } from '@curbloop/server/modules/customers';
@@ -13,13 +13,17 @@ import {
   post,
   returnOf,
 } from '../../../server/src/modules/billing/ledger/entries.js';
-import { Card, Invoice } from '../../../server/src/modules/billing/models.js';
-import { createAttempt } from '../../../server/src/modules/billing/payments/processor.js';
+import {
+  Card,
+  Invoice,
+  PaymentAttempt,
+} from '../../../server/src/modules/billing/models.js';
 import { reviewStanding } from '../../../server/src/modules/billing/payments/standing.js';
 import { salesTax } from '../../../server/src/modules/billing/tax.js';
 import { APPROVED_CARD, DECLINED_CARD } from '../../stand-ins/card-page.js';
-import { DEMO } from '../logins.js';
+import { DEMO, isTestLogin, testEmailOf } from '../logins.js';
 import { writePastInvoices } from '../past-invoices.js';
+import { timeOn } from '../times.js';
 
 const DECLINING_CARDS = 5;
 const DECLINING = DECLINED_CARD.slice(-4);
@@ -32,9 +36,6 @@ const REFUNDS = [
   { daysAgo: 26, reason: 'Cleaned the wrong bins' },
   { daysAgo: 61, reason: 'Water left in the bin', cents: 1000 },
 ];
-
-const isTestLogin = ({ email }) =>
-  DEMO.logins.some((login) => login.email === email);
 
 function drawCard({ random, pick, today }, customer, declines) {
   const digits = String(1000 + Math.floor(random() * 9000));
@@ -114,7 +115,10 @@ async function replayDeclines(ctx, invoice) {
   let attempts = 0;
 
   while (retryAt && retryAt <= ctx.now()) {
-    await createAttempt(ctx, invoice, {
+    await PaymentAttempt.of(ctx).create({
+      customerId: invoice.customerId,
+      invoiceId: invoice.id,
+      key: `${invoice.number}-${attempts}`,
       kind: 'charge',
       status: 'declined',
       cents: invoice.amountCents,
@@ -148,7 +152,7 @@ export async function catchUp(demo) {
     raw: true,
   });
 
-  await demo.at(instantAt(addDays(today, 1), '00:00', DEMO.timeZone), () =>
+  await demo.at(timeOn(addDays(today, 1), '00:00'), () =>
     restartCycles(ctx, monthly),
   );
 
@@ -207,13 +211,13 @@ export async function garnish(demo) {
 
     if (!invoice) continue;
 
-    await demo.at(instantAt(date, '09:20', DEMO.timeZone), () =>
+    await demo.at(timeOn(date, '09:20'), () =>
       refund(demo, ctx, invoice, details),
     );
   }
 
   const customer = await Customer.of(ctx).findOne({
-    where: { email: DEMO.logins.map(({ email }) => email) },
+    where: { email: testEmailOf('customer') },
   });
 
   await grantCredit(ctx, customer.id, 500, {

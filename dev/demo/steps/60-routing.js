@@ -1,14 +1,14 @@
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { moveStops, sendStopToEnd } from '@curbloop/server/modules/routing';
 
-import { DEMO } from '../logins.js';
 import { planRoutes } from '../plan-routes.js';
+import { timeOn } from '../times.js';
 
 /** Today is published. Tomorrow is drafted, with a change left to optimize. */
 export async function catchUp({ ctx, today }) {
   await planRoutes(ctx, today);
 
-  const publishedAt = instantAt(addDays(today, -1), '18:30', DEMO.timeZone);
+  const publishedAt = timeOn(addDays(today, -1), '18:30');
 
   await ctx.sql(
     `WITH published AS (

@@ -1,4 +1,3 @@
-import { instantAt } from '@curbloop/domain/dates';
 import { estimateArrivals } from '@curbloop/domain/routing/estimates';
 import { centreOf, idsOf } from '@curbloop/domain/routing/stops';
 import { Customer } from '@curbloop/server/modules/customers';
@@ -14,8 +13,8 @@ import {
 import { findItineraries } from '../../../server/src/modules/routing/itineraries.js';
 import { settle } from '../../../server/src/modules/schedule/subscriptions/settle.js';
 import { storeBinPhotos } from '../bin-photos.js';
-import { DEMO } from '../logins.js';
 import { catchUp as billVisits } from './50-billing.js';
+import { timeOn } from '../times.js';
 
 /** How far each truck has got, as a share of its stops. */
 const PROGRESS = [0.4, 0.6, 0.3];
@@ -40,7 +39,7 @@ function timeDrive({ ctx, today }, itinerary, count) {
   const offsets = [...arrivals.values()].map(Number);
 
   // Soon after midnight, the drive is squeezed into what there is of the day.
-  const sinceMidnight = now - instantAt(today, '00:00', DEMO.timeZone);
+  const sinceMidnight = now - timeOn(today, '00:00');
   const pace = Math.min(1, sinceMidnight / offsets[count]);
   const timeAt = (offset) => new Date(now - (offsets[count] - offset) * pace);
 

@@ -16,6 +16,7 @@ import {
   setPinned,
 } from '../../../server/src/modules/messaging/changing.js';
 import { createGroup } from '../../../server/src/modules/messaging/groups.js';
+import { postFromCustomer } from '../../../server/src/modules/messaging/inbox.js';
 import {
   Message,
   Thread,
@@ -23,11 +24,10 @@ import {
 import { advanceMarks } from '../../../server/src/modules/messaging/reading.js';
 import { sendMessage } from '../../../server/src/modules/messaging/sending.js';
 import { openDirectThread } from '../../../server/src/modules/messaging/team-threads.js';
-import { postFromCustomer } from '../../../server/src/modules/messaging/texting.js';
 import { doneNotice } from '../../../server/src/modules/schedule/notices.js';
 import { storeBinPhotos } from '../bin-photos.js';
 import { CUSTOMER_TALK, DIRECT, GROUP, TEAM_TALK } from '../conversations.js';
-import { DEMO } from '../logins.js';
+import { testEmailOf } from '../logins.js';
 
 const ago = ({ at, ctx }, minutes, work) =>
   at(ctx.now() - minutes * 60_000, work);
@@ -62,15 +62,17 @@ async function playLine(
     }
   }
 
-  for (const name of extras.acknowledged ?? [])
+  for (const name of extras.acknowledged ?? []) {
     await acknowledge(cast[name], sent);
+  }
 
   if (extras.pinned) await setPinned(cast[who], sent, true);
 }
 
 async function play(demo, thread, lines) {
-  for (const line of lines)
+  for (const line of lines) {
     await ago(demo, line[0], () => playLine(demo, thread, line));
+  }
 
   const unread = lines.filter(([, , , extras]) => extras?.isUnread);
   const readSeq = thread.lastSeq - unread.length;
@@ -124,7 +126,7 @@ async function tellOfLastClean({ ctx, at }, email) {
 
 async function talkWithCustomers(demo) {
   const { ctx, cast, as } = demo;
-  const { email } = DEMO.logins.find(({ role }) => role === 'customer');
+  const email = testEmailOf('customer');
 
   await tellOfLastClean(demo, email);
 

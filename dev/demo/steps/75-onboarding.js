@@ -1,4 +1,3 @@
-import { dateIn } from '@curbloop/domain/dates';
 import { SMS_CONSENT } from '@curbloop/domain/notices/consent';
 import { renderTemplate } from '@curbloop/domain/notices/templates';
 import { Customer } from '@curbloop/server/modules/customers';
@@ -12,14 +11,12 @@ import { Job } from '@curbloop/server/modules/schedule';
 import { rateFirstClean } from '../../../server/src/modules/onboarding/first-clean.js';
 import { Onboarding } from '../../../server/src/modules/onboarding/models.js';
 import { progressUnderWay } from '../../../server/src/modules/onboarding/progress.js';
-import { DEMO } from '../logins.js';
+import { isTestLogin } from '../logins.js';
 import { addNewcomers } from '../newcomers.js';
+import { dayOf } from '../times.js';
 
 const TEXT_SHARE = 0.7;
 const RATINGS = [null, null, 4, 5, 5, 5];
-
-const isTestLogin = ({ email }) =>
-  DEMO.logins.some((login) => login.email === email);
 
 async function writeWelcomes(ctx, customers) {
   const title = `Welcome to ${ctx.company.name}`;
@@ -82,7 +79,7 @@ export async function seed({ ctx, random }) {
       ({ id, customerId, createdAt }) => ({
         customerId,
         welcomeId: id,
-        startedOn: dateIn(createdAt, DEMO.timeZone),
+        startedOn: dayOf(createdAt),
         createdAt,
       }),
     ),
@@ -115,26 +112,25 @@ export async function catchUp(demo) {
   await markChecked(demo);
 }
 
-const latestCleans = (ctx, where, limit) =>
-  Job.of(ctx).findAll({
-    where: { ...where, status: 'done' },
+/** A middling rating of the latest first clean, which alerts the office. */
+async function leaveCriticism({ ctx, at, as }) {
+  const job = await Job.of(ctx).findOne({
+    where: { isFirst: true, status: 'done' },
     order: [['date', 'DESC']],
-    limit,
   });
 
-async function fillTheBells({ ctx, at, as }) {
-  for (const job of await latestCleans(ctx, { isFirst: true }, 1)) {
-    const critic = await Customer.of(ctx).find(job.customerId);
-    const comment = 'The inside is spotless, but the lid is still sticky.';
+  if (!job) return;
 
-    await at(job.completedAt, () =>
-      rateFirstClean(as(critic), critic, { rating: 3, comment }),
-    );
-  }
+  const critic = await Customer.of(ctx).find(job.customerId);
+  const comment = 'The inside is spotless, but the lid is still sticky.';
+
+  await at(job.completedAt, () =>
+    rateFirstClean(as(critic), critic, { rating: 3, comment }),
+  );
 }
 
 export async function garnish(demo) {
   await addNewcomers(demo);
   await markChecked(demo);
-  await fillTheBells(demo);
+  await leaveCriticism(demo);
 }

@@ -1,11 +1,12 @@
-import { addDays, instantAt } from '@curbloop/domain/dates';
+import { addDays } from '@curbloop/domain/dates';
 import { Login } from '@curbloop/server/modules/accounts';
 
 import {
   answerTicket,
   openTicket,
 } from '../../../server/src/modules/support/tickets.js';
-import { DEMO } from '../logins.js';
+import { testEmailOf } from '../logins.js';
+import { timeOn } from '../times.js';
 
 const TICKETS = [
   {
@@ -36,12 +37,11 @@ const TICKETS = [
 /** Support's links to these are in the caught mail. */
 export async function garnish({ ctx, at, today }) {
   for (const { role, daysAgo, answer, close, ...question } of TICKETS) {
-    const { email } = DEMO.logins.find((login) => login.role === role);
+    const email = testEmailOf(role);
     const { id, name } = await Login.of(ctx).findOne({ where: { email } });
     const asker = ctx.for(ctx.company, { userId: id, name, role });
 
-    const thatDayAt = (time) =>
-      instantAt(addDays(today, -daysAgo), time, DEMO.timeZone);
+    const thatDayAt = (time) => timeOn(addDays(today, -daysAgo), time);
 
     const ticket = await at(thatDayAt('09:40'), () =>
       openTicket(asker, question),
