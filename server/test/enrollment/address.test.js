@@ -22,6 +22,10 @@ describe('the address', () => {
       await read({ street: '418 maple ave', postcode: '30301-1234' }),
     ).toBe(ANA.address);
     expect(await read({ street: ANA.address })).toBe(ANA.address);
+    expect(await read({ street: '418 Maple Ave Atlanta' })).toBe(ANA.address);
+    expect(await read({ street: '3 Park Place Commons' })).toBe(
+      '3 Park Place Commons, Atlanta, GA 30301',
+    );
     expect(await read({ street: '418 Maple Ave, Atlanta', unit: 'b' })).toBe(
       '418 Maple Ave Unit B, Atlanta, GA 30301',
     );

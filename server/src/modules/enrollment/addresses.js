@@ -32,8 +32,9 @@ export async function assistWithAddress(ctx, { q, postcode }) {
 
 /** Autofill may put the town, or the whole address, in the street's field. */
 async function readHome(ctx, { street, unit, postcode }) {
-  const typed = parseAddress(street).streetLine ?? street;
-  const place = await geocode(ctx, `${typed}, ${postcode}`, 'street');
+  const typed = `${parseAddress(street).streetLine ?? street}, ${postcode}`;
+  const { line = typed } = parseAddress(typed, { guessesTown: false });
+  const place = await geocode(ctx, line, 'street');
 
   if (!unit) return place;
 
