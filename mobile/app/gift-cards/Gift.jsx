@@ -149,7 +149,7 @@ export function Gift({ route }) {
             {!me && query.error.status !== 404 && (
               <Button
                 variant="quiet"
-                label={t('Sign up for bin cleaning')}
+                label={t('Book my first clean')}
                 onPress={() => openPath(joinPath(slug))}
               />
             )}

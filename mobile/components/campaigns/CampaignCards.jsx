@@ -28,7 +28,7 @@ export function DripCard({ campaign, onPress }) {
       {...TRIGGER_LOOKS[trigger]}
       title={name}
       subtitle={t(TRIGGERS[trigger].label)}
-      action={<DripStatus status={status} />}
+      aside={<DripStatus status={status} />}
       onPress={onPress}
       style={FILLS_CELL}
     >

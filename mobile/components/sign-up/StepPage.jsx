@@ -25,7 +25,7 @@ export function StepPage({
       throw error.status >= 500
         ? new Error(
             t(
-              "That didn't go through. Your answers are saved, so try again in a minute.",
+              'Something went wrong. Your answers are saved, so try again in a minute.',
             ),
           )
         : error;

@@ -1,3 +1,5 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
+
 import { Customer } from '../../customers/index.js';
 import { Batch } from '../models.js';
 
@@ -26,7 +28,9 @@ export async function presentBatches(ctx, batches) {
     metres: batch.metres,
     cardCount: batch.cardCount,
     source: sourceOf(batch),
-    link: ctx.appLink(`/join/${ctx.company.slug}?source=${sourceOf(batch)}`),
+    link: ctx.appLink(
+      `${joinPath(ctx.company.slug)}?source=${sourceOf(batch)}`,
+    ),
     signUpCount: signUps.get(sourceOf(batch)) ?? 0,
     createdAt: batch.createdAt,
   }));
