@@ -70,7 +70,7 @@ async function save(ctx, customer, { zone, smsConsent }) {
     customer.placementPhotoPath,
   );
 
-  if (changed.includes('phone')) await readdressTexts(ctx, customer);
+  if (changed.includes('phone')) await readdressTexts(ctx, [customer]);
 
   await ctx.emit('customer.updated', { customer, changed, previous });
 
