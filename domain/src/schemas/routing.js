@@ -11,12 +11,17 @@ const TOO_MANY = msg('This is too large');
 const NO_DRIVER = msg('Choose who is driving');
 const NO_STOP = msg('Choose at least one stop');
 
-export const routeQuery = listQuery({
-  date: date.optional(),
-  driverId: id.optional(),
-});
+/** Its pages are short, since each route lists its stops. */
+export const routeQuery = listQuery(
+  { date: date.optional(), driverId: id.optional() },
+  { limit: 20 },
+);
 
 export const dayQuery = z.object({ date });
+
+export const dayPageQuery = dayQuery.extend({
+  page: z.coerce.number().int().min(1).max(1000).default(1),
+});
 
 /** The ids are separated by commas. */
 export const stopsQuery = z.object({

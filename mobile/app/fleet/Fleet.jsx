@@ -54,8 +54,19 @@ export function Fleet({ route, navigation }) {
       onCall: member.phone && (() => callPhone(member.phone)),
     };
 
+  const allTrucks = selectedId && (
+    <Button
+      variant="tinted"
+      size="small"
+      label={t('All trucks')}
+      onPress={() => toggle(selectedId)}
+    />
+  );
+
   const list = (
     <ScrollArea onRefresh={refetch}>
+      {!isWide && allTrucks}
+
       {trucks
         .filter(({ id }) => isWide || !selectedId || id === selectedId)
         .map((truck) => (
@@ -100,16 +111,7 @@ export function Fleet({ route, navigation }) {
       subtitle={query.data ? summarize(trucks, t) : ' '}
       width="full"
       scroll={false}
-      actions={
-        selectedId && (
-          <Button
-            variant="tinted"
-            size="small"
-            label={t('All trucks')}
-            onPress={() => toggle(selectedId)}
-          />
-        )
-      }
+      actions={isWide && allTrucks}
     >
       <QueryState query={query}>
         {trucks.length > 0 ? (

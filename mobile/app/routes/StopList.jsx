@@ -63,8 +63,9 @@ export function StopList({ group, board }) {
 
   const { stops, isRoute } = group;
   const isPicking = board.picked !== null;
+  const listed = isPicking ? stops.filter((stop) => !isFinished(stop)) : stops;
   const shown = visibleStops(
-    stops,
+    listed,
     pages * PAGE || (isPicking ? PAGE : previewLength(stops, board.groups)),
   );
   const { inFull } = useFullStops(isRoute ? stops : shown);
@@ -98,7 +99,7 @@ export function StopList({ group, board }) {
         shown.map(renderStop)
       )}
 
-      {shown.length < stops.length ? (
+      {shown.length < listed.length ? (
         <Button
           variant="quiet"
           size="small"

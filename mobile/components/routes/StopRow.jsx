@@ -20,6 +20,10 @@ function tagOf({ status, isFirst, kind = 'regular' }, t) {
   return kind !== 'regular' && { label: t(JOB_KINDS[kind]), tone: 'info' };
 }
 
+/** A line never breaks between a count and its bin. An outline has none yet. */
+const binsOf = ({ bins }, t) =>
+  bins ? describeBins(bins, t).replace(/(\d) /g, '$1\u00a0') : '…';
+
 /** `before` and `after` are controls of their own, such as a drag handle. */
 export function StopRow({
   stop,
@@ -83,7 +87,7 @@ export function StopRow({
             {dotted(
               isCramped && tag.label,
               time && format.time(time),
-              stop.bins ? describeBins(stop.bins, t) : '…',
+              binsOf(stop, t),
             )}
           </Text>
         </View>

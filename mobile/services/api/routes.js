@@ -5,21 +5,36 @@ import { api, company } from './client';
 const PLANNING = { timeout: 90_000 };
 
 /** A large day's stops come as columns. */
-function unpack(day) {
-  if (!day.isOutline) return day;
+async function fetchPage(date, page) {
+  const day = await api.get(company('/routes/day'), { date, page });
+  const unpack = (stops) => (day.isOutline ? fromColumns(stops) : stops);
 
   return {
     ...day,
     routes: day.routes.map((route) => ({
       ...route,
-      stops: fromColumns(route.stops),
+      stops: unpack(route.stops),
     })),
-    unrouted: fromColumns(day.unrouted),
+    unrouted: unpack(day.unrouted),
+  };
+}
+
+async function fetchDay(date) {
+  const first = await fetchPage(date, 1);
+  const later = Array.from({ length: first.pageCount - 1 }, (_, index) =>
+    fetchPage(date, index + 2),
+  );
+  const pages = [first, ...(await Promise.all(later))];
+
+  return {
+    ...first,
+    routes: pages.flatMap((page) => page.routes),
+    unrouted: pages.flatMap((page) => page.unrouted),
   };
 }
 
 export const routesApi = {
-  day: (date) => api.get(company('/routes/day'), { date }).then(unpack),
+  day: fetchDay,
   stops: (jobIds) =>
     api.get(company('/routes/stops'), { jobIds: jobIds.join() }),
   autoAssign: (body) =>

@@ -31,7 +31,7 @@ function availableDrivers({ crew, itineraries }) {
 
 /** The day, with each itinerary cut down to the stops that must stay on it. */
 async function loadProblem(ctx, { date, driverIds, isUnattended }) {
-  const day = await loadDay(ctx, date, { driverIds });
+  const day = await loadDay(ctx, date, driverIds);
 
   if (driverIds?.some((id) => !idsOf(day.team).includes(id))) {
     throw fieldError('driverIds', 'invalid', t('Choose someone on the team'));

@@ -1,33 +1,76 @@
 /** What the Routes and Fleet Map screens read. */
 import { toColumns } from '@curbloop/domain/routing/columns';
 import { MAX_STOPS } from '@curbloop/domain/routing/stops';
+import chunk from 'lodash/chunk.js';
 
-import { loadDay } from './day.js';
+import { crewOn } from './crew.js';
+import { findRoutes, itinerariesOf } from './itineraries.js';
 import { Route, routeSettings } from './models.js';
 import { presentRoutesWith, presentStop } from './presenters.js';
 import { progressMeter, progressOf } from './progress.js';
-import { stopsById } from './stops.js';
+import { countStopsOn, depotsOn, stopsById, unroutedStops } from './stops.js';
 
 // A larger day gives only these fields of its stops, as columns. A screen then
 // asks for the rest of those that it shows.
 const MOST_IN_FULL = 3 * MAX_STOPS;
 const OUTLINED = ['id', 'streetLine', 'lat', 'lng', 'pinSource', 'status'];
 
-async function isLarge(ctx, date) {
-  const beyond = await ctx.sql(
-    `SELECT 1 FROM jobs
-     WHERE company_id = $companyId AND date = $date AND status <> 'cancelled'
-     OFFSET ${MOST_IN_FULL} LIMIT 1`,
-    { date },
-  );
+const ROUTES_PER_PAGE = 10;
+const UNROUTED_PER_PAGE = 1200;
 
-  return beyond.length > 0;
+async function loadPage(ctx, date, page) {
+  const counts = await countStopsOn(ctx, date);
+  const isOutline = counts.routed + counts.unrouted > MOST_IN_FULL;
+  const routePages = chunk(
+    await findRoutes(ctx, { date }, { raw: true }),
+    ROUTES_PER_PAGE,
+  );
+  const offset = (page - 1) * UNROUTED_PER_PAGE;
+
+  return {
+    isOutline,
+    pageCount: Math.max(
+      1,
+      routePages.length,
+      Math.ceil(counts.unrouted / UNROUTED_PER_PAGE),
+    ),
+    itineraries: await itinerariesOf(ctx, routePages[page - 1] ?? [], {
+      isOutline,
+    }),
+    unrouted:
+      offset < counts.unrouted
+        ? await unroutedStops(ctx, date, {
+            isOutline,
+            offset,
+            limit: UNROUTED_PER_PAGE,
+          })
+        : [],
+  };
+}
+
+async function aboutDay(ctx, date) {
+  const { team, crew } = await crewOn(ctx, date);
+
+  return {
+    depot: (await depotsOn(ctx, [date])).get(date) ?? null,
+    isDepotSet: Boolean(ctx.company.depot),
+    team: team.map((member) => ({
+      id: member.id,
+      name: member.name,
+      role: member.role,
+      truckName: member.truckName,
+      isDriving: crew.includes(member),
+    })),
+  };
 }
 
 /** A date as the office plans it: routes with their stops, and what is left. */
-export async function readDay(ctx, date) {
-  const isOutline = await isLarge(ctx, date);
-  const day = await loadDay(ctx, date, { isOutline });
+export async function readDay(ctx, { date, page }) {
+  const { isOutline, pageCount, itineraries, unrouted } = await loadPage(
+    ctx,
+    date,
+    page,
+  );
   const settings = await routeSettings.read(ctx);
   const measure = progressMeter(ctx, settings.startTime);
 
@@ -44,23 +87,16 @@ export async function readDay(ctx, date) {
 
   return {
     date,
+    pageCount,
     isOutline,
-    depot: day.depot,
-    isDepotSet: Boolean(ctx.company.depot),
     settings,
+    ...(page === 1 && (await aboutDay(ctx, date))),
     routes: await presentRoutesWith(
       ctx,
-      day.itineraries.map(({ route }) => route),
-      (index) => progressOn(day.itineraries[index]),
+      itineraries.map(({ route }) => route),
+      (index) => progressOn(itineraries[index]),
     ),
-    unrouted: presentStops(day.unrouted),
-    team: day.team.map((member) => ({
-      id: member.id,
-      name: member.name,
-      role: member.role,
-      truckName: member.truckName,
-      isDriving: day.crew.includes(member),
-    })),
+    unrouted: presentStops(unrouted),
   };
 }
 

@@ -1,4 +1,4 @@
-import { idsOf, isFinished } from '@curbloop/domain/routing/stops';
+import { idsOf } from '@curbloop/domain/routing/stops';
 
 import { t } from '#platform';
 
@@ -6,11 +6,27 @@ import { activeMembers } from '../accounts/index.js';
 import { itinerariesOf } from './itineraries.js';
 import { PlannedDay, Route } from './models.js';
 
+/** The ids of those with stops left that are published, or were placed by hand. */
+async function committedOn(ctx, date, { byHandToo }) {
+  const drivers = await ctx.sql(
+    `SELECT routes.driver_id AS id FROM routes, LATERAL (
+       SELECT FROM jobs
+       WHERE route_id = routes.id AND jobs.status NOT IN ('done', 'skipped')
+         AND (published_at IS NOT NULL OR placed_by_hand AND $byHandToo)
+       LIMIT 1
+     ) AS stop
+     WHERE company_id = $companyId AND date = $date`,
+    { date, byHandToo },
+  );
+
+  return idsOf(drivers);
+}
+
 /**
  * Who drives on a date: those whom the office chose, now or earlier, or else
  * every driver, or else the owner. So does anyone with published work left.
  */
-export async function crewOn(ctx, { date, itineraries, driverIds }) {
+export async function crewOn(ctx, date, driverIds) {
   const team = await activeMembers(ctx);
   const day = await PlannedDay.of(ctx).findOne({ where: { date } });
   const chosenIds = driverIds ?? day?.driverIds ?? [];
@@ -22,16 +38,7 @@ export async function crewOn(ctx, { date, itineraries, driverIds }) {
   ].find((members) => members.length > 0);
 
   // Only a choice made now takes away a draft that someone has worked on.
-  const isCommitted = ({ route, stops }) =>
-    stops.some(
-      (stop) =>
-        !isFinished(stop) &&
-        (route.publishedAt || (stop.placedByHand && !driverIds)),
-    );
-
-  const committedIds = itineraries
-    .filter(isCommitted)
-    .map(({ driverId }) => driverId);
+  const committedIds = await committedOn(ctx, date, { byHandToo: !driverIds });
 
   const crew = team.filter(
     (member) => expected.includes(member) || committedIds.includes(member.id),

@@ -35,11 +35,18 @@ export async function itinerariesOf(ctx, routes, detail) {
   }));
 }
 
-export async function findItineraries(ctx, where, detail) {
-  const routes = await Route.of(ctx).findAll({ where, order: ['id'] });
+export async function findRoutes(ctx, where, options) {
+  const routes = await Route.of(ctx).findAll({
+    ...options,
+    where,
+    order: ['id'],
+  });
 
-  return itinerariesOf(ctx, routes.sort(byTruck), detail);
+  return routes.sort(byTruck);
 }
+
+export const findItineraries = async (ctx, where) =>
+  itinerariesOf(ctx, await findRoutes(ctx, where));
 
 /** One route's itinerary, or a 404. */
 export async function loadItinerary(ctx, id) {

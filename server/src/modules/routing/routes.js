@@ -2,7 +2,7 @@ import { isOffice, OFFICE, TEAM } from '@curbloop/domain/roles';
 import { describeOverflow } from '@curbloop/domain/routing/words';
 import {
   autoAssignInput,
-  dayQuery,
+  dayPageQuery,
   handOverInput,
   routeQuery,
   routeSettingsChanges,
@@ -60,8 +60,8 @@ export const routes = [
   route('GET /companies/:companyId/routes/day', {
     summary: "Read a date's routes with their stops, and its unassigned stops",
     roles: OFFICE,
-    query: dayQuery,
-    handle: (ctx, { query }) => readDay(ctx, query.date),
+    query: dayPageQuery,
+    handle: (ctx, { query }) => readDay(ctx, query),
   }),
 
   route('GET /companies/:companyId/routes/stops', {

@@ -10,7 +10,6 @@ const OUTLINE = {
   id: 'j.id',
   status: 'j.status',
   binCount: 'j.bin_count',
-  placedByHand: 'j.placed_by_hand',
   finishedAt: `1000 * date_part('epoch', ${FINISHED_AT})`,
   streetLine: 'c.street_line',
   street: `CASE WHEN coalesce(c.pin_source, 'postcode') = 'postcode' THEN ${STREET} END`,
@@ -23,6 +22,7 @@ const IN_FULL = {
   ...OUTLINE,
   date: 'j.date',
   sequence: 'j.sequence',
+  placedByHand: 'j.placed_by_hand',
   kind: 'j.kind',
   isFirst: 'j.is_first',
   driverId: 'j.driver_id',
@@ -46,26 +46,34 @@ const listOf = (fields) =>
     .join(', ');
 
 const GATHERED = Object.keys(OUTLINE)
-  .map((field) => `to_json(array_agg("${field}")) AS "${field}"`)
+  .map((field) => `json_agg("${field}") AS "${field}"`)
   .join(', ');
 
-/** In their index's order, so that they need no sort. */
-const stopsWhere = (condition, fields) => `
-  SELECT j.route_id AS "routeId", ${listOf(fields)}
-  FROM jobs j
-  JOIN customers c ON c.id = j.customer_id
-  LEFT JOIN zones z ON z.id = j.zone_id
-  WHERE j.company_id = $companyId AND ${condition}
-  ORDER BY j.route_id, j.sequence, j.id`;
+/** Their index's order, so that they need no sort. */
+const IN_SEQUENCE = 'ORDER BY j.route_id, j.sequence, j.id';
 
-async function selectStops(ctx, condition, values, { isOutline } = {}) {
-  if (!isOutline) return ctx.sql(stopsWhere(condition, IN_FULL), values);
+/** With a `limit`, it reads only that many, from an `offset`. */
+async function selectStops(ctx, condition, values, detail = {}) {
+  const { isOutline, offset = 0, limit = null } = detail;
+  const bound = { ...values, offset, limit };
+
+  const select = (fields) => `
+    SELECT j.route_id AS "routeId", ${listOf(fields)}
+    FROM (
+      SELECT * FROM jobs j WHERE j.company_id = $companyId AND ${condition}
+      ${IN_SEQUENCE} OFFSET $offset LIMIT $limit
+    ) j
+    JOIN customers c ON c.id = j.customer_id
+    LEFT JOIN zones z ON z.id = j.zone_id
+    ${IN_SEQUENCE}`;
+
+  if (!isOutline) return ctx.sql(select(IN_FULL), bound);
 
   const routes = await ctx.sql(
     `SELECT "routeId", ${GATHERED}
-     FROM (${stopsWhere(condition, OUTLINE)}) AS stops
+     FROM (${select(OUTLINE)}) AS stops
      GROUP BY "routeId"`,
-    values,
+    bound,
   );
 
   return routes.flatMap(({ routeId, ...columns }) =>
@@ -79,15 +87,22 @@ export const stopsById = (ctx, ids) =>
 export const stopsOnRoutes = (ctx, routeIds, detail) =>
   selectStops(ctx, 'j.route_id = ANY($routeIds)', { routeIds }, detail);
 
+const IS_UNROUTED = `j.route_id IS NULL AND j.status IN ('scheduled', 'in_progress')`;
+
 /** The visits still to be made on a date that no route has. */
 export const unroutedStops = (ctx, date, detail) =>
-  selectStops(
-    ctx,
-    `j.date = $date AND j.route_id IS NULL
-     AND j.status IN ('scheduled', 'in_progress')`,
+  selectStops(ctx, `j.date = $date AND ${IS_UNROUTED}`, { date }, detail);
+
+export async function countStopsOn(ctx, date) {
+  const [counts] = await ctx.sql(
+    `SELECT count(j.route_id) AS routed,
+       count(*) FILTER (WHERE ${IS_UNROUTED}) AS unrouted
+     FROM jobs j WHERE j.company_id = $companyId AND j.date = $date`,
     { date },
-    detail,
   );
+
+  return counts;
+}
 
 /** By route id, the ids of its stops in order. */
 export async function stopIdsOn(ctx, routeIds) {

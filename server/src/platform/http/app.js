@@ -45,7 +45,8 @@ export function createApp({ ctx, routes, access, pages }) {
 
   app.use(
     securityHeaders(ctx.settings.appUrl),
-    compression(),
+    // Gzip's usual level takes twice as long over JSON, to save a tenth.
+    compression({ level: 1 }),
     cookieParser(),
     express.json({ limit: '2mb' }),
     createRouter({ ctx, routes, access }),
