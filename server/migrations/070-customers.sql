@@ -46,7 +46,11 @@ CREATE TABLE customers (
   FOREIGN KEY (company_id, referred_by) REFERENCES customers (company_id, id)
 );
 
-CREATE INDEX ON customers (company_id, sort_name, id) INCLUDE (status, origin);
+-- It holds what the list filters by, so a walk in name order skips the table.
+CREATE INDEX ON customers (company_id, sort_name, id) INCLUDE (
+  status, status_changed_at, origin, zone_id, pin_source, referred_by, erased_at,
+  created_at
+);
 CREATE INDEX ON customers (company_id, created_at, id);
 CREATE INDEX ON customers (company_id, status, zone_id)
   INCLUDE (id, postcode) WHERE erased_at IS NULL;

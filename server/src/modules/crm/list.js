@@ -58,9 +58,9 @@ async function presentPage(ctx, query) {
 
   const [customers, subscriptions, checklists, cards] = await Promise.all([
     Customer.of(ctx).byIds(ids, { raw: true }),
-    subscriptionsOf(ctx, ids),
+    subscriptionsOf(ctx, ids, { raw: true }),
     checklistsOf(ctx, page.items),
-    cardsOf(ctx, ids),
+    cardsOf(ctx, ids, { attributes: ['customerId', 'customerRef'], raw: true }),
   ]);
 
   const items = ids

@@ -18,9 +18,12 @@ import { queueCharges } from './charge-queue.js';
 const WARNING_TIME = '10:00';
 
 /** Cards by customer. With no processor connected, nobody has one. */
-export async function cardsOf(ctx, customerIds) {
+export async function cardsOf(ctx, customerIds, options) {
   const cards = ctx.billing
-    ? await Card.of(ctx).findAll({ where: { customerId: customerIds } })
+    ? await Card.of(ctx).findAll({
+        ...options,
+        where: { customerId: customerIds },
+      })
     : [];
 
   return new Map(cards.map((card) => [card.customerId, card]));

@@ -8,8 +8,9 @@ import { Subscription } from '../models.js';
 export const LIVE = { status: { [Op.ne]: 'cancelled' } };
 
 /** Each customer's live subscription, or else their last, by customer id. */
-export async function subscriptionsOf(ctx, customerIds) {
+export async function subscriptionsOf(ctx, customerIds, options) {
   const subscriptions = await Subscription.of(ctx).findAll({
+    ...options,
     where: { customerId: customerIds },
     order: [['cancelledAt', 'ASC NULLS LAST']],
   });
