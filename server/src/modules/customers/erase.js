@@ -70,15 +70,11 @@ export async function eraseCustomer(ctx, customer) {
 
   // A tag that was theirs alone would otherwise stay until the next sweep.
   await foldCustomerCounts(ctx);
-  await ctx.enqueue('remove-customer-photos', { userId, placementPhotoPath });
+  await removeUploadsOf(ctx, userId);
+  await removePhotos(ctx, [placementPhotoPath].filter(Boolean));
   await announceCustomers(ctx, []);
 
   return customer;
-}
-
-export async function removeCustomerPhotos(ctx, erased) {
-  await removeUploadsOf(ctx, erased.userId);
-  await removePhotos(ctx, [erased.placementPhotoPath].filter(Boolean));
 }
 
 /** Removes customers and all that hangs off them, as when undoing an import. */

@@ -1,4 +1,3 @@
-import { removeCustomerPhotos } from './erase.js';
 import { foldCustomerCounts } from './kept-counts.js';
 import { customerRoutes } from './routes.js';
 import { rezoneCustomers } from './zoning.js';
@@ -36,5 +35,4 @@ export const customersModule = {
   ],
   sweeps: [foldCustomerCounts],
   listeners: { 'zone.saved': rezoneCustomers },
-  jobs: { 'remove-customer-photos': { handle: removeCustomerPhotos } },
 };

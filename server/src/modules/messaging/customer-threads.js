@@ -95,7 +95,5 @@ export async function emptyCustomerThread(ctx, { customer }) {
   await openCustomerThreads(ctx, { customers: [customer] });
   await ctx.changed(['threads', 'dashboard']);
 
-  if (paths.length > 0) await ctx.enqueue('remove-message-photos', { paths });
+  await removePhotos(ctx, paths);
 }
-
-export const removeMessagePhotos = (ctx, { paths }) => removePhotos(ctx, paths);

@@ -3,7 +3,6 @@ import { copyNotices, followDeliveries } from './automatic-messages.js';
 import {
   emptyCustomerThread,
   openCustomerThreads,
-  removeMessagePhotos,
 } from './customer-threads.js';
 import { messageRoutes } from './routes/messages.js';
 import { addStarterReplies, savedReplyRoutes } from './routes/saved-replies.js';
@@ -47,7 +46,6 @@ export const messagingModule = {
   },
   jobs: {
     'message-alert': { handle: alertAboutMessages },
-    'remove-message-photos': { handle: removeMessagePhotos },
   },
   sweeps: [emailUnreadReplies],
   socket: { typing },
