@@ -113,7 +113,7 @@ export function Fleet({ route, navigation }) {
       scroll={false}
       actions={isWide && allTrucks}
     >
-      <QueryState query={query}>
+      <QueryState query={{ ...query, refetch }}>
         {trucks.length > 0 ? (
           content
         ) : (

@@ -53,14 +53,12 @@ export function Addresses() {
         })
       : t('Exact pins make short routes');
 
+  const refetch = () => Promise.all([files.refetch(), pins.refetch()]);
+
   const cards = (
     <Stack key="cards">
-      <QueryState query={files}>
-        {(data) => <AddressFilesCard {...data} />}
-      </QueryState>
-      <QueryState query={pins}>
-        {() => <ApproximatePinsCard pins={pins} onChoose={setPlacing} />}
-      </QueryState>
+      <AddressFilesCard {...files.data} />
+      <ApproximatePinsCard pins={pins} onChoose={setPlacing} />
     </Stack>
   );
 
@@ -88,9 +86,14 @@ export function Addresses() {
         !isWide && <ProgressBar value={exact} max={homes} label={subtitle} />
       }
       width={map ? 'wide' : 'readable'}
-      onRefresh={() => Promise.all([files.refetch(), pins.refetch()])}
+      onRefresh={refetch}
     >
-      <Columns weights={[2, 3]}>{isWide ? [cards, map] : [map, cards]}</Columns>
+      <QueryState query={{ ...(files.data ? pins : files), refetch }}>
+        <Columns weights={[2, 3]}>
+          {isWide ? [cards, map] : [map, cards]}
+        </Columns>
+      </QueryState>
+
       <PinSheet customer={placing} onClose={() => setPlacing(null)} />
     </Screen>
   );

@@ -38,12 +38,7 @@ const ListedStop = memo(function ListedStop({
     isPicked === undefined ? (
       number && <DragHandle stop={stop} />
     ) : (
-      <Checkbox
-        label={stop.streetLine}
-        value={isPicked}
-        disabled={isFinished(stop)}
-        onChange={onPress}
-      />
+      <Checkbox label={stop.streetLine} value={isPicked} onChange={onPress} />
     );
 
   return (
