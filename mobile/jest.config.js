@@ -54,6 +54,9 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // React Native's mocks record their calls, and so hold every tree drawn. A
+  // worker that grows that large takes longer to exit than Jest waits for.
+  clearMocks: true,
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.js'],
   transform: {

@@ -11,9 +11,12 @@ Error.stackTraceLimit = 10;
 // The preset's mock would record every one of React's looks at the clock.
 performance.now = Date.now;
 
-// The cache's minutes-long timers must not keep the test process alive.
+// Navigation, the chart and the cache leave timers running once unmounted,
+// which must not keep the test process alive.
+globalThis.setTimeout = (...call) => timers.setTimeout(...call).unref();
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (run, ms) => timers.setTimeout(run, ms).unref(),
+  setTimeout,
   setInterval: (run, ms) => timers.setInterval(run, ms).unref(),
   clearTimeout: timers.clearTimeout,
   clearInterval: timers.clearInterval,
