@@ -3,6 +3,14 @@ CREATE TABLE customers (
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
   user_id uuid NOT NULL,
   name text NOT NULL,
+  -- What a search reads comes early, since a row is unpacked from its start.
+  status text NOT NULL
+    CHECK (status IN ('lead', 'waitlist', 'active', 'paused', 'cancelled')),
+  status_changed_at timestamptz NOT NULL,
+  erased_at timestamptz,
+  -- These two are in lower case, without accents.
+  sort_name text COLLATE "C" NOT NULL,
+  search_text text COLLATE "C" NOT NULL,
   email text,
   phone text,
   address text NOT NULL,
@@ -17,9 +25,6 @@ CREATE TABLE customers (
   lng double precision,
   pin_source text,
   zone_id uuid,
-  status text NOT NULL
-    CHECK (status IN ('lead', 'waitlist', 'active', 'paused', 'cancelled')),
-  status_changed_at timestamptz NOT NULL,
   bins jsonb NOT NULL,
   tags text[] NOT NULL,
   notes text NOT NULL,
@@ -33,10 +38,6 @@ CREATE TABLE customers (
   tax_exempt boolean NOT NULL,
   origin text NOT NULL CHECK (origin IN ('online', 'phone', 'office', 'import')),
   source text,
-  erased_at timestamptz,
-  -- These two are in lower case, without accents.
-  sort_name text COLLATE "C" NOT NULL,
-  search_text text COLLATE "C" NOT NULL,
   created_at timestamptz NOT NULL,
   UNIQUE (company_id, id),
   UNIQUE (company_id, user_id),
@@ -54,6 +55,8 @@ CREATE INDEX ON customers (company_id, sort_name, id) INCLUDE (
 CREATE INDEX ON customers (company_id, created_at, id);
 CREATE INDEX ON customers (company_id, status, zone_id)
   INCLUDE (id, postcode) WHERE erased_at IS NULL;
+CREATE INDEX ON customers (company_id, id) INCLUDE (status, erased_at)
+  WHERE status <> 'active';
 CREATE INDEX ON customers (company_id, zone_id);
 CREATE INDEX ON customers (company_id, postcode);
 CREATE INDEX ON customers (company_id, address_key);

@@ -159,6 +159,7 @@ CREATE INDEX ON jobs (company_id, date, id)
   WHERE status IN ('scheduled', 'in_progress', 'cancelled');
 CREATE INDEX ON jobs (company_id, date, id)
   WHERE status IN ('done', 'skipped', 'cancelled');
+CREATE INDEX ON jobs (company_id, date, zone_id, status);
 CREATE INDEX ON jobs (company_id, customer_id, date, id) INCLUDE (status);
 CREATE INDEX ON jobs (company_id, status, date, id)
   INCLUDE (zone_id, bin_count, driver_id, completed_by, completed_at, skip_reason);

@@ -56,6 +56,31 @@ describe('kept counts', () => {
   });
 });
 
+describe("a plan's counts", () => {
+  it('are those of the customers listed', async () => {
+    const company = await openCompany(server);
+    const { owner, plan } = company;
+    const add = (fields) => addCustomer(company, fields);
+    const [paused, gone] = [await add(), await add()];
+    const countsFor = async (query) =>
+      (await owner.get('C/customers', query)).statusCounts;
+
+    await add({ planId: null });
+    await owner.post(`C/customers/${paused.id}/pause`);
+    await owner.post(`C/customers/${gone.id}/cancel`);
+
+    expect(await countsFor({ planId: plan.id })).toEqual({ paused: 1 });
+
+    await add();
+
+    expect(await countsFor({ planId: plan.id })).toEqual({
+      active: 1,
+      paused: 1,
+    });
+    expect(await countsFor({ segment: 'recurring' })).toEqual({ active: 1 });
+  });
+});
+
 describe('a search', () => {
   const HOMES = 1100;
   const WALKER_EVERY = 20;

@@ -1,5 +1,9 @@
 import { keptCountsByStatus } from '../customers/index.js';
-import { customerFilterSql, recentSince } from './filter.js';
+import {
+  customerFilterSql,
+  recentSince,
+  subscriptionCondition,
+} from './filter.js';
 import { cancelReasonOf, wasRunningAt } from './leavers.js';
 
 /** The filters that the kept counts can answer without reading a customer. */
@@ -21,16 +25,47 @@ export async function countCustomers(ctx, filter) {
   return count;
 }
 
+/**
+ * Nearly everyone with a live subscription is active, and nobody has two. So the
+ * active are counted as the rest of the subscriptions, without reading them.
+ */
+const subscribersByStatus = (condition) => `
+  WITH others AS (
+    SELECT customers.status, erased_at IS NOT NULL AS is_erased, count(*)
+    FROM customers JOIN subscriptions AS held
+      ON held.company_id = $companyId AND held.customer_id = customers.id
+    WHERE customers.company_id = $companyId AND customers.status <> 'active'
+      AND ${condition}
+    GROUP BY 1, 2
+  )
+  SELECT status, count FROM others WHERE NOT is_erased
+  UNION ALL
+  SELECT * FROM (
+    SELECT 'active',
+      count(*) - (SELECT coalesce(sum(count), 0)::int FROM others) AS count
+    FROM subscriptions AS held WHERE company_id = $companyId AND ${condition}
+  ) AS active WHERE count > 0`;
+
+function readStatusCounts(ctx, filter) {
+  const sql = customerFilterSql(ctx, filter);
+
+  if (sql.names.every((name) => KEPT_BY.includes(name))) {
+    return keptCountsByStatus(ctx, filter);
+  }
+
+  const condition = subscriptionCondition(filter, sql);
+
+  return ctx.sql(
+    condition
+      ? subscribersByStatus(condition)
+      : `SELECT status, count(*) FROM customers WHERE ${sql.where} GROUP BY status`,
+    sql.values,
+  );
+}
+
 /** How many match in each status. A status with none is left out. */
 export async function countByStatus(ctx, filter) {
-  const { where, values, names } = customerFilterSql(ctx, filter);
-
-  const rows = names.every((name) => KEPT_BY.includes(name))
-    ? await keptCountsByStatus(ctx, filter)
-    : await ctx.sql(
-        `SELECT status, count(*) FROM customers WHERE ${where} GROUP BY status`,
-        values,
-      );
+  const rows = await readStatusCounts(ctx, filter);
 
   return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
 }

@@ -18,6 +18,15 @@ const hasSubscription = (condition) =>
        AND ${condition}
    )`;
 
+const onPlan = (id, bind) =>
+  `held.plan_id = ${bind(id)} AND held.status <> 'cancelled'`;
+
+/** The segments that ask only about a customer's live subscription. */
+const BY_SUBSCRIPTION = {
+  recurring: `held.status IN ('active', 'past_due') AND held.frequency <> 'one_time'`,
+  past_due: `held.status = 'past_due'`,
+};
+
 const SEGMENTS = {
   // A one-time customer keeps the active status after their only clean.
   current: () =>
@@ -42,12 +51,9 @@ const SEGMENTS = {
 
   referred: () => 'customers.referred_by IS NOT NULL',
 
-  recurring: () =>
-    hasSubscription(
-      `held.status IN ('active', 'past_due') AND held.frequency <> 'one_time'`,
-    ),
+  recurring: () => hasSubscription(BY_SUBSCRIPTION.recurring),
 
-  past_due: () => hasSubscription(`held.status = 'past_due'`),
+  past_due: () => hasSubscription(BY_SUBSCRIPTION.past_due),
 
   needs_pin: (bind) =>
     `customers.status = ANY(${bind(SERVED_STATUSES)})
@@ -64,11 +70,7 @@ const FILTERS = {
   referredBy: (id, bind) => `customers.referred_by = ${bind(id)}`,
   customerIds: (ids, bind) => `customers.id = ANY(${bind(ids)})`,
   exceptIds: (ids, bind) => `customers.id <> ALL(${bind(ids)})`,
-
-  planId: (id, bind) =>
-    hasSubscription(
-      `held.plan_id = ${bind(id)} AND held.status <> 'cancelled'`,
-    ),
+  planId: (id, bind) => hasSubscription(onPlan(id, bind)),
 
   cancelReason: (key, bind) =>
     `customers.status = 'cancelled' AND ${cancelReasonOf(bind)} = ${bind(key)}`,
@@ -104,6 +106,13 @@ export function customerFilterSql(ctx, filter) {
   ].join(' AND ');
 
   return { where, values, bind, names };
+}
+
+/** Where a filter asks one thing, and of the live subscription, its condition. */
+export function subscriptionCondition({ planId, segment }, { names, bind }) {
+  if (names.length !== 1) return undefined;
+
+  return planId ? onPlan(planId, bind) : BY_SUBSCRIPTION[segment];
 }
 
 /** The ids in a `customerSelection`, in name order. An unknown id is a 404. */

@@ -48,7 +48,10 @@ export async function listInvoices(ctx, { cursor, limit, ...filters }) {
 
   const { items, nextCursor } = toPage(found, limit, SORT_KEYS);
 
-  const invoices = await Invoice.of(ctx).byIds(items.map(({ id }) => id));
+  const invoices = await Invoice.of(ctx).byIds(
+    items.map(({ id }) => id),
+    { raw: true },
+  );
   const customers = await Customer.of(ctx).byIds(
     items.map(({ customerId }) => customerId),
     { attributes: ['id', 'name'] },

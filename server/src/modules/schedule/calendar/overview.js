@@ -20,12 +20,15 @@ const countStops = (ctx, { fromDate, toDate }) =>
          ORDER BY stops DESC, name
        ) AS zones
      FROM (
-       SELECT date, zone_id, count(*) AS stops,
-         count(*) FILTER (WHERE status = 'done') AS done,
-         count(*) FILTER (WHERE status = 'skipped') AS skipped
-       FROM jobs
-       WHERE company_id = $companyId AND date BETWEEN $fromDate AND $toDate
-         AND status IN ('scheduled', 'in_progress', 'done', 'skipped')
+       SELECT date, zone_id, sum(count) AS stops,
+         sum(count * (status = 'done')::int) AS done,
+         sum(count * (status = 'skipped')::int) AS skipped
+       FROM (
+         SELECT date, zone_id, status, count(*) FROM jobs
+         WHERE company_id = $companyId AND date BETWEEN $fromDate AND $toDate
+         GROUP BY date, zone_id, status
+       ) AS outcomes
+       WHERE status <> 'cancelled'
        GROUP BY date, zone_id
      ) AS counts
      LEFT JOIN zones ON zones.id = zone_id
