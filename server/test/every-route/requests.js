@@ -30,6 +30,11 @@ export async function startDemo() {
       bringDemoUpToDate(unstarted, { customers: 100, historyDays: 60 }),
   });
 
+  return openDemo(server);
+}
+
+/** The ways into a server that holds the demo company. */
+export async function openDemo(server) {
   const signIn = async (role) =>
     createClient(
       server.url,

@@ -23,11 +23,12 @@ const toInstant = (wallTime, timeZone = TIME_ZONE) =>
 
 /** The real server on a database of its own, with the stand-ins at hand. */
 export async function startTestServer({
+  database: given,
   beforeListening,
   sweepsOnTimer,
   ...options
 } = {}) {
-  const database = await createDatabase();
+  const database = given ?? (await createDatabase());
   const filesDir = await mkdtemp(join(tmpdir(), 'curbloop-'));
   const loggedErrors = [];
 
