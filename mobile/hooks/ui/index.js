@@ -1,3 +1,4 @@
+export { useAfterClosing } from './useAfterClosing';
 export { useAgreesToDiscard } from './useAgreesToDiscard';
 export { useDebounced } from './useDebounced';
 export { useDisclosure } from './useDisclosure';

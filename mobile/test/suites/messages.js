@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import { users } from '../fixtures/accounts';
 import { everyone, messageAt } from '../fixtures/messages';
 import { killApp, renderApp, settle } from '../support/renderApp';
+import { press } from '../support/renderKit';
 
 const LIST = 'GET /companies/:companyId/threads/:id/messages';
 const SEND = 'POST /companies/:companyId/threads/:id/messages';
@@ -44,4 +46,31 @@ test('a message that skips ahead makes the app fetch the one that it missed', as
 
   expect(screen.getAllByText('Heard')).toHaveLength(1);
   expect(Number(server.received(LIST).at(-1).query.afterRevision)).toBe(4);
+});
+
+test('a new group opens, and on iOS its two sheets close one at a time', async () => {
+  await renderApp({
+    role: 'driver',
+    path: '/messages',
+    routes: { 'POST /companies/:companyId/threads': () => everyone },
+  });
+
+  await press('New message');
+  await press(/New group/);
+  fireEvent.changeText(screen.getByLabelText('Group name'), 'East side');
+  fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  await press('Start the group');
+  await settle();
+
+  if (Platform.OS === 'ios') {
+    const [outer, inner] = screen.UNSAFE_getAllByType(Modal);
+
+    expect([outer.props.visible, inner.props.visible]).toEqual([true, false]);
+    fireEvent(inner, 'dismiss');
+  }
+
+  await screen.findByPlaceholderText('Message');
+  await settle();
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });

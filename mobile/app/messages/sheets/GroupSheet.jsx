@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField, FormSheet, TextField } from '../../../components/ui';
 import { useMe } from '../../../hooks/data';
 import { useSaveGroup, useTeam } from '../../../hooks/messages';
-import { useZodForm } from '../../../hooks/ui';
+import { useAfterClosing, useZodForm } from '../../../hooks/ui';
 
 /** Starts a group, or changes the one given as `thread`. */
 export function GroupSheet({ thread, onSaved, visible, onClose }) {
@@ -12,6 +12,7 @@ export function GroupSheet({ thread, onSaved, visible, onClose }) {
   const { memberId } = useMe();
   const others = useTeam().filter(({ id }) => id !== memberId);
   const saveGroup = useSaveGroup();
+  const { afterClosing, onDismiss } = useAfterClosing();
 
   const form = useZodForm(groupInput, {
     name: thread?.name ?? '',
@@ -23,13 +24,14 @@ export function GroupSheet({ thread, onSaved, visible, onClose }) {
   async function save(values) {
     const saved = await saveGroup.mutateAsync({ ...values, id: thread?.id });
 
-    onSaved?.(saved);
+    if (onSaved) afterClosing(() => onSaved(saved));
   }
 
   return (
     <FormSheet
       visible={visible}
       onClose={onClose}
+      onDismiss={onDismiss}
       title={thread ? t('Edit the group') : t('New group')}
       submitLabel={thread ? t('Save') : t('Start the group')}
       form={form}

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
-import { useDisclosure } from '../../../hooks/ui';
+import { useAfterClosing, useDisclosure } from '../../../hooks/ui';
 import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../display/ListRow';
 import { Menu } from '../display/Menu';
@@ -10,28 +8,15 @@ import { Sheet } from './Sheet';
 
 /** A list of actions that closes itself before it runs the chosen one. */
 export function ActionSheet({ actions, onClose, children, ...sheet }) {
-  const [waiting, setWaiting] = useState(null);
+  const { afterClosing, onDismiss } = useAfterClosing();
 
   function choose(action) {
     onClose();
-
-    // iOS can't present the action's own sheet until this one has gone.
-    if (Platform.OS === 'ios') setWaiting(action);
-    else action.onPress();
-  }
-
-  function runWaiting() {
-    setWaiting(null);
-    waiting.onPress();
+    afterClosing(action.onPress);
   }
 
   return (
-    <Sheet
-      {...sheet}
-      size="small"
-      onClose={onClose}
-      onDismiss={waiting ? runWaiting : undefined}
-    >
+    <Sheet {...sheet} size="small" onClose={onClose} onDismiss={onDismiss}>
       {children}
 
       <Menu plain>
