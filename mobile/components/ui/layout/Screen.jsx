@@ -8,6 +8,7 @@ import { ClearanceContext, PaneContext, ScreenFrameContext } from '../contexts';
 import { ScreenFooter } from './ScreenFooter';
 import { PaneHeader, ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
+import { useSystemBack } from './useSystemBack';
 import { Stack } from './Stack';
 
 const WIDTHS = { readable: size.readable, wide: size.widest, full: '100%' };
@@ -35,6 +36,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const frame = use(ScreenFrameContext);
   const isPane = use(PaneContext);
+
+  useSystemBack(frame.isFocused && onBack);
 
   const isHome = variant === 'home' && !isPane;
   const gutter = isPane ? space.sm : layout.gutter;

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While there is an `onBack`, Android's Back calls it instead of leaving. */
+export function useSystemBack(onBack) {
+  const isTaken = Platform.OS === 'android' && Boolean(onBack);
+  const goBack = useEffectEvent(() => onBack());
+
+  useEffect(() => {
+    if (!isTaken) return undefined;
+
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+
+      return true;
+    });
+
+    return () => listener.remove();
+  }, [isTaken]);
+}
