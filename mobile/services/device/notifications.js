@@ -72,5 +72,12 @@ export const deviceNotifications = {
   onOpen: (open) => notifee?.onForegroundEvent(onPress(open)),
 
   /** The same for a press that brings the app forward or starts it. */
-  onOpenInBackground: (open) => notifee?.onBackgroundEvent(onPress(open)),
+  async onOpenInBackground(open) {
+    notifee?.onBackgroundEvent(onPress(open));
+
+    // The press that starts the app can be reported before anything listens.
+    const first = await notifee?.getInitialNotification();
+
+    if (first) open(first.notification.data);
+  },
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { deviceNotifications } from '../../services/device/notifications';
 import { fixedId } from '../fixtures/accounts';
 import { notification } from '../fixtures/notifications';
 import { renderApp, settle } from '../support/renderApp';
@@ -73,4 +74,14 @@ test('without permission it shows in the app instead', async () => {
   await settle();
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+test('the press that started the app is not missed', async () => {
+  const open = jest.fn();
+  const data = { id: news.id, path: news.path };
+
+  notifee.getInitialNotification.mockResolvedValue({ notification: { data } });
+  await deviceNotifications.onOpenInBackground(open);
+
+  expect(open.mock.calls).toEqual([[data]]);
 });

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { use, useEffect, useId } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { openLayer, useFeedback } from '../../../stores/feedback';
@@ -6,6 +6,7 @@ import {
   ClearanceContext,
   OnHeaderContext,
   RowInsetContext,
+  ScreenFrameContext,
   SubmitContext,
 } from '../contexts';
 import { FeedbackHost } from './FeedbackHost';
@@ -23,16 +24,20 @@ export function ModalLayer({
   children,
 }) {
   const id = useId();
+  const { isFocused = true } = use(ScreenFrameContext);
+
+  // Android takes a modal away with its screen, as when an alert opens another.
+  const isShown = visible && (isFocused || Platform.OS !== 'android');
 
   const isCovered = useFeedback(
     ({ layers, question }) =>
       layers.includes(id) && (layers.at(-1) !== id || question !== null),
   );
 
-  useEffect(() => (visible ? openLayer(id) : undefined), [visible, id]);
+  useEffect(() => (isShown ? openLayer(id) : undefined), [isShown, id]);
 
   // A browser stacks modals in the order of mounting, so none waits unseen.
-  if (!visible && !onDismiss) return null;
+  if (!isShown && !onDismiss) return null;
 
   return (
     <Modal
@@ -40,7 +45,7 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      visible={visible}
+      visible={isShown}
       aria-label={label}
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={() => onClose()}
