@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { makeStyles, useLayout } from '../../hooks/ui';
 import { IconButton, Row } from '../ui';
@@ -81,6 +81,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   wide: { maxWidth: 520 },
   card: { flexShrink: 1, width: 420 },
   target: { cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 },
-  unseen: { opacity: 0 },
+  // VoiceOver and TalkBack skip what is wholly clear.
+  unseen: { opacity: Platform.OS === 'web' ? 0 : 0.02 },
   found: { borderRadius: radius.md, boxShadow: `0 0 0 3px ${colors.info}` },
 }));

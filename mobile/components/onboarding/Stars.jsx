@@ -21,7 +21,7 @@ export function Stars({ value, onChange }) {
 
   if (!onChange) {
     return (
-      <Row gap="none" role="img" aria-label={nameOf(value)}>
+      <Row accessible gap="none" role="img" aria-label={nameOf(value)}>
         {SCALE.map((count) => (
           <Star key={count} isLit={count <= value} size={18} />
         ))}

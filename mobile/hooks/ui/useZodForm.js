@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 // The fields that each form has on screen. A problem with any other value has
 // nowhere to stand, so it becomes the form's error instead of going unseen.
@@ -55,10 +56,15 @@ export function useServerForm(defaults, options) {
   const form = useForm({ defaultValues: defaults, ...options });
   const { control, formState } = form;
 
-  function showUnplaced(problems) {
+  // A phone's screen reader, unlike a browser's, passes over a new alert.
+  const readOut = (message) =>
+    message && AccessibilityInfo.announceForAccessibility(t(message));
+
+  function showProblems(problems) {
     const unplaced = problems.find(([path]) => !fieldShowing(control, path));
 
     setFormError(unplaced?.[1]);
+    readOut(problems[0]?.[1]);
   }
 
   function showRefusal(error) {
@@ -79,8 +85,7 @@ export function useServerForm(defaults, options) {
         ),
       );
 
-    if (problems.length > 0) showUnplaced(problems);
-    else setFormError(error.message);
+    showProblems(problems.length > 0 ? problems : [['', error.message]]);
   }
 
   const submit = (save) => async () => {
@@ -92,7 +97,7 @@ export function useServerForm(defaults, options) {
     try {
       await form.handleSubmit(
         (values) => save(values),
-        (errors) => showUnplaced(problemsIn(errors)),
+        (errors) => showProblems(problemsIn(errors)),
       )();
     } catch (error) {
       showRefusal(error);

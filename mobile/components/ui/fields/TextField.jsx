@@ -60,6 +60,9 @@ export const TextField = formField(function TextField({
         onSubmitEditing={multiline ? undefined : submit}
         readOnly={box.disabled}
         multiline={multiline}
+        // It grows instead, and only then does iOS keep it above the keyboard.
+        scrollEnabled={multiline ? false : undefined}
+        accessibilityHint={box.error || box.hint || undefined}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
