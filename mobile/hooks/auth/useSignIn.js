@@ -1,16 +1,19 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { authApi } from '../../services/api/auth';
 import { openPath } from '../../stores/destination';
 import { startSession } from '../../stores/session';
 import { useAction } from '../data';
 
+const openInPlace = (path) => openPath(path, { replace: true });
+
 /**
  * Sends a proof, takes up the sign-in and opens `next`. Where the proof fits
  * several logins, `logins` lists them until one is chosen.
  */
-function useProof(prove, next = '/') {
+function useProof(prove, next = '/', open = openInPlace) {
   const [choice, setChoice] = useState(null);
   const [isEntering, setEntering] = useState(false);
 
@@ -20,7 +23,7 @@ function useProof(prove, next = '/') {
 
       await startSession(signIn);
       setEntering(true);
-      openPath(signIn.next ?? next, { replace: true });
+      open(signIn.next ?? next);
     } catch (error) {
       if (error.code !== 'choose_login') throw error;
 
@@ -43,7 +46,23 @@ export const useCodeSignIn = (next) => useProof(authApi.verifyCode, next);
 export const usePasswordReset = (next) => useProof(authApi.resetPassword, next);
 export const useCreateCompany = () => useProof(authApi.createCompany);
 export const useAcceptInvite = () => useProof(authApi.acceptInvite);
-export const useRedeemLink = () => useProof(authApi.redeemLink);
+
+/**
+ * A link works once, so where it leads goes into the address. A reload while the
+ * signed-in code downloads then still arrives there.
+ */
+export function useRedeemLink() {
+  const navigation = useNavigation();
+  const { next } = useRoute().params;
+
+  useEffect(() => {
+    if (next) openInPlace(next);
+  }, [next]);
+
+  return useProof(authApi.redeemLink, '/', (path) =>
+    navigation.setParams({ next: path }),
+  );
+}
 
 export const useSendCode = () => useAction(authApi.sendCode);
 
