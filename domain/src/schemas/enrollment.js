@@ -64,7 +64,11 @@ export const enrollmentInput = quoteInput.extend({
 /** A caller may have no email, and never gives the office a card. */
 export const phoneOrderInput = enrollmentInput
   .omit({ cardSetupId: true, position: true })
-  .extend({ email: optional(email), language: optional(language) });
+  .extend({ email: optional(email), language: optional(language) })
+  .refine((order) => order.email || order.phone, {
+    path: ['email'],
+    message: msg('Enter an email address or a mobile number'),
+  });
 
 export const returningInput = z.object({
   email,

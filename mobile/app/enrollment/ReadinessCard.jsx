@@ -24,13 +24,13 @@ const listGaps = ({ plans, zones, company, services, role }, t) =>
       icon: 'credit-card-outline',
       title: t("Card payments aren't connected"),
       hint: t('People book with no card, and get invoices by email'),
-      path: '/settings',
+      path: '/settings/services',
     },
     !services.email && {
       icon: 'email-outline',
       title: t("Email isn't connected"),
       hint: t("Welcomes and sign-in codes can't be sent"),
-      path: '/settings',
+      path: '/settings/services',
     },
     !company.logoUrl &&
       role === 'owner' && {

@@ -75,7 +75,7 @@ export function useEmailProof({ api, draft, home }, form) {
 }
 
 export function useDetails(
-  { api, asking, draft, home, change, advance, isPreview },
+  { api, asking, draft, home, change, advance, isPreview, isPhoneOrder },
   form,
 ) {
   async function addCode() {
@@ -93,9 +93,9 @@ export function useDetails(
   async function submit() {
     // A code that was typed counts, whether or not Apply was pressed.
     const added = form.getValues('code').trim() ? await addCode() : {};
+    const check = isPhoneOrder ? api.checkPhoneOrder : api.checkDetails;
 
-    if (!isPreview)
-      await api.checkDetails(orderOf({ ...draft, ...added }, home));
+    if (!isPreview) await check(orderOf({ ...draft, ...added }, home));
 
     advance();
   }

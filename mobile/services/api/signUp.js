@@ -27,6 +27,8 @@ export function signUpApi(slug, isKnown) {
     startCardSetup: (setup) => post('/card-setups', setup),
     enroll: (order, key) => post('/enrollments', order, key),
 
+    checkPhoneOrder: (order) =>
+      api.post(company('/phone-orders/detail-checks'), order),
     orderByPhone: (order, key) =>
       api.post(company('/phone-orders'), order, { key }),
     savedForm: () => api.get(company('/enrollment/saved-form')),

@@ -125,6 +125,20 @@ it('invites the waitlist once its ZIP is served, and only once', async () => {
   expect(booking.customer).toMatchObject({ id: customer.id, status: 'active' });
 });
 
+it('names every missing detail at once, online and by phone', async () => {
+  const { owner, order, at } = await openForm(server);
+  const blank = order({ name: '', email: '', phone: '' });
+
+  const answers = [
+    await server.nobody.try.post(at('detail-checks'), blank),
+    await owner.try.post('C/phone-orders/detail-checks', blank),
+  ];
+
+  for (const { body } of answers) {
+    expect(Object.keys(body.fields).sort()).toEqual(['email', 'name']);
+  }
+});
+
 describe('a phone order', () => {
   it('can be for any plan and any number of bins, and sends a link for the card', async () => {
     const form = await openForm(server, { plan: { soldOnline: false } });

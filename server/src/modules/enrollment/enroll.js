@@ -16,23 +16,9 @@ import { findOwnRecord } from './returning.js';
 import { lockEnrollment, originOf, saveCustomer } from './save-customer.js';
 import { recordProgress } from './signups.js';
 
-function requireContact(ctx, { email, phone }) {
-  if (email || (phone && isPhoneOrder(ctx))) return;
-
-  throw fieldError(
-    'email',
-    'invalid',
-    isPhoneOrder(ctx)
-      ? t('Enter an email address or a mobile number')
-      : t('Enter an email address'),
-  );
-}
-
 /** Refuses what booking would refuse of the details, before a card is given. */
 export async function checkDetails(ctx, input, count) {
   const { place } = await locateHome(ctx, input);
-
-  requireContact(ctx, input);
 
   if (input.smsConsent && !input.phone) {
     throw fieldError('phone', 'invalid', t('Texts need a mobile number'));
@@ -150,8 +136,6 @@ export async function enroll(ctx, input, count) {
   const { place, zone } = await locateHome(ctx, input);
   const isOpen = input.planId || (await offeredPlans(ctx)).length > 0;
   const mustWait = input.waitlist || !zone || !isOpen;
-
-  requireContact(ctx, input);
 
   if (!mustWait) await checkCodes(ctx, input, place, count);
 

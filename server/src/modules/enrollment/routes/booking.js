@@ -14,7 +14,7 @@ import { enroll } from '../enroll.js';
 import { CARD_PAGES, ENROLLMENTS, PAGE_VIEWS } from '../limits.js';
 import { presentEnrollment } from '../presenters.js';
 import { signInCustomer } from '../returning.js';
-import { askingForProof, visitorRoute } from './visitor-route.js';
+import { askingForProof, asVisitor, visitorRoute } from './visitor-route.js';
 
 export const bookingRoutes = [
   visitorRoute('POST /public/:slug/card-setups', {
@@ -48,10 +48,7 @@ export const bookingRoutes = [
 
     async handle(callerCtx, request) {
       const { body, count, req } = request;
-      const { company, actor } = callerCtx;
-
-      // This route signs its caller in, so here the team is the public too.
-      const ctx = actor?.customerId ? callerCtx : callerCtx.for(company);
+      const ctx = asVisitor(callerCtx);
 
       const booking = await askingForProof(ctx, request, () =>
         enroll(ctx, body, count),
@@ -59,7 +56,7 @@ export const bookingRoutes = [
 
       return {
         ...(await presentEnrollment(
-          ctx.for(company, { role: 'customer' }),
+          ctx.for(ctx.company, { role: 'customer' }),
           booking,
         )),
         signIn:

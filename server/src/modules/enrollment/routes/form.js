@@ -1,7 +1,7 @@
 import {
   addressCheckInput,
   codeCheckInput,
-  phoneOrderInput,
+  enrollmentInput,
   progressInput,
   quoteInput,
   returningInput,
@@ -16,12 +16,11 @@ import { recognizeCode } from '../codes.js';
 import { checkDetails } from '../enroll.js';
 import { keepForm } from '../leads.js';
 import { CONTACT_CHECKS, PAGE_VIEWS } from '../limits.js';
-import { isPhoneOrder } from '../offer.js';
 import { presentPage } from '../presenters.js';
 import { locateHome, quoteOrder } from '../quotes.js';
 import { signInByCode } from '../returning.js';
 import { recordProgress } from '../signups.js';
-import { askingForProof, visitorRoute } from './visitor-route.js';
+import { askingForProof, asVisitor, visitorRoute } from './visitor-route.js';
 
 /** A returning customer need not give their card for this home again. */
 async function cardOnFile(ctx, place) {
@@ -70,15 +69,15 @@ export const formRoutes = [
 
   visitorRoute('POST /public/:slug/detail-checks', {
     summary: 'Check the contact details, and keep the form in case it is left',
-    body: phoneOrderInput,
+    body: enrollmentInput,
     limit: CONTACT_CHECKS,
 
-    async handle(ctx, request) {
+    async handle(callerCtx, request) {
       const { body, count } = request;
+      const ctx = asVisitor(callerCtx);
 
       await askingForProof(ctx, request, () => checkDetails(ctx, body, count));
-
-      if (!isPhoneOrder(ctx)) await keepForm(ctx, body);
+      await keepForm(ctx, body);
     },
   }),
 

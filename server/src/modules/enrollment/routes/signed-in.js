@@ -8,7 +8,7 @@ import {
 
 import { route } from '#platform';
 
-import { enroll } from '../enroll.js';
+import { checkDetails, enroll } from '../enroll.js';
 import { readSavedForm } from '../leads.js';
 import { limiterFor } from '../limits.js';
 import { ownerChoices } from '../models.js';
@@ -46,6 +46,15 @@ export const signedInRoutes = [
     summary: "Fill in the sign-up form from the caller's own record",
     roles: CUSTOMER,
     handle: readSavedForm,
+  }),
+
+  route('POST /companies/:companyId/phone-orders/detail-checks', {
+    summary: "Check a caller's contact details",
+    roles: OFFICE,
+    body: phoneOrderInput,
+    transaction: false,
+    handle: (ctx, { body, req }) =>
+      checkDetails(ctx, body, limiterFor(ctx, req)),
   }),
 
   route('POST /companies/:companyId/phone-orders', {

@@ -34,6 +34,10 @@ export const visitorRoute = (address, { limit = LOOKUPS, handle, ...rest }) =>
     },
   });
 
+/** Signing up online signs its caller in, so there the team is the public too. */
+export const asVisitor = (ctx) =>
+  ctx.actor?.customerId ? ctx : ctx.for(ctx.company);
+
 /** Runs `work`, and where it finds the email known, sends the sign-in code. */
 export async function askingForProof(ctx, { body, count }, work) {
   await refuseIfSpent(count, EMAIL_GUESSES);
