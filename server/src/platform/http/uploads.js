@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 
 import multer from 'multer';
@@ -47,7 +48,10 @@ async function receive(req, res, maxBytes) {
 export async function withUpload(req, res, { maxBytes }, use) {
   await receive(req, res, maxBytes);
 
-  const { path, originalname: name, size } = req.file;
+  const { path, originalname, size } = req.file;
+
+  // React Native sends "My list.csv" as "My%20list.csv".
+  const name = unescape(originalname).replace(/\p{Cc}/gu, '');
 
   try {
     return await use({ path, name, size });
