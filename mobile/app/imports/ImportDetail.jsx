@@ -13,7 +13,11 @@ import {
   Text,
 } from '../../components/ui';
 import { useFormat, useMe } from '../../hooks/data';
-import { useCustomerImport, useUndoImport } from '../../hooks/imports';
+import {
+  useCustomerImport,
+  useUndoCheck,
+  useUndoImport,
+} from '../../hooks/imports';
 import { useConfirm } from '../../hooks/ui';
 import { EarlyVisitsCard } from './EarlyVisitsCard';
 import { GoLiveCard } from './GoLiveCard';
@@ -21,6 +25,7 @@ import { GoLiveCard } from './GoLiveCard';
 function UndoButton({ id }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const check = useUndoCheck(id);
   const undo = useUndoImport();
 
   async function ask() {
@@ -34,6 +39,16 @@ function UndoButton({ id }) {
     });
 
     if (agreed) undo.mutate(id);
+  }
+
+  if (check.isLoading) return null;
+
+  if (check.data?.obstacle) {
+    return (
+      <Text variant="caption" tone="muted" align="center">
+        {check.data.obstacle}
+      </Text>
+    );
   }
 
   return (

@@ -4,6 +4,7 @@ export {
   useCustomerImports,
   useImportTemplate,
   useProblemRows,
+  useUndoCheck,
   useUndoImport,
 } from './useCustomerImports';
 export { useEarlyVisits } from './useEarlyVisits';

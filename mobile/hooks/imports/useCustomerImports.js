@@ -32,6 +32,12 @@ export const useChangeGoLive = () =>
     done: msg('Go-live date saved'),
   });
 
+export const useUndoCheck = (id) =>
+  useQuery({
+    queryKey: ['customer-imports', id, 'undo'],
+    queryFn: () => customerImportsApi.checkUndo(id),
+  });
+
 export const useUndoImport = () =>
   useAction(customerImportsApi.undo, {
     refetch: ['customer-imports', 'customers', 'dashboard'],

@@ -46,6 +46,9 @@ describe('undoing an import', () => {
   ])('is refused after %s', async (_, act) => {
     const company = await openCompany(server);
     const { id } = await runImport(company, ANN);
+    const check = () => company.owner.get(`C/customer-imports/${id}/undo`);
+
+    expect(await check()).toEqual({ obstacle: null });
 
     await act(company.owner, (await customersOf(company))[0]);
 
@@ -57,5 +60,6 @@ describe('undoing an import', () => {
       409,
       expect.stringContaining('Ann Lee'),
     ]);
+    expect(await check()).toEqual({ obstacle: body.message });
   });
 });

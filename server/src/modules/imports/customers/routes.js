@@ -13,7 +13,7 @@ import { TEMPLATE_HEADINGS } from './columns.js';
 import { changeGoLive } from './go-live.js';
 import { importCustomers } from './import-customers.js';
 import { CustomerImport } from './models.js';
-import { undoImport } from './undo.js';
+import { undoImport, undoObstacle } from './undo.js';
 
 const presentImport = (record) => ({
   id: record.id,
@@ -83,6 +83,17 @@ export const customerImportRoutes = [
       });
 
       return presentImport(await changeGoLive(ctx, record, body.goLiveDate));
+    },
+  }),
+
+  route('GET /companies/:companyId/customer-imports/:id/undo', {
+    summary: 'Say what, if anything, keeps an import from being undone',
+    roles: OWNER,
+
+    async handle(ctx, { params }) {
+      const record = await CustomerImport.of(ctx).find(params.id);
+
+      return { obstacle: await undoObstacle(ctx, record) };
     },
   }),
 

@@ -52,6 +52,28 @@ async function firstTouched(ctx, record) {
   return touched?.name;
 }
 
+/** Why the import can't be undone, or null while it can. */
+export async function undoObstacle(ctx, record) {
+  const existingAccount = await ImportedCustomer.of(ctx).findOne({
+    where: { importId: record.id, isNew: false, openedAccount: true },
+  });
+
+  if (existingAccount) {
+    return t(
+      "This import can't be undone, because it gave existing customers a plan, a balance, a card or consent to texts.",
+    );
+  }
+
+  const name = await firstTouched(ctx, record);
+
+  if (!name) return null;
+
+  return t(
+    "This import can't be undone, because {{name}} has since had a visit, a message, a payment or a change.",
+    { name },
+  );
+}
+
 /** Removes an import's new customers, and gives others back their details. */
 export async function undoImport(ctx, id) {
   await ctx.lock('customer-imports');
@@ -63,18 +85,9 @@ export async function undoImport(ctx, id) {
   const where = { importId: id };
   const imported = await ImportedCustomer.of(ctx).findAll({
     where,
-    attributes: ['customerId', 'isNew', 'openedAccount', 'replaced'],
+    attributes: ['customerId', 'isNew', 'replaced'],
     raw: true,
   });
-
-  if (imported.some(({ isNew, openedAccount }) => openedAccount && !isNew)) {
-    throw conflict(
-      'in_use',
-      t(
-        "This import can't be undone, because it gave existing customers a plan, a balance, a card or consent to texts.",
-      ),
-    );
-  }
 
   // This lock also holds back any new record that would refer to them.
   const customers = await Customer.of(ctx).byIds(
@@ -82,17 +95,9 @@ export async function undoImport(ctx, id) {
     { lock: 'UPDATE' },
   );
 
-  const name = await firstTouched(ctx, record);
+  const obstacle = await undoObstacle(ctx, record);
 
-  if (name) {
-    throw conflict(
-      'in_use',
-      t(
-        "This import can't be undone, because {{name}} has since had a visit, a message, a payment or a change.",
-        { name },
-      ),
-    );
-  }
+  if (obstacle) throw conflict('in_use', obstacle);
 
   const added = imported
     .filter(({ isNew }) => isNew)
