@@ -27,6 +27,19 @@ const startMonthly = (firstDate) =>
 const billedDays = async (story) =>
   (await story.invoices()).map(({ dueDate }) => dueDate.slice(5));
 
+const visitPrices = async (story) =>
+  (await story.jobs()).map(({ amountCents }) => amountCents);
+
+async function payByTheVisit(story, frequency) {
+  const plan = await story.owner.post('C/plans', {
+    name: 'By the visit',
+    frequency,
+    priceCents: 1500,
+  });
+
+  await story.post('subscription', { planId: plan.id });
+}
+
 describe('a monthly plan', () => {
   it('catches up after downtime, and keeps an anchor on the 31st', async () => {
     const story = await startMonthly('2027-01-31');
@@ -115,18 +128,38 @@ describe('a monthly plan', () => {
 
   it('stops when the customer moves to paying by the visit', async () => {
     const story = await startMonthly('2027-01-12');
-    const plan = await story.owner.post('C/plans', {
-      name: 'By the visit',
-      frequency: 'every_4_weeks',
-      priceCents: 3000,
-    });
 
     await server.travelTo('2027-01-12 10:00');
-    await story.post('subscription', { planId: plan.id });
+    await payByTheVisit(story, 'every_4_weeks');
     await story.visit();
     await story.returnOn('2027-02-12 10:00');
 
     expect(await billedDays(story)).toEqual(['01-12']);
+  });
+
+  it.each([
+    ['is paid for', '2027-01-12 10:00', [0, 0, 0, 0, 1500]],
+    ['began in the pause', '2027-01-10 10:00', [1500, 1500, 1500, 1500, 1500]],
+  ])('is left in a pause, in a month that %s', async (_, pausedAt, prices) => {
+    const story = await startMonthly('2027-01-12');
+
+    await server.travelTo(pausedAt);
+    await story.post('pause', {});
+    await server.travelTo('2027-01-13 10:00');
+    await payByTheVisit(story, 'weekly');
+    await story.post('resume');
+
+    expect((await visitPrices(story)).slice(0, 5)).toEqual(prices);
+  });
+
+  it('gives no free visit when it is left before its first month', async () => {
+    const story = await startMonthly('2027-01-12');
+    const [{ id }] = await story.jobs();
+
+    await story.owner.post(`C/jobs/${id}/reschedule`, { date: '2027-01-19' });
+    await payByTheVisit(story, 'one_time');
+
+    expect(await visitPrices(story)).toEqual([1500]);
   });
 });
 

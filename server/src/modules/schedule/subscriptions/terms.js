@@ -1,4 +1,5 @@
-import { addMonths } from '@curbloop/domain/dates';
+import { billingDateFrom } from '@curbloop/domain/billing/months';
+import { addDays, dateIn } from '@curbloop/domain/dates';
 import { msg } from '@curbloop/domain/language';
 import { countBins, FREQUENCIES, priceFor } from '@curbloop/domain/plans';
 import { isInCadence, weekdayNear } from '@curbloop/domain/schedule/cadence';
@@ -72,30 +73,32 @@ export async function loadPlanStarts(ctx, subscription, customer) {
   };
 }
 
-/** The day after the last month that monthly billing has charged for. */
-function endOfPaidMonth({ anchorDate }, today) {
-  let months = 0;
+/** The day after the billing month that is under way, if it was charged. */
+function endOfPaidMonth(ctx, { anchorDate, goLiveDate, pausedAt }) {
+  const today = ctx.today();
+  const ranUntil = pausedAt ? dateIn(pausedAt, ctx.company.timeZone) : today;
 
-  while (addMonths(anchorDate, months) <= today) months += 1;
+  if (anchorDate > ranUntil || goLiveDate > ranUntil) return null;
 
-  return addMonths(anchorDate, months);
+  const end = billingDateFrom(anchorDate, addDays(ranUntil, 1));
+
+  return end > today ? end : null;
 }
 
 /** A change of billing mode never charges twice for the same days. */
-function billingChanges(subscription, plan, start, today) {
+function billingChanges(ctx, subscription, plan, start) {
   if (plan.billingMode === subscription.billingMode) return {};
 
   if (plan.billingMode === 'monthly') {
     const { prepaidUntil } = subscription;
-    const firstDay = start.date ?? today;
+    const firstDay = start.date ?? ctx.today();
 
     return { anchorDate: prepaidUntil > firstDay ? prepaidUntil : firstDay };
   }
 
-  const isPaying =
-    subscription.status !== 'paused' && !(subscription.goLiveDate > today);
+  const prepaidUntil = endOfPaidMonth(ctx, subscription);
 
-  return isPaying ? { prepaidUntil: endOfPaidMonth(subscription, today) } : {};
+  return prepaidUntil ? { prepaidUntil } : {};
 }
 
 async function dropOffCadence(ctx, subscription) {
@@ -125,7 +128,7 @@ export async function changeTerms(ctx, subscription, { plan, priceCents }) {
   const start = (await loadPlanStarts(ctx, subscription, customer))(plan);
 
   await subscription.update({
-    ...billingChanges(subscription, plan, start, ctx.today()),
+    ...billingChanges(ctx, subscription, plan, start),
     ...agreedTerms(plan, customer, priceCents),
     countedFrom: start.countedFrom,
     comingPrice: null,
