@@ -137,6 +137,20 @@ describe('a declined card', () => {
     });
   });
 
+  it('leaves a plan that the office starts again past due', async () => {
+    const { story } = await declineOnJanuary12();
+
+    await story.post('cancel', {});
+
+    expect(
+      await story.post('subscription', { planId: story.plan.id }),
+    ).toMatchObject({ status: 'past_due' });
+
+    await story.giveCard(APPROVED);
+
+    expect((await story.subscription()).status).toBe('active');
+  });
+
   it('has its retries ended by gift money', async () => {
     const { story, invoice } = await declineOnJanuary12();
 

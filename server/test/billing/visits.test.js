@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { uploadPhoto } from '../support/company.js';
-import { signInAs } from '../support/people.js';
+import { hire, signInAs } from '../support/people.js';
 import { useServer } from '../support/use-server.js';
 import {
   APPROVED,
@@ -186,6 +186,32 @@ describe('a skipped visit', () => {
     expect(await processorLog(server)).toEqual(['charge 700 succeeded']);
 
     await story.visit(job.id);
+
+    expect(await story.invoices()).toMatchObject([
+      { kind: 'skip_fee', status: 'refunded' },
+      { kind: 'visit', status: 'paid' },
+    ]);
+  });
+
+  it('has its fee refunded when it turns out to have been done before a move', async () => {
+    const { story, job } = await skip('Weather');
+    const { owner } = story;
+    const driver = await hire(server, owner, 'driver');
+    const act = (action, body) =>
+      owner.post(`C/jobs/${job.id}/${action}`, body);
+
+    await act('reopen');
+    await owner.post('C/routes/auto-assign', { date: job.date });
+
+    const [route] = (await owner.get('C/routes')).items;
+
+    await owner.post(`C/routes/${route.id}/publish`);
+    await act('reschedule', { date: '2027-01-13' });
+    await act('skip', { reason: 'Bins not out' });
+    await server.finishJobs();
+    await driver.post(`C/jobs/${job.id}/complete`, {
+      photoPaths: [await uploadPhoto(driver)],
+    });
 
     expect(await story.invoices()).toMatchObject([
       { kind: 'skip_fee', status: 'refunded' },

@@ -25,6 +25,7 @@ import { queueDueCharges } from './payments/charge-queue.js';
 import { chargeQueued } from './payments/charges.js';
 import { PROCESSOR_JOB } from './payments/processor.js';
 import { finishRefunds } from './payments/refunds.js';
+import { carryPastDue } from './payments/standing.js';
 import { foldInvoiceTotals } from './reports/invoice-totals.js';
 import { bookRoutes } from './routes/books.js';
 import { cardRoutes } from './routes/cards.js';
@@ -80,7 +81,10 @@ export const billingModule = {
     'jobs.skipped': asSystem(billSkips),
     'job.reopened': asSystem(reconsiderVisit),
     'jobs.cancelled': asSystem(refundCancelledVisits),
-    'subscriptions.started': startCycles,
+    async 'subscriptions.started'(ctx, event) {
+      await startCycles(ctx, event);
+      await carryPastDue(ctx, event);
+    },
     'subscriptions.repricing': billBeforeNewPrices,
     'subscriptions.reanchored': (ctx, { subscriptions }) =>
       restartCycles(ctx, subscriptions),

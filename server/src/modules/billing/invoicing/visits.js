@@ -16,8 +16,7 @@ import { withdraw } from './void.js';
 
 const visitKey = (job) => `visit:${job.id}`;
 
-/** A visit that is booked again can be skipped again, on another day. */
-const skipKey = (job) => `skip:${job.id}:${job.date}`;
+const skipKey = (job) => `skip:${job.id}`;
 
 const billFor = (job) => ({
   customerId: job.customerId,

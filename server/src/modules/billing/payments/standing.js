@@ -36,6 +36,25 @@ export async function reviewStanding(ctx, customerId) {
   await setPastDue(ctx, subscription.id, failed.length > 0);
 }
 
+/** A failed invoice follows its customer onto a plan that is started again. */
+export async function carryPastDue(ctx, { started }) {
+  const failed = await Invoice.of(ctx).findAll({
+    where: {
+      customerId: started.map(({ customer }) => customer.id),
+      status: 'failed',
+    },
+    attributes: ['customerId'],
+  });
+  const owing = new Set(failed.map(({ customerId }) => customerId));
+
+  for (const { customer, subscription } of started) {
+    if (!owing.has(customer.id)) continue;
+
+    await setPastDue(ctx, subscription.id, true);
+    await subscription.reload();
+  }
+}
+
 /** Leaves any other pause or cancellation as it is. Says whether it paused. */
 export async function pauseForPayment(ctx, customerId) {
   const subscription = await subscriptionOf(ctx, customerId);
