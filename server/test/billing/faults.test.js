@@ -130,6 +130,20 @@ describe('a charge whose answer is lost', () => {
     ).toHaveLength(1);
   });
 
+  it('fails no invoice whose rest has become too small to charge', async () => {
+    const { story, invoice } = await chargeWithoutAnswer(DECLINING);
+
+    await story.giveGift(1980);
+    server.billing.isDown = false;
+    await server.travelTo('2027-01-08 10:30');
+
+    expect(await story.read(invoice)).toMatchObject({
+      status: 'open',
+      dueCents: 20,
+    });
+    expect((await story.subscription()).status).toBe('active');
+  });
+
   it('leaves a card that was saved meanwhile its own try', async () => {
     const { story } = await chargeWithoutAnswer(DECLINING);
 
@@ -156,6 +170,30 @@ describe('a charge that never reached the processor', () => {
     expect(charge).toHaveBeenCalledTimes(2);
     expect([...keysOf(charge)]).toEqual([expect.stringMatching(/^\w{20}$/)]);
     expect(charge.mock.calls[0][1].companyId).toBe(story.owner.companyId);
+  });
+
+  it('goes to a new card, where the old one only ever gives errors', async () => {
+    const story = await startStory(server, { card: APPROVED });
+    const send = server.billing.charge.bind(server.billing);
+    let brokenRef;
+
+    const charge = vi
+      .spyOn(server.billing, 'charge')
+      .mockImplementation(async (invoiceId, options) => {
+        brokenRef ??= options.customerRef;
+
+        if (options.customerRef === brokenRef) throw new Error('No such card');
+
+        return send(invoiceId, options);
+      });
+
+    await story.visit();
+    await story.visit();
+    await story.owner.delete(`C/customers/${story.customer.id}/card`);
+    await story.giveCard(APPROVED);
+
+    expect(await processorLog(server)).toEqual([CHARGED, CHARGED]);
+    expect(keysOf(charge).size).toBe(2);
   });
 
   it('keeps its key through an outage, as it may yet arrive', async () => {

@@ -11,7 +11,7 @@ import { Op } from 'sequelize';
 import { Customer, recordActivity } from '../../customers/index.js';
 import { notifyCustomers } from '../../notifications/index.js';
 import { announce } from '../customers.js';
-import { Card } from '../models.js';
+import { Card, PaymentAttempt } from '../models.js';
 import { CARD_EXPIRING } from '../notices.js';
 import { queueCharges } from './charge-queue.js';
 
@@ -53,6 +53,12 @@ export async function putCardOnFile(ctx, customerId, details) {
     expYear,
     warnOn: warningDateOf(details),
   });
+
+  // A charge that the old card never lets through would hold up all the rest.
+  await PaymentAttempt.of(ctx).update(
+    { customerRef },
+    { where: { customerId, kind: 'charge', status: 'pending' } },
+  );
 
   await queueCharges(ctx, { customerId });
   await announceCard(ctx, customerId, {

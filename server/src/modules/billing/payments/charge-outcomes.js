@@ -7,7 +7,7 @@ import { Invoice } from '../models.js';
 import { recoveredNote } from './attempts.js';
 import { wakeQueuedCharges } from './charge-queue.js';
 import { recordDecline } from './declines.js';
-import { payAll, payFromBalances } from './settle.js';
+import { isBelowMinimum, payAll, payFromBalances } from './settle.js';
 
 const hasSucceeded = ({ result }) => result.status === 'succeeded';
 
@@ -65,17 +65,15 @@ async function recordRecovered(ctx, outcome) {
   }
 }
 
-async function recordFailure(ctx, { customer, invoice, attempt, result }) {
+async function recordFailure(ctx, { customer, invoice, result }) {
   // Money that arrived during the attempt could not be spent until now.
   await invoice.save();
   await payFromBalances(ctx, { customer, invoice });
 
   if (dueOn(invoice) === 0 || invoice.withdrawn) return;
 
-  const onlyRode =
-    invoice.id !== attempt.invoiceId && invoice.status === 'open';
-
-  if (onlyRode) return;
+  // No retry could collect so little, so it waits for the next charge.
+  if (isBelowMinimum(ctx, dueOn(invoice))) return;
 
   if (result.status === 'declined') {
     return recordDecline(ctx, { customer, invoice }, result.reason);
