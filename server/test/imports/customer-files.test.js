@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { fileForm } from '../support/client.js';
 import { openCompany } from '../support/company.js';
 import { useServer } from '../support/use-server.js';
-import { customersOf, runImport, tryImport, workbook } from './support.js';
+import { ANN, customersOf, runImport, tryImport, workbook } from './support.js';
 
 const server = useServer();
 
@@ -233,4 +234,18 @@ Ed,5 Oak St,,2134`,
       })),
     );
   });
+});
+
+it("reads a file's name as a phone encodes it", async () => {
+  const { owner, plan } = await openCompany(server);
+  const name = encodeURIComponent('José 100% list\0.csv');
+
+  await owner.post(
+    'C/customer-imports',
+    fileForm(ANN, name, { planId: plan.id }),
+  );
+
+  expect((await owner.get('C/customer-imports')).items).toMatchObject([
+    { fileName: 'José 100% list.csv' },
+  ]);
 });
