@@ -17,6 +17,7 @@ import {
   Spinner,
   Stack,
   Text,
+  useSystemBack,
 } from '../ui';
 import { LanguageSwitch } from './LanguageSwitch';
 import { LoginChoice } from './LoginChoice';
@@ -31,6 +32,8 @@ export function AuthPage({ title, subtitle, signIn, onBack, children }) {
   const { colors, space } = useTheme();
   const insets = useSafeAreaInsets();
   const isCard = useLayout().width >= CARD_FROM;
+
+  useSystemBack(onBack);
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>

@@ -56,6 +56,7 @@ export { Section } from './layout/Section';
 export { SplitView } from './layout/SplitView';
 export { Row, Stack } from './layout/Stack';
 export { useMeasuredWidth } from './layout/useMeasuredWidth';
+export { useSystemBack } from './layout/useSystemBack';
 
 export { ActionMenu, ActionSheet } from './overlays/ActionMenu';
 export { FeedbackHost } from './overlays/FeedbackHost';

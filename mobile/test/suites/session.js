@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { invitesApi } from '../../services/api/invites';
 import { meApi } from '../../services/api/me';
@@ -106,3 +107,20 @@ test('a change announced by the server refetches what is on screen', async () =>
 
   expect(await screen.findByText('Olivia Reyes-Park')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test("the phone's Back goes from the code to the email that was typed", async () => {
+    await renderApp({
+      path: '/sign-in/code',
+      routes: { 'POST /auth/codes': () => ({}) },
+    });
+
+    fireEvent.changeText(screen.getByLabelText('Email'), 'ann@example.com');
+    fireEvent.press(screen.getByRole('button', { name: 'Send the code' }));
+    await screen.findByText(/a code is on its way/);
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', { name: 'Send the code' })).toBeTruthy();
+    expect(screen.getByDisplayValue('ann@example.com')).toBeTruthy();
+  });
+}

@@ -37,7 +37,7 @@ export function Screen({
   const frame = use(ScreenFrameContext);
   const isPane = use(PaneContext);
 
-  useSystemBack(frame.isFocused && onBack);
+  useSystemBack(onBack);
 
   const isHome = variant === 'home' && !isPane;
   const gutter = isPane ? space.sm : layout.gutter;

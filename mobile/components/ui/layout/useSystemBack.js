@@ -1,9 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+import { ScreenFrameContext } from '../contexts';
 
 /** While there is an `onBack`, Android's Back calls it instead of leaving. */
 export function useSystemBack(onBack) {
-  const isTaken = Platform.OS === 'android' && Boolean(onBack);
+  const { isFocused } = use(ScreenFrameContext);
+  const isTaken = Platform.OS === 'android' && isFocused && Boolean(onBack);
   const goBack = useEffectEvent(() => onBack());
 
   useEffect(() => {
