@@ -1,31 +1,21 @@
 import { OFFICE } from '@curbloop/domain/roles';
 
-import { Customer, loadCustomer } from '../customers/index.js';
+import { Customer, lockCustomer } from '../customers/index.js';
 import { Subscription } from '../schedule/index.js';
 import { Invoice } from './models.js';
 
-// The schedule locks a subscription before its customer, and so must we.
-const lockPlansOf = (ctx, customerId) =>
-  Subscription.of(ctx).findAll({
-    where: { customerId },
+/**
+ * Whatever spends, charges or returns a customer's money first locks their
+ * plans and their row, and only then reads their invoices and balances.
+ */
+export async function lockCustomers(ctx, ids) {
+  await Subscription.of(ctx).findAll({
+    where: { customerId: ids },
     attributes: ['id'],
     order: ['id'],
     lock: true,
     raw: true,
   });
-
-/**
- * Whatever spends, charges or returns a customer's money first locks their row,
- * and only then reads their invoices and balances.
- */
-export async function lockCustomer(ctx, id) {
-  await lockPlansOf(ctx, id);
-
-  return loadCustomer(ctx, id, { lock: true });
-}
-
-export async function lockCustomers(ctx, ids) {
-  await lockPlansOf(ctx, ids);
 
   return Customer.of(ctx).byIds(ids, { order: ['id'], lock: true });
 }

@@ -14,6 +14,7 @@ import {
   eraseCustomer,
   listTags,
   loadCustomer,
+  lockCustomer,
   requireRightToSet,
   tagCustomers,
 } from '../customers/index.js';
@@ -59,7 +60,7 @@ export const crmRoutes = [
     roles: OWNER,
 
     async handle(ctx, { params }) {
-      const customer = await loadCustomer(ctx, params.id, { lock: true });
+      const customer = await lockCustomer(ctx, params.id);
 
       return presentDetail(ctx, await eraseCustomer(ctx, customer));
     },

@@ -15,6 +15,7 @@ export { setTextConsent } from './consent.js';
 export { createCustomers } from './create.js';
 export { deleteCustomers, eraseCustomer } from './erase.js';
 export { keptCountsByStatus, listTags } from './kept-counts.js';
+export { lockCustomer } from './lock.js';
 export { Customer } from './models.js';
 export { improvePin, placeCustomersAgain } from './pins.js';
 export { presentCustomer } from './presenters.js';
@@ -31,6 +32,7 @@ export const customersModule = {
     'customers.status_changed',
     'customers.rezoned',
     'customers.pins_moved',
+    'customer.locking',
     'customer.erased',
   ],
   sweeps: [foldCustomerCounts],

@@ -10,6 +10,7 @@ import {
 import { refused, route, t } from '#platform';
 
 import { loadCustomer, refuseIfErased, requireRightToSet } from './access.js';
+import { lockCustomer } from './lock.js';
 import { listActivity, recordActivity } from './activity.js';
 import { changeCustomer } from './change.js';
 import { improvePin } from './pins.js';
@@ -22,7 +23,7 @@ export const customerRoutes = [
     body: customerChanges,
 
     async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id, { lock: true });
+      const customer = await lockCustomer(ctx, params.id);
 
       requireRightToSet(ctx, body, customer);
 
@@ -36,7 +37,7 @@ export const customerRoutes = [
     body: pinInput,
 
     async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id, { lock: true });
+      const customer = await lockCustomer(ctx, params.id);
       const source = body.accuracy == null ? 'manual' : 'customer_gps';
 
       refuseIfErased(customer);

@@ -6,6 +6,7 @@ import { conflict, fieldError, refused, t } from '#platform';
 import {
   changeCustomer,
   loadCustomer,
+  lockCustomer,
   recordActivity,
 } from '../customers/index.js';
 import { lockCustomerThread, sendMessage } from '../messaging/index.js';
@@ -24,7 +25,7 @@ async function lockOpenJob(ctx, { jobId }) {
 }
 
 async function correctCustomer(ctx, { customerId }, changes) {
-  const customer = await loadCustomer(ctx, customerId, { lock: true });
+  const customer = await lockCustomer(ctx, customerId);
 
   await changeCustomer(ctx, customer, changes);
 }

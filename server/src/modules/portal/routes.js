@@ -9,21 +9,22 @@ import {
 
 import { route } from '#platform';
 
-import { loadCustomer } from '../customers/index.js';
+import { loadCustomer, lockCustomer } from '../customers/index.js';
 import { changeConsent } from './consent.js';
 import { deleteAccount } from './delete-account.js';
 import { describeHome } from './home.js';
 import { describeMove, moveHouse } from './move.js';
 import { changeBins } from './plan.js';
 
-const loadSelf = (ctx, options) =>
-  loadCustomer(ctx, ctx.actor.customerId, options);
+const loadSelf = (ctx) => loadCustomer(ctx, ctx.actor.customerId);
+
+const lockSelf = (ctx) => lockCustomer(ctx, ctx.actor.customerId);
 
 /** Makes a change to the caller's account, and answers with their home. */
 const changing =
   (change) =>
   async (ctx, { body }) => {
-    const customer = await loadSelf(ctx, { lock: true });
+    const customer = await lockSelf(ctx);
 
     await change(ctx, customer, body);
 
@@ -76,7 +77,6 @@ export const portalRoutes = [
     roles: CUSTOMER,
     body: deletionInput,
 
-    handle: async (ctx) =>
-      deleteAccount(ctx, await loadSelf(ctx, { lock: true })),
+    handle: async (ctx) => deleteAccount(ctx, await lockSelf(ctx)),
   }),
 ];

@@ -11,6 +11,7 @@ import { route } from '#platform';
 import {
   customerScope,
   loadCustomer,
+  lockCustomer,
   refuseIfErased,
 } from '../customers/index.js';
 import { Referral, referralRewards } from './models.js';
@@ -66,7 +67,7 @@ export const referralRoutes = [
     status: 201,
 
     async handle(ctx, { body }) {
-      const referee = await loadCustomer(ctx, body.refereeId, { lock: true });
+      const referee = await lockCustomer(ctx, body.refereeId);
       const referrer = await loadCustomer(ctx, body.referrerId);
 
       refuseIfErased(referee);

@@ -10,6 +10,7 @@ import { jobReadRoutes } from './routes/job-reads.js';
 import { priceChangeRoutes } from './routes/price-changes.js';
 import { skipReasonRoutes } from './routes/skip-reasons.js';
 import { subscriptionRoutes } from './routes/subscriptions.js';
+import { lockSubscriptions } from './subscriptions/find.js';
 import {
   applyDuePrices,
   endPauses,
@@ -76,6 +77,8 @@ export const scheduleModule = {
   ],
   listeners: {
     'zone.saved': followZoneWeekday,
+    'customer.locking': (ctx, { customerId }) =>
+      lockSubscriptions(ctx, { customerId }, { attributes: ['id'], raw: true }),
     'customer.updated': followCustomer,
     'customers.rezoned': followZones,
     'customer.erased': forgetCustomer,

@@ -3,12 +3,8 @@ import { OFFICE } from '@curbloop/domain/roles';
 
 import { alertUsers } from '../../notifications/index.js';
 import { Subscription } from '../../schedule/index.js';
-import {
-  announce,
-  lockCustomer,
-  lockCustomers,
-  lockInvoice,
-} from '../customers.js';
+import { lockCustomer } from '../../customers/index.js';
+import { announce, lockCustomers, lockInvoice } from '../customers.js';
 import { Invoice } from '../models.js';
 import { holdForOwner, waitsForOwner } from './early-visits.js';
 import { draftInvoices, issueInvoices } from './issue.js';

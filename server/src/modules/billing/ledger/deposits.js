@@ -1,4 +1,5 @@
-import { announce, lockCustomer } from '../customers.js';
+import { lockCustomer } from '../../customers/index.js';
+import { announce } from '../customers.js';
 import { payDebtsFromBalances } from '../payments/settle.js';
 import { append } from './entries.js';
 

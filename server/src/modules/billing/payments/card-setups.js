@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 
 import { fieldError, t, unavailable } from '#platform';
 
-import { lockCustomer } from '../customers.js';
+import { lockCustomer } from '../../customers/index.js';
 import { Card, CardSetup } from '../models.js';
 import { cardOf, putCardOnFile, removeCard } from './cards.js';
 import { callProcessor, requireProcessor } from './processor.js';

@@ -7,8 +7,11 @@ import { cardInput, cardSetupInput } from '@curbloop/domain/schemas/billing';
 
 import { PUBLIC, refused, route, t } from '#platform';
 
-import { loadCustomer, refuseIfErased } from '../../customers/index.js';
-import { lockCustomer } from '../customers.js';
+import {
+  loadCustomer,
+  lockCustomer,
+  refuseIfErased,
+} from '../../customers/index.js';
 import {
   attachCard,
   confirmCardSetup,

@@ -9,8 +9,8 @@ import {
 
 import { conflict, forbidden, route, t } from '#platform';
 
-import { refuseIfErased } from '../../customers/index.js';
-import { lockCustomer, lockInvoice } from '../customers.js';
+import { lockCustomer, refuseIfErased } from '../../customers/index.js';
+import { lockInvoice } from '../customers.js';
 import { issueInvoices, openDrafts } from '../invoicing/issue.js';
 import { voidInvoice } from '../invoicing/void.js';
 import { describeInvoice } from '../reports/invoice-detail.js';

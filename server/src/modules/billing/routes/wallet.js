@@ -8,10 +8,10 @@ import { route } from '#platform';
 
 import {
   loadCustomer,
+  lockCustomer,
   recordActivity,
   refuseIfErased,
 } from '../../customers/index.js';
-import { lockCustomer } from '../customers.js';
 import { grantCredit } from '../ledger/deposits.js';
 import { Invoice } from '../models.js';
 import { chargeNow } from '../payments/charges.js';

@@ -9,7 +9,7 @@ import {
 
 import { notFound, route } from '#platform';
 
-import { loadCustomer } from '../../customers/index.js';
+import { loadCustomer, lockCustomer } from '../../customers/index.js';
 import { rateFirstClean } from '../first-clean.js';
 import { changeFollowUp, setWaiver } from '../follow-up.js';
 import { presentOnboarding } from '../presenters.js';
@@ -21,7 +21,7 @@ const RATINGS = { name: 'ratings', points: 30, seconds: 3600 };
 
 /** A handler that acts on the customer, and answers with their checklist. */
 const changing = (act) => async (ctx, input) => {
-  const customer = await loadCustomer(ctx, input.params.id, { lock: true });
+  const customer = await lockCustomer(ctx, input.params.id);
 
   if (customer.erasedAt) throw notFound();
 

@@ -9,7 +9,11 @@ import {
 
 import { conflict, fieldError, notFound, route, t } from '#platform';
 
-import { customerScope, loadCustomer } from '../../customers/index.js';
+import {
+  customerScope,
+  loadCustomer,
+  lockCustomer,
+} from '../../customers/index.js';
 import { Subscription } from '../models.js';
 import { presentSubscription } from '../presenters.js';
 import { choosePlan, planOptions } from '../subscriptions/choose-plan.js';
@@ -38,7 +42,7 @@ const statusRoute = (action, { act, ...declaration }) =>
     roles: OFFICE_OR_CUSTOMER,
 
     async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id, { lock: true });
+      const customer = await lockCustomer(ctx, params.id);
       const subscription = await lockLiveSubscription(ctx, customer.id);
 
       return presentSubscription(await act(ctx, subscription, body));
@@ -93,7 +97,7 @@ export const subscriptionRoutes = [
     body: subscriptionInput,
 
     async handle(ctx, { params, body }) {
-      const customer = await loadCustomer(ctx, params.id, { lock: true });
+      const customer = await lockCustomer(ctx, params.id);
 
       return presentSubscription(await choosePlan(ctx, customer, body));
     },
