@@ -1,6 +1,6 @@
 import { id } from '@curbloop/domain/schemas/fields';
 
-import { notFound, refused } from '../errors.js';
+import { notFound, Refusal, refused } from '../errors.js';
 import { t } from '../language.js';
 
 const MAX_DEPTH = 12;
@@ -54,6 +54,17 @@ export function parseInput(schema, input) {
       .slice(0, 50)
       .map(({ path, message }) => ({ path, message: t(message) })),
   );
+}
+
+/** Any other body would pass for an empty one, and its choices be ignored. */
+export function requireJson(req) {
+  if (req.is('json') === false && req.get('Content-Length') !== '0') {
+    throw new Refusal(
+      415,
+      'not_json',
+      t('Send JSON, with the Content-Type application/json'),
+    );
+  }
 }
 
 export const isIdParameter = (name) => /^id$|Id$/.test(name);

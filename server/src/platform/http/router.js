@@ -5,7 +5,7 @@ import { Router } from 'express';
 
 import { forbidden, notFound } from '../errors.js';
 import { actOnce } from './idempotency.js';
-import { parseInput, parseParams } from './input.js';
+import { parseInput, parseParams, requireJson } from './input.js';
 import { Download } from './route.js';
 import { withUpload } from './uploads.js';
 
@@ -81,6 +81,8 @@ export function createRouter({ ctx: rootCtx, routes, access }) {
       await ctx.limit(ALL_REQUESTS, caller);
 
       if (route.limit) await ctx.limit(route.limit, caller);
+
+      if (route.body && !route.upload) requireJson(req);
 
       const run = (file) => act(ctx, route, req, file);
       const answer = route.upload

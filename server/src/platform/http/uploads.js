@@ -29,7 +29,14 @@ async function receive(req, res, maxBytes) {
   const read = multer({
     storage: multer.diskStorage({}),
     defParamCharset: 'utf8',
-    limits: { fileSize: maxBytes, files: 1, fields: 30, fieldSize: FORM_BYTES },
+    limits: {
+      fileSize: maxBytes,
+      files: 1,
+      fields: 30,
+      fieldSize: FORM_BYTES,
+      // A field named `a[999999999]` would be built into a list that long.
+      fieldNestingDepth: 0,
+    },
   }).single('file');
 
   try {
