@@ -40,14 +40,8 @@ export const useSendWelcome = () =>
     done: msg('The welcome is on its way'),
   });
 
-async function rebook({ id, date }) {
-  await jobsApi.reopen({ id });
-
-  return jobsApi.reschedule({ id, date });
-}
-
 export const useRebook = () =>
-  useAction(rebook, {
+  useAction(jobsApi.rebook, {
     refetch: [...refetch, 'jobs'],
     done: msg('First visit booked'),
   });

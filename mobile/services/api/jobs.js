@@ -18,6 +18,7 @@ export const jobsApi = {
   reschedule: jobAction('reschedule'),
   cancel: jobAction('cancel'),
   reopen: jobAction('reopen'),
+  rebook: jobAction('rebook'),
   rebookOverdue: overdueAction('rebook'),
   skipOverdue: overdueAction('skip'),
   cancelOverdue: overdueAction('cancel'),

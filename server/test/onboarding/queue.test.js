@@ -1,7 +1,7 @@
 import { countAtRisk } from '@curbloop/server/modules/onboarding';
 import { describe, expect, it } from 'vitest';
 
-import { addCustomer } from '../support/company.js';
+import { addCustomer, uploadPhoto } from '../support/company.js';
 import { useServer } from '../support/use-server.js';
 import { newCustomer } from './support.js';
 
@@ -73,8 +73,7 @@ describe('the queue', () => {
       expect.objectContaining({ kind: 'first_visit_missed' }),
     );
 
-    await owner.post(`C/jobs/${id}/reopen`);
-    await owner.post(`C/jobs/${id}/reschedule`, { date: '2027-01-13' });
+    await owner.post(`C/jobs/${id}/rebook`, { date: '2027-01-13' });
 
     expect((await checklist()).stage).toBe('ready');
 
@@ -86,5 +85,41 @@ describe('the queue', () => {
       firstVisitsSucceeded: 0,
       firstVisitsDue: 1,
     });
+  });
+
+  it('leaves a missed visit as it was when its rebooking is refused', async () => {
+    const { owner, firstJob } = await newCustomer(server);
+    const { id } = await firstJob();
+    const visit = `C/jobs/${id}`;
+
+    const rebook = async (date) =>
+      (await owner.try.post(`${visit}/rebook`, { date })).status;
+
+    await owner.put('C/skip-reasons', {
+      items: [{ label: 'Locked gate', feeCents: 500 }],
+    });
+    await owner.post('C/closures', {
+      name: 'Ice',
+      kind: 'dropped',
+      fromDate: '2027-01-15',
+      toDate: '2027-01-15',
+    });
+    await server.travelTo('2027-01-12 10:00');
+    await owner.post(`${visit}/skip`, { reason: 'Locked gate' });
+    await server.travelTo('2027-01-13 10:00');
+
+    expect(await rebook('2027-01-12')).toBe(422);
+    expect(await rebook('2027-01-15')).toBe(422);
+    expect((await owner.get(visit)).status).toBe('skipped');
+    expect((await owner.get('C/invoices')).items).toMatchObject([
+      { status: 'open', amountCents: 500 },
+    ]);
+
+    await owner.post(`${visit}/complete`, {
+      photoPaths: [await uploadPhoto(owner)],
+    });
+
+    expect(await rebook('2027-01-14')).toBe(409);
+    expect((await owner.get(visit)).status).toBe('done');
   });
 });

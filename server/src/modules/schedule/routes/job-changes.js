@@ -24,7 +24,7 @@ import {
 } from '../visits/access.js';
 import { addExtraVisit } from '../visits/add.js';
 import { cancelJobs } from '../visits/cancel.js';
-import { reopenJob } from '../visits/reopen.js';
+import { rebookMissedJob, reopenJob } from '../visits/reopen.js';
 import { rebookJobs, rescheduleJob } from '../visits/reschedule.js';
 import { skipJob, skipJobs } from '../visits/skip.js';
 import { completeJob, startJob } from '../visits/work.js';
@@ -51,8 +51,8 @@ const fieldRoute = (action, { act, ...declaration }) =>
 
 const planningRoute = (action, { act, ...declaration }) =>
   route(`POST /companies/:companyId/jobs/:id/${action}`, {
-    ...declaration,
     roles: OFFICE_OR_CUSTOMER,
+    ...declaration,
 
     async handle(ctx, { params, body }) {
       const job = await lockJob(ctx, params.id);
@@ -131,6 +131,13 @@ export const jobChangeRoutes = [
   planningRoute('reopen', {
     summary: 'Put a done, skipped or cancelled visit back on the schedule',
     act: reopenJob,
+  }),
+
+  planningRoute('rebook', {
+    summary: 'Book a skipped or overdue visit again, without any skip fee',
+    roles: OFFICE,
+    body: rescheduleInput,
+    act: (ctx, job, { date }) => rebookMissedJob(ctx, job, date),
   }),
 
   overdueRoute('rebook', {

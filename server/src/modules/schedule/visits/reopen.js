@@ -5,11 +5,12 @@ import { isOpen, stoppedCause } from '@curbloop/domain/schedule/jobs';
 import { conflict, t } from '#platform';
 
 import { Customer } from '../../customers/index.js';
-import { loadCalendars } from '../calendar/service-days.js';
+import { loadCalendars, requireOpenDay } from '../calendar/service-days.js';
 import { Subscription } from '../models.js';
 import { settleAfter } from '../subscriptions/settle.js';
 import { requireBeforeCutoff, requireFreeDay } from './access.js';
 import { recordForJobs } from './history.js';
+import { rescheduleJob } from './reschedule.js';
 
 /** The day that a cancelled visit returns to. The zone's may have changed since. */
 async function dayToRestore(ctx, job) {
@@ -79,4 +80,13 @@ export async function reopenJob(ctx, job) {
   await recordForJobs(ctx, [job], msg('Reopened the visit on {{date}}'));
   await ctx.emit('job.reopened', { job });
   await settleAfter(ctx, [job]);
+}
+
+/** A visit that was done or cancelled in the meantime is refused. */
+export async function rebookMissedJob(ctx, job, date) {
+  await requireOpenDay(ctx, date, [job.zoneId]);
+
+  if (job.status === 'skipped') await reopenJob(ctx, job);
+
+  await rescheduleJob(ctx, job, date);
 }
