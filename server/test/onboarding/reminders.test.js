@@ -54,6 +54,23 @@ describe('setup reminders', () => {
     expect(await remindersTo(customer)).toEqual([]);
   });
 
+  it('never name a date that the visit left during an outage', async () => {
+    const { owner, customer, firstJob } = await newCustomer(server);
+    const { id } = await firstJob();
+
+    server.mail.isDown = true;
+    await server.travelTo('2027-01-09 10:00');
+    await owner.post(`C/jobs/${id}/reschedule`, { date: '2027-01-14' });
+
+    server.mail.isDown = false;
+    await server.travelTo('2027-01-09 11:00');
+    await server.travelTo('2027-01-11 10:00');
+
+    expect(await remindersTo(customer)).toMatchObject([
+      { text: expect.stringContaining('January 14') },
+    ]);
+  });
+
   it('go once a day at most, whoever sends them', async () => {
     const { owner, company, customer } = await newCustomer(server);
     const unreachable = await addCustomer(company, { email: null });

@@ -3,7 +3,10 @@ import { Op } from 'sequelize';
 import { followClean, followSkips } from './first-clean.js';
 import { Onboarding } from './models.js';
 import { announce, reviewCompletion } from './records.js';
-import { withdrawNeedlessReminders } from './reminders.js';
+import {
+  withdrawNeedlessReminders,
+  withdrawOutdatedReminders,
+} from './reminders.js';
 import { beginOnboarding, SETUP_LINK } from './welcome.js';
 
 const UNDER_WAY = { startedOn: { [Op.ne]: null }, completedAt: null };
@@ -24,8 +27,16 @@ async function announceIfNew(ctx, where) {
   if (customerIds.length > 0) await announce(ctx, customerIds);
 }
 
-const followVisits = (ctx, changes) =>
-  announceIfNew(ctx, { customerId: changes.map(({ job }) => job.customerId) });
+async function followVisits(ctx, changes) {
+  const customerIds = await newCustomerIds(ctx, {
+    customerId: changes.map(({ job }) => job.customerId),
+  });
+
+  if (customerIds.length === 0) return;
+
+  await withdrawOutdatedReminders(ctx, customerIds);
+  await announce(ctx, customerIds);
+}
 
 async function followSetup(ctx, customerIds) {
   await withdrawNeedlessReminders(ctx, customerIds);

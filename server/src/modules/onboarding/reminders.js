@@ -39,14 +39,30 @@ const withdrawReminders = (ctx, all) =>
     ),
   );
 
-export async function withdrawNeedlessReminders(ctx, customerIds) {
-  const reminded = await Onboarding.of(ctx).findAll({
+const remindedAmong = (ctx, customerIds) =>
+  Onboarding.of(ctx).findAll({
     where: {
       customerId: customerIds,
       checkedOn: { [Op.ne]: null },
       remindedOn: { [Op.ne]: null },
     },
   });
+
+/** A reminder names the next visit's date, so a change of visits outdates it. */
+export async function withdrawOutdatedReminders(ctx, customerIds) {
+  const reminded = await remindedAmong(ctx, customerIds);
+
+  await withdrawReminders(
+    ctx,
+    reminded.map(({ customerId, remindedOn }) => ({
+      id: customerId,
+      remindedOn,
+    })),
+  );
+}
+
+export async function withdrawNeedlessReminders(ctx, customerIds) {
+  const reminded = await remindedAmong(ctx, customerIds);
 
   if (reminded.length === 0) return;
 
