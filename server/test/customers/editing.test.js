@@ -188,7 +188,13 @@ describe('a signed-in customer', () => {
     expect(answers[1].hasGateCode).toBe(true);
     expect(JSON.stringify(answers)).not.toMatch(/sesame|Slow to pay|Watch/);
 
-    for (const changes of [{ notes: '' }, { tags: [] }, { taxExempt: true }]) {
+    for (const changes of [
+      { notes: '' },
+      { tags: [] },
+      { taxExempt: true },
+      { bins: [{ type: 'trash', count: 9 }] },
+      { address: '9 Elm St 30301' },
+    ]) {
       expect((await self.try.patch(path, changes)).status).toBe(403);
     }
 

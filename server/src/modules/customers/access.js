@@ -34,13 +34,14 @@ export function refuseIfErased(customer) {
   }
 }
 
-/** Tags and notes are the office's, and tax is the owner's. */
-export function requireRightToSet({ actor }, fields, customer) {
-  const { tags, notes, taxExempt } = fields;
+// A customer changes bins and moves house in the portal, which checks more.
+const OFFICE_FIELDS = ['tags', 'notes', 'bins', 'address', 'zoneId'];
 
-  if (!isOffice(actor.role) && (tags !== undefined || notes !== undefined)) {
-    throw forbidden();
-  }
+export function requireRightToSet({ actor }, fields, customer) {
+  const { taxExempt } = fields;
+  const isGiven = (name) => fields[name] !== undefined;
+
+  if (!isOffice(actor.role) && OFFICE_FIELDS.some(isGiven)) throw forbidden();
 
   const wasExempt = customer?.taxExempt ?? false;
 
