@@ -172,7 +172,7 @@ Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
     );
   });
 
-  it('never overrides an opt-out from texts', async () => {
+  it('never overrides a STOP, even for a new customer with that number', async () => {
     const company = await openCompany(server);
     const phone = '+14045550101';
 
@@ -189,12 +189,18 @@ Cy,7 Oak St 30301,,,,,,,Canceled,,,,,,`,
     });
     await runImport(
       company,
-      `Name,Phone,Address,SMS consent\nAnn,${phone},5 Oak St 30301,yes\nBo,4045550102,6 Oak St 30301,yes`,
+      [
+        'Name,Phone,Address,SMS consent',
+        `Ann,${phone},5 Oak St 30301,yes`,
+        'Bo,4045550102,6 Oak St 30301,yes',
+        `Cy,${phone},7 Oak St 30301,yes`,
+      ].join('\n'),
     );
 
     expect(await customersOf(company)).toMatchObject([
-      { smsConsent: false },
-      { smsConsent: true },
+      { name: 'Ann', smsConsent: false },
+      { name: 'Bo', smsConsent: true },
+      { name: 'Cy', smsConsent: false },
     ]);
   });
 });
