@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/data';
 import { useLayout } from '../../hooks/ui';
-import { Button, Row, Stack, Text } from '../ui';
+import { Button, IconButton, Row, Stack, Text } from '../ui';
 import { FigureCard } from './FigureCard';
 import { RevenueChart } from './RevenueChart';
 
@@ -31,6 +31,49 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
       ? t('{{month}} so far', { month: format.date(from, 'monthYear') })
       : format.dateLabel(from, 'monthYear');
 
+  const align = isWide ? undefined : 'center';
+
+  const figure = (
+    <Stack gap="none" flex>
+      <Text variant="title" align={align}>
+        {format.money(cents)}
+      </Text>
+      <Text tone="muted" align={align}>
+        {period}
+      </Text>
+    </Stack>
+  );
+
+  const invoices = (
+    <Button
+      variant="tinted"
+      size="small"
+      label={t('Invoices')}
+      onPress={() => onOpen('Billing', { from, to })}
+    />
+  );
+
+  // On a phone, a month's strip of the chart is narrower than a thumb.
+  const stepper = (
+    <Row gap="xs">
+      <IconButton
+        variant="tinted"
+        icon="chevron-left"
+        label={t('Previous month')}
+        disabled={pressed === 0}
+        onPress={() => setPressed(pressed - 1)}
+      />
+      {figure}
+      <IconButton
+        variant="tinted"
+        icon="chevron-right"
+        label={t('Next month')}
+        disabled={pressed === latest}
+        onPress={() => setPressed(pressed + 1)}
+      />
+    </Row>
+  );
+
   return (
     <FigureCard
       title={t('Revenue')}
@@ -41,19 +84,14 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
         'What customers paid, less refunds and sales tax, in the month that the money moved. Gift cards count when they are spent, and credit that you gave does not count. The dotted end is this month so far. Invoices are listed by the day they were issued, so their total can differ.',
       )}
     >
-      <Row justify="between">
-        <Stack gap="none" flex>
-          <Text variant="title">{format.money(cents)}</Text>
-          <Text tone="muted">{period}</Text>
-        </Stack>
-
-        <Button
-          variant="tinted"
-          size="small"
-          label={t('Invoices')}
-          onPress={() => onOpen('Billing', { from, to })}
-        />
-      </Row>
+      {isWide ? (
+        <Row>
+          {figure}
+          {invoices}
+        </Row>
+      ) : (
+        stepper
+      )}
 
       <RevenueChart
         months={months}
@@ -62,6 +100,8 @@ export function RevenueCard({ revenueByMonth, onOpen }) {
         onPoint={setPointedAt}
         minHeight={isWide ? 220 : 168}
       />
+
+      {!isWide && invoices}
     </FigureCard>
   );
 }
