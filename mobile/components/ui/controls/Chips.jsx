@@ -28,16 +28,30 @@ function paintOf(selected, colors, isOnHeader) {
     : { ink: colors.muted, fill: colors.card, line: colors.border };
 }
 
-export function Chip({ label, count, icon, trailingIcon, selected, ...rest }) {
+export function Chip({
+  label,
+  count,
+  icon,
+  trailingIcon,
+  selected,
+  dense,
+  ...rest
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { ink, fill, line } = paintOf(selected, colors, use(OnHeaderContext));
 
   return (
     <Touchable {...rest} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: fill, borderColor: line }]}>
+      <View
+        style={[
+          styles.chip,
+          dense && styles.dense,
+          { backgroundColor: fill, borderColor: line },
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <Text variant={dense ? 'tag' : 'label'} color={ink} numberOfLines={1}>
           {label}
         </Text>
         {count != null && (
@@ -58,6 +72,7 @@ export function Chips({
   onChange,
   multiple,
   wrap,
+  dense,
   disabled,
 }) {
   const styles = useStyles();
@@ -92,6 +107,7 @@ export function Chips({
           label={option.label}
           count={option.count}
           icon={option.icon}
+          dense={dense}
           disabled={disabled || option.disabled}
           onPress={() => choose(option.value)}
         />
@@ -141,4 +157,5 @@ const useStyles = makeStyles(({ space, radius, size }) => ({
     borderRadius: radius.round,
     borderWidth: 1,
   },
+  dense: { gap: space.xs, paddingHorizontal: 10 },
 }));

@@ -11,7 +11,12 @@ import { Toast } from './Toast';
 const BUTTON_ROOM = 76;
 
 /** The root has one host and each modal layer another. Only the top one draws. */
-export function FeedbackHost({ layer, toastsOnTop, bottomInset = 0 }) {
+export function FeedbackHost({
+  layer,
+  toastsOnTop,
+  roomBelow = 0,
+  bottomInset = 0,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toasts, question, layers, footerHeight } = useFeedback();
@@ -20,7 +25,7 @@ export function FeedbackHost({ layer, toastsOnTop, bottomInset = 0 }) {
 
   const covered = Math.max(
     bottomInset,
-    insets.bottom + BUTTON_ROOM,
+    insets.bottom + roomBelow + BUTTON_ROOM,
     layer ? 0 : footerHeight,
   );
 

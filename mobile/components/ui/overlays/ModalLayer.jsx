@@ -21,6 +21,7 @@ export function ModalLayer({
   onClose,
   onDismiss,
   toastsOnTop,
+  roomBelow,
   children,
 }) {
   const id = useId();
@@ -58,7 +59,11 @@ export function ModalLayer({
           </ClearanceContext>
         </RowInsetContext>
 
-        <FeedbackHost layer={id} toastsOnTop={toastsOnTop} />
+        <FeedbackHost
+          layer={id}
+          toastsOnTop={toastsOnTop}
+          roomBelow={roomBelow}
+        />
       </OnHeaderContext>
     </Modal>
   );

@@ -92,10 +92,11 @@ function Panel({
 /** A bottom sheet on a phone, and a dialog on a wide screen. */
 export function Sheet({ visible = true, onClose, onDismiss, dirty, ...panel }) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const close = useGuardedClose(dirty, onClose);
 
   // Toasts stand above a low sheet. On a tall one they would hide its title.
-  const [isLow, setLow] = useState(true);
+  const [headroom, setHeadroom] = useState(TOAST_ROOM);
 
   return (
     <ModalLayer
@@ -103,13 +104,10 @@ export function Sheet({ visible = true, onClose, onDismiss, dirty, ...panel }) {
       label={panel.title ?? t('Details')}
       onClose={close}
       onDismiss={onDismiss}
-      toastsOnTop={isLow}
+      toastsOnTop={headroom >= TOAST_ROOM}
+      roomBelow={isWide ? headroom : 0}
     >
-      <Panel
-        {...panel}
-        onClose={close}
-        onHeadroom={(room) => setLow(room >= TOAST_ROOM)}
-      />
+      <Panel {...panel} onClose={close} onHeadroom={setHeadroom} />
     </ModalLayer>
   );
 }
