@@ -102,6 +102,7 @@ export function Calendar({ route, navigation }) {
                     weeks={WEEKS}
                     days={days}
                     closures={closures}
+                    isLoading={calendar.isPlaceholderData}
                     selected={date}
                     onSelect={select}
                   />

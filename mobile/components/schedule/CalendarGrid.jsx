@@ -14,6 +14,7 @@ export function CalendarGrid({
   weeks,
   days,
   closures,
+  isLoading,
   selected,
   onSelect,
 }) {
@@ -27,6 +28,7 @@ export function CalendarGrid({
       today={today}
       day={days.find((day) => day.date === date)}
       closure={closures.find((closure) => coversDate(closure, date))}
+      isLoading={isLoading}
       selected={date === selected}
       onPress={() => onSelect(date)}
     />

@@ -13,7 +13,15 @@ function toneOf({ pending }, isPast) {
   return pending > 0 ? 'error' : 'muted';
 }
 
-export function DayCell({ date, today, day, closure, selected, onPress }) {
+export function DayCell({
+  date,
+  today,
+  day,
+  closure,
+  isLoading,
+  selected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -31,7 +39,7 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
 
   return (
     <Touchable
-      aria-label={[format.date(date), stops, closure?.name]
+      aria-label={[format.date(date), !isLoading && stops, closure?.name]
         .filter(Boolean)
         .join(', ')}
       aria-current={selected ? 'date' : undefined}
@@ -52,6 +60,8 @@ export function DayCell({ date, today, day, closure, selected, onPress }) {
             : dayNumber}
         </Text>
       </View>
+
+      {isLoading && <View style={styles.bone} />}
 
       {day && (
         <View style={[styles.stops, { backgroundColor: tone.tint }]}>
@@ -102,4 +112,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   today: { backgroundColor: colors.brand, paddingHorizontal: 3 },
   mark: { alignSelf: 'center' },
   stops: { paddingVertical: 3, borderRadius: radius.xs },
+  bone: { height: 22, borderRadius: radius.xs, backgroundColor: colors.border },
 }));
