@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { MoneyField } from '../../components/money';
 import { CheckboxField, FormSheet, TextField } from '../../components/ui';
 import { useOneOffCharge, useSalesTax } from '../../hooks/billing';
+import { useMe } from '../../hooks/data';
 import { useZodForm } from '../../hooks/ui';
 import { CustomerPicker } from '../customers/CustomerPicker';
 
 /** A one-off charge, for this customer or else for one that it asks for. */
 export function ChargeSheet({ customerId = null, onCharged, onClose }) {
   const { t } = useTranslation();
+  const { services } = useMe();
   const tax = useSalesTax().data;
   const charge = useOneOffCharge({ onSuccess: onCharged });
 
@@ -27,9 +29,13 @@ export function ChargeSheet({ customerId = null, onCharged, onClose }) {
   return (
     <FormSheet
       title={t('One-off charge')}
-      subtitle={t(
-        'It is paid at once from their balance and card, or else sent to them.',
-      )}
+      subtitle={
+        services.billing
+          ? t(
+              'It is paid at once from their balance and card, or else sent to them.',
+            )
+          : t('It is paid at once from their balance, or else sent to them.')
+      }
       form={form}
       submitLabel={t('Charge')}
       onSubmit={charge.mutateAsync}

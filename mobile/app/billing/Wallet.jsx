@@ -155,7 +155,7 @@ export function Wallet({ navigation, route }) {
   return (
     <Screen
       title={t('Wallet')}
-      subtitle={t('Invoices, card and balances')}
+      subtitle={t('Invoices, payments and balances')}
       scroll={false}
     >
       <QueryState query={wallet}>

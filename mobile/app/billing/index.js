@@ -53,7 +53,7 @@ export const screens = [
     menu: {
       group: 'money',
       icon: 'wallet-outline',
-      hint: msg('Invoices, card and balances'),
+      hint: msg('Invoices, payments and balances'),
     },
   },
 ];

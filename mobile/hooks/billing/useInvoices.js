@@ -101,6 +101,8 @@ export function useRefund() {
   const { t } = useTranslation();
 
   return useMoneyAction(invoicesApi.refund, {
-    done: ({ refundRefusal }) => !refundRefusal && t('Refund sent'),
+    // The invoice's banner tells of a refund that waits or was refused.
+    done: ({ refundingCents, refundRefusal }) =>
+      !refundingCents && !refundRefusal && t('Refund sent'),
   });
 }
