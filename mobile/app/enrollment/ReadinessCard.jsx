@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, Menu, Pill, Text } from '../../components/ui';
+import { Card, ListRow, Menu, Pill, Row, Text } from '../../components/ui';
 import { useMe } from '../../hooks/data';
+import { useLayout } from '../../hooks/ui';
 import { openPath } from '../../stores/destination';
+import { space } from '../../styles';
 
 const listGaps = ({ plans, zones, company, services, role }, t) =>
   [
@@ -41,6 +43,21 @@ const listGaps = ({ plans, zones, company, services, role }, t) =>
       },
   ].filter(Boolean);
 
+function GapRow({ isNeeded, ...row }) {
+  const { t } = useTranslation();
+  const { isNarrow } = useLayout();
+
+  if (!isNeeded) return <ListRow {...row} tone="muted" />;
+
+  const pill = <Pill tone="warning" label={t('Needed')} />;
+
+  return (
+    <ListRow {...row} tone="warning" trailing={!isNarrow && pill}>
+      {isNarrow && <Row style={{ marginTop: space.xs }}>{pill}</Row>}
+    </ListRow>
+  );
+}
+
 /** What is missing before sign-ups can start, and what would improve them. */
 export function ReadinessCard({ plans, zones }) {
   const { t } = useTranslation();
@@ -67,12 +84,10 @@ export function ReadinessCard({ plans, zones }) {
     >
       {gaps.length > 0 && (
         <Menu plain>
-          {gaps.map(({ isNeeded, path, ...gap }) => (
-            <ListRow
+          {gaps.map(({ path, ...gap }) => (
+            <GapRow
               key={gap.icon}
               {...gap}
-              tone={isNeeded ? 'warning' : 'muted'}
-              trailing={isNeeded && <Pill tone="warning" label={t('Needed')} />}
               onPress={isOwner ? () => openPath(path) : undefined}
             />
           ))}

@@ -1,9 +1,10 @@
 import { msg } from '@curbloop/domain/language';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListRow, Menu, Pill, Screen } from '../../components/ui';
+import { Banner, ListRow, Menu, Pill, Row, Screen } from '../../components/ui';
 import { useHeldUp } from '../../hooks/dashboard';
 import { useMe } from '../../hooks/data';
+import { space } from '../../styles';
 
 const SERVICES = [
   {
@@ -80,8 +81,11 @@ export function ConnectedServices() {
               tone={tone}
               title={t(title)}
               hint={hint}
-              trailing={<Pill tone={tone} label={label} />}
-            />
+            >
+              <Row style={{ marginTop: space.xs }}>
+                <Pill tone={tone} label={label} />
+              </Row>
+            </ListRow>
           );
         })}
       </Menu>

@@ -26,6 +26,7 @@ export const LayoutChoice = memo(function LayoutChoice({
             <Touchable
               key={layout}
               role="radio"
+              aria-label={t(label)}
               aria-checked={isChosen}
               feedback="shrink"
               onPress={() => onChange({ layout })}

@@ -42,6 +42,7 @@ export function PlacementFields({
 
       <TextField
         control={control}
+        multiline
         name="placementNote"
         label={t('Note for the driver')}
         placeholder={t('Left of the garage')}
