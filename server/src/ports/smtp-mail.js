@@ -1,12 +1,18 @@
 import { Readable } from 'node:stream';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { createTransport } from 'nodemailer';
 
 const TIMEOUT_MS = 30_000;
 
+/** Long enough to hear that a distant server has hung up. */
+const HANG_UP_MS = 1000;
+
 function kindOf(error, isWritten) {
   // The whole message went, and the line died before the server's verdict.
   if (isWritten && !error.responseCode) return 'unknown';
+
+  if (error.responseCode < 500) return 'temporary';
 
   // A refused sign-in or sender would refuse every message, not just this one.
   const isOurFault =
@@ -36,6 +42,8 @@ export function createSmtpMail({ url, from }) {
     done();
   });
 
+  let isLineInDoubt = false;
+
   return {
     async sendEmail(to, subject, body, options) {
       const {
@@ -48,12 +56,19 @@ export function createSmtpMail({ url, from }) {
         attachments,
       } = options;
 
+      let handingOver;
+      let hasFailed = false;
       let isWritten = false;
 
-      // This is read only once the server has accepted the recipient.
+      // A server keeps nothing until the closing dot, which goes when this ends.
       async function* relay(stream) {
-        await onHandOver?.();
         yield* stream;
+
+        if (isLineInDoubt) await pause(HANG_UP_MS);
+        if (hasFailed) return;
+
+        handingOver = onHandOver?.();
+        await handingOver;
 
         isWritten = true;
       }
@@ -71,8 +86,17 @@ export function createSmtpMail({ url, from }) {
           attachments,
           relay,
         });
+
+        isLineInDoubt = false;
       } catch (error) {
-        throw Object.assign(error, { kind: kindOf(error, isWritten) });
+        error.kind = kindOf(error, isWritten);
+        hasFailed = true;
+        isLineInDoubt = !error.responseCode;
+
+        // Recorded after its failure, the message would seem to be on its way.
+        await Promise.allSettled([handingOver]);
+
+        throw error;
       }
     },
 
