@@ -1,3 +1,5 @@
+import { mkdir } from 'node:fs/promises';
+
 import { createServer } from '@curbloop/server/create-server';
 import { connectDatabase } from '@curbloop/server/platform/database/connect';
 import { serveWebApp } from '@curbloop/server/platform/http/web-app';
@@ -46,6 +48,8 @@ export async function createDevServer({
     url: standIns.mail.url,
     from: 'mail@curbloop.test',
   });
+
+  await mkdir(filesDir, { recursive: true });
 
   const server = await createServer({
     settings,

@@ -1,4 +1,4 @@
-import { access, constants } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -9,7 +9,7 @@ import { isWebAppBuilt, serveWebApp } from './platform/http/web-app.js';
 import { createConsole, createLog } from './platform/log.js';
 import { checkBilling } from './ports/billing.js';
 import { createFolderStorage } from './ports/files.js';
-import { createNotifier } from './ports/notifier.js';
+import { checkNotifier, createNotifier } from './ports/notifier.js';
 import { createSmtpMail } from './ports/smtp-mail.js';
 import { readEnvironment } from './settings.js';
 
@@ -19,16 +19,31 @@ const STOP_DEADLINE_MS = 25_000;
 /** An adapter is a module whose default export builds it. */
 async function loadAdapter(path, context) {
   const { default: build } = await import(pathToFileURL(resolve(path)).href);
+  const adapter = typeof build === 'function' && (await build(context));
 
-  return build(context);
+  if (!adapter) {
+    throw new Error(`The default export of ${path} must build an adapter`);
+  }
+
+  return adapter;
 }
 
-async function openFiles(folder) {
-  const files = createFolderStorage(folder);
+/**
+ * Once there are photos, a missing folder is a lost mount. One made in its place
+ * would take uploads, and be hidden with them when the mount came back.
+ */
+async function prepareFolder(folder, { database, log }) {
+  const check = () => access(folder, constants.R_OK | constants.W_OK);
+  const photos = await database.sql('SELECT 1 FROM photos LIMIT 1');
 
-  await access(folder, constants.R_OK | constants.W_OK);
-
-  return files;
+  if (photos.length > 0) {
+    await check().catch((error) =>
+      log.error({ error }, 'FILES_DIR is out of reach, so photos wait for it'),
+    );
+  } else {
+    await mkdir(folder, { recursive: true });
+    await check();
+  }
 }
 
 function stopOnSignal(log, close) {
@@ -59,6 +74,7 @@ async function start() {
   const env = readEnvironment(process.env);
   const log = createLog(env.LOG_LEVEL);
   const appUrl = new URL(env.APP_URL).origin;
+  const folder = resolve(env.FILES_DIR);
 
   globalThis.console = createConsole(log);
 
@@ -89,11 +105,12 @@ async function start() {
     database,
     clock: { now: () => new Date() },
     billing: billing ? checkBilling(billing) : null,
-    notifier: createNotifier(mail, notifier),
-    files: await openFiles(resolve(env.FILES_DIR)),
+    notifier: createNotifier(mail, notifier && checkNotifier(notifier)),
+    files: createFolderStorage(folder),
     log,
   });
 
+  await prepareFolder(folder, { database, log });
   await database.sql(
     'INSERT INTO production_use DEFAULT VALUES ON CONFLICT DO NOTHING',
   );

@@ -1,3 +1,4 @@
+import { parse } from 'pg-connection-string';
 import { z } from 'zod';
 
 const required = (hint) => z.string(`is missing. ${hint}`);
@@ -5,6 +6,14 @@ const required = (hint) => z.string(`is missing. ${hint}`);
 const SECRET_HINT = 'Make one with: openssl rand -base64 48';
 
 const isStrong = (secret) => secret.length >= 32 && new Set(secret).size >= 12;
+
+function isReadable(databaseUrl) {
+  try {
+    return Boolean(parse(databaseUrl));
+  } catch (error) {
+    return error.code !== 'ERR_INVALID_URL';
+  }
+}
 
 const fingerprints = z
   .string()
@@ -20,10 +29,12 @@ const fingerprints = z
   );
 
 export const environment = z.object({
-  DATABASE_URL: required("Give PostgreSQL's address.").regex(
-    /^postgres(ql)?:\/\//,
-    'must be an address such as postgres://user:password@host/curbloop',
-  ),
+  DATABASE_URL: required("Give PostgreSQL's address.")
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be an address such as postgres://user:password@host/curbloop',
+    )
+    .refine(isReadable, 'must be percent-encoded in its user and password'),
   SECRET: required(SECRET_HINT).refine(isStrong, `is weak. ${SECRET_HINT}`),
   APP_URL: z.url({
     protocol: /^https?$/,

@@ -1,4 +1,3 @@
-import { mkdirSync } from 'node:fs';
 import { access, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -16,8 +15,6 @@ export function createFolderStorage(folder) {
     access(folder).catch((cause) => {
       throw new Error(`The files folder is out of reach (${cause.code})`);
     });
-
-  mkdirSync(folder, { recursive: true });
 
   return {
     async write(name, contents) {

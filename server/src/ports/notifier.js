@@ -38,6 +38,15 @@ const callTo = (adapter, method) =>
     await pTimeout(call(), { milliseconds: ANSWER_MS, fallback: giveUp });
   });
 
+/** Gives the adapter back, once it is known that a reply of STOP would arrive. */
+export function checkNotifier(adapter) {
+  if (adapter.sendSms && !adapter.onText) {
+    throw new Error('The Notifier adapter has sendSms, so it needs onText');
+  }
+
+  return adapter;
+}
+
 /**
  * The server's side of it. An email or text may have the option `onHandOver`,
  * which is awaited at the last moment when the message has certainly not gone.

@@ -161,6 +161,21 @@ it('serves a photo from whichever process is asked', async () => {
   }
 });
 
+it('takes no photos when it starts without the folder that has the others', async () => {
+  const entry = runEntry({ FILES_DIR: join(release, 'unmounted') });
+  const form = fileForm(await makePhoto(), 'bin.jpg');
+
+  onTestFinished(() => entry.stop());
+
+  await entry.listening();
+
+  const { accessToken } = company.owner;
+  const owner = createClient(entry.url, { accessToken });
+
+  expect((await owner.try.post('/media', form)).status).toBe(503);
+  expect(entry.output).toContain('FILES_DIR is out of reach');
+});
+
 it('counts wrong passwords by the real client, across processes', async () => {
   const { email } = company.owner;
   const elsewhere = await startWebProxy(servers, '203.0.113.2');

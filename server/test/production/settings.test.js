@@ -33,6 +33,7 @@ it('ships no secret that would pass', async () => {
 it.each([
   ['SECRET', 'short'],
   ['DATABASE_URL', 'localhost/curbloop'],
+  ['DATABASE_URL', 'postgres://bins:a#b@localhost/curbloop'],
   ['APP_URL', 'app.example.com'],
   ['TRUSTED_PROXIES', 'true'],
   ['ANDROID_CERT_FINGERPRINTS', '14:6D'],

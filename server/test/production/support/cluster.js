@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -32,6 +32,9 @@ export async function startCluster() {
   const vendors = await startVendors(database);
   const volume = await mkdtemp(join(tmpdir(), 'curbloop-'));
   const filesDir = join(volume, 'files');
+
+  await mkdir(filesDir);
+
   const clock = createMovableClock();
   const servers = [];
 
