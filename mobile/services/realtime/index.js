@@ -55,6 +55,11 @@ export function startRealtime(connect) {
       refetchEverything();
       events.emit('connect');
     },
+
+    // A screen that is only being watched would go stale without a word.
+    onLost() {
+      if (onlineManager.isOnline()) refetchEverything();
+    },
   });
 
   return () => {

@@ -5,13 +5,15 @@ import { API_URL } from '../../config';
 const REOPEN_MS = 3000;
 
 /**
- * The realtime connection. `getToken(expired)` gives an access token, and
- * `onConnect` runs on the first connection and after every gap.
+ * The realtime connection. `getToken(expired)` gives an access token.
+ * `onConnect` runs on the first connection and after every gap, and `onLost`
+ * once in a gap that the first try doesn't close.
  */
-export function openSocket({ getToken, onConnect, onEvent }) {
+export function openSocket({ getToken, onConnect, onLost, onEvent }) {
   let token;
   let expired;
   let timer;
+  let wasConnected = false;
 
   const socket = io(API_URL || undefined, {
     transports: ['websocket'],
@@ -39,10 +41,19 @@ export function openSocket({ getToken, onConnect, onEvent }) {
   }
 
   socket.onAny(onEvent);
-  socket.on('connect', onConnect);
+
+  socket.on('connect', () => {
+    wasConnected = true;
+    onConnect();
+  });
 
   socket.on('connect_error', (error) => {
-    if (error.data?.code === 'unauthorized') renewToken();
+    if (error.data?.code === 'unauthorized') {
+      renewToken();
+    } else if (wasConnected) {
+      wasConnected = false;
+      onLost();
+    }
 
     reopen();
   });

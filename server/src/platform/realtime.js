@@ -44,10 +44,12 @@ export function createRealtime({ signals, modules, log }) {
     reach(companyId, audience, (sockets) => sockets.disconnectSockets(true)),
   );
 
-  // Apps catch up when they reconnect, so make them.
-  signals.on('resumed', () =>
-    io.sockets.sockets.forEach((socket) => socket.conn.close()),
-  );
+  // By reconnecting, apps learn of an outage, and catch up after it.
+  for (const gap of ['lost', 'resumed']) {
+    signals.on(gap, () =>
+      io.sockets.sockets.forEach((socket) => socket.conn.close()),
+    );
+  }
 
   async function receive(ctx, { roles, body, handle }, payload) {
     try {

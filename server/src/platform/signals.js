@@ -15,7 +15,7 @@ const PARTS = /.{1,1900}/gsu;
 /**
  * Signals between server processes, over LISTEN and NOTIFY. One sent in a
  * transaction arrives when it commits, and identical ones arrive once.
- * `resumed` says that some may have been missed.
+ * `lost` says that none are arriving, and `resumed` that some may have been missed.
  */
 export function createSignals(database, log) {
   const emitter = new EventEmitter();
@@ -23,6 +23,7 @@ export function createSignals(database, log) {
   let client;
   let retry;
   let received = '';
+  let isLost = false;
 
   // A transaction's notifications arrive together and in order.
   function receive({ payload }) {
@@ -72,7 +73,20 @@ export function createSignals(database, log) {
     await attempt.query(`LISTEN ${CHANNEL}`);
   }
 
-  const resume = () => listen().then(() => emitter.emit('resumed'), report);
+  function regain() {
+    isLost = false;
+    emitter.emit('resumed');
+  }
+
+  function lose(error) {
+    report(error);
+
+    if (!isLost) emitter.emit('lost');
+
+    isLost = true;
+  }
+
+  const resume = () => listen().then(regain, lose);
 
   return {
     start: listen,
