@@ -48,7 +48,7 @@ function AreaRow({ area }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const invite = useInviteWaitlist();
-  const { postcode, city, waiting, invitable, isServed } = area;
+  const { postcode, city, waiting, invitable, isServed, isFull } = area;
 
   return (
     <ListRow
@@ -58,7 +58,12 @@ function AreaRow({ area }) {
       hint={t('{{number}} waiting', { number: waiting })}
       trailing={
         isServed &&
-        invitable === 0 && <Pill tone="success" label={t('Invited')} />
+        invitable === 0 &&
+        (isFull ? (
+          <Pill tone="warning" label={t('No room')} />
+        ) : (
+          <Pill tone="success" label={t('Invited')} />
+        ))
       }
       action={
         invitable > 0 && (

@@ -125,6 +125,30 @@ it('invites the waitlist once its ZIP is served, and only once', async () => {
   expect(booking.customer).toMatchObject({ id: customer.id, status: 'active' });
 });
 
+it('invites nobody to a full zone until it has room', async () => {
+  const form = await openForm(server, { zone: { dailyCapacity: 1 } });
+  const { owner, zone } = form;
+
+  const invite = () =>
+    owner.post('C/customers/waitlist/invitations', { postcodes: ['30301'] });
+
+  await form.enroll({ cardSetupId: await form.saveCard() });
+  await form.enroll({
+    address: '9 Elm St, Atlanta, GA 30301',
+    email: 'cy@example.com',
+    waitlist: true,
+  });
+
+  expect((await owner.get('C/customers/waitlist')).items).toMatchObject([
+    { isFull: true, waiting: 1, invitable: 0 },
+  ]);
+  expect(await invite()).toMatchObject({ invited: 0 });
+
+  await owner.patch(`C/zones/${zone.id}`, { dailyCapacity: 2 });
+
+  expect(await invite()).toMatchObject({ invited: 1 });
+});
+
 it('names every missing detail at once, online and by phone', async () => {
   const { owner, order, at } = await openForm(server);
   const blank = order({ name: '', email: '', phone: '' });
