@@ -25,7 +25,7 @@ const startMonthly = (firstDate) =>
   });
 
 const billedDays = async (story) =>
-  (await story.invoices()).map(({ dueDate }) => dueDate.slice(5));
+  (await story.invoices()).map(({ serviceDate }) => serviceDate.slice(5));
 
 const visitPrices = async (story) =>
   (await story.jobs()).map(({ amountCents }) => amountCents);
@@ -121,7 +121,7 @@ describe('a monthly plan', () => {
     await story.returnOn('2027-02-12 10:00');
 
     expect(await story.invoices()).toMatchObject([
-      { amountCents: 4000 },
+      { amountCents: 4000, serviceDate: '2027-01-12', dueDate: '2027-02-12' },
       { amountCents: 4500 },
     ]);
   });

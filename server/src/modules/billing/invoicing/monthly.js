@@ -58,7 +58,6 @@ function billsFor(subscription, customer, months, closures) {
       ),
       serviceDate: fromDate,
       serviceEndDate: toDate,
-      dueDate: fromDate,
     }));
 }
 
