@@ -196,6 +196,16 @@ describe('a refresh token', () => {
     );
   });
 
+  it('is refused when its cookie is not text', async () => {
+    const headers = {
+      'X-Refresh-Cookie': '1',
+      Cookie: 'curbloop_refresh=j:{"toString":1}',
+    };
+
+    expect((await post('refresh', {}, headers)).status).toBe(401);
+    expect((await post('logout', {}, headers)).status).toBe(200);
+  });
+
   it('ends with signing out, as does the access token', async () => {
     const owner = await signUp(server);
     const { refreshToken } = owner;

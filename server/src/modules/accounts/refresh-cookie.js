@@ -13,8 +13,12 @@ const cookieOptions = (ctx) => ({
   path: '/auth',
 });
 
-export const refreshTokenOf = ({ req, body }) =>
-  usesCookie(req) ? String(req.cookies[COOKIE]) : body.refreshToken;
+export function refreshTokenOf({ req, body }) {
+  const token = usesCookie(req) ? req.cookies[COOKIE] : body.refreshToken;
+
+  // cookie-parser reads a cookie that starts with `j:` as JSON.
+  return typeof token === 'string' ? token : undefined;
+}
 
 /** In a browser, the refresh token goes where no script can read it. */
 export function deliverSignIn(ctx, signIn, { req, res }) {
