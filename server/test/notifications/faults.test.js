@@ -68,6 +68,27 @@ describe('a message whose answer is never recorded', () => {
     expect(await outcomes()).toEqual(['email failed unconfirmed']);
     expect(await server.emailsTo(customer.email)).toHaveLength(1);
   });
+
+  it('holds back those behind it until the service answers again', async () => {
+    const { ctx, customer, notify, outcomes } = await setUp(server, {
+      phone: null,
+    });
+
+    server.mail.losesAnswers = true;
+
+    await ctx.transaction(async () => {
+      for (let copy = 0; copy < 8; copy += 1) await notify();
+    });
+    await server.finishJobs();
+
+    expect(await outcomes()).toContain('email queued outage');
+
+    server.mail.losesAnswers = false;
+    await server.travelTo('2027-01-08 10:06');
+
+    expect(await outcomes()).toContain('email sent');
+    expect(await server.emailsTo(customer.email)).toHaveLength(8);
+  });
 });
 
 describe('a reminder', () => {

@@ -18,19 +18,25 @@ export const putOff = (ctx, { id }, reason, nextTryAt) =>
   );
 
 /** Nothing can go on this channel, so the rest aren't tried one by one. */
-const holdChannel = (ctx, { id, channel }) =>
+const holdChannel = (ctx, { id, channel }, reason) =>
   ctx.transaction(async () => {
     const now = ctx.now();
 
     await ctx.lock('hold-deliveries');
     await ctx.sql(
-      `UPDATE deliveries SET reason = 'settings', next_try_at = $until,
+      `UPDATE deliveries SET reason = $reason, next_try_at = $until,
          in_flight = in_flight AND id <> $id
        WHERE company_id = $companyId AND status = 'queued'
          AND channel = $channel AND (id = $id OR next_try_at <= $now)`,
-      { id, channel, now, until: addMinutes(now, HOLD_MINUTES) },
+      { id, channel, reason, now, until: addMinutes(now, HOLD_MINUTES) },
     );
+  });
 
+const holdForSettings = (ctx, delivery) =>
+  ctx.transaction(async () => {
+    const { channel } = delivery;
+
+    await holdChannel(ctx, delivery, 'settings');
     await alertUsers(
       ctx,
       { roles: OWNER },
@@ -59,12 +65,12 @@ export const leaveUnconfirmed = (ctx, { id }, recipient) =>
     { status: 'failed', reason: 'unconfirmed', recipient },
   );
 
-function recordFailure(ctx, delivery, to, error) {
+async function recordFailure(ctx, delivery, to, error) {
   const { id, channel, attempts } = delivery;
 
   ctx.log.warn({ error, channel }, 'A message was not accepted');
 
-  if (error.kind === 'settings') return holdChannel(ctx, delivery);
+  if (error.kind === 'settings') return holdForSettings(ctx, delivery);
 
   if (error.kind === 'refused') {
     return settleDeliveries(
@@ -75,7 +81,10 @@ function recordFailure(ctx, delivery, to, error) {
   }
 
   if (error.kind === 'unknown' && !ctx.notifier.dropsRepeats[channel]) {
-    return leaveUnconfirmed(ctx, delivery, to);
+    await leaveUnconfirmed(ctx, delivery, to);
+
+    // A service that has gone silent would leave the whole queue in doubt.
+    return holdChannel(ctx, delivery, 'outage');
   }
 
   const nextTryAt = addMinutes(ctx.now(), minutesUntilRetry(attempts));
