@@ -30,17 +30,17 @@ export async function loadJob(ctx, id) {
   return job;
 }
 
+// Billing goes on to lock a returning customer's old plans too.
+const lockPlansOf = (ctx, customerId) =>
+  lockSubscriptions(ctx, { customerId }, { attributes: ['id'], raw: true });
+
 /** A driver who once had the stop may still send what they did offline. */
 export async function lockJob(ctx, id) {
   const job = await Job.of(ctx).find(id);
 
   if (!maySee(ctx, job, [job.driverId, ...job.pastDriverIds])) throw notFound();
 
-  await lockSubscriptions(
-    ctx,
-    { id: job.subscriptionId },
-    { attributes: ['id'] },
-  );
+  await lockPlansOf(ctx, job.customerId);
 
   return job.reload();
 }
@@ -48,13 +48,12 @@ export async function lockJob(ctx, id) {
 /** The jobs that match once nobody else can change them, in date order. */
 export async function lockJobs(ctx, where) {
   const found = await Job.of(ctx).findAll({
-    attributes: ['subscriptionId'],
+    attributes: ['customerId'],
     where,
     raw: true,
   });
-  const id = [...new Set(found.map((job) => job.subscriptionId))];
 
-  await lockSubscriptions(ctx, { id }, { attributes: ['id'], raw: true });
+  await lockPlansOf(ctx, [...new Set(found.map((job) => job.customerId))]);
 
   return Job.of(ctx).findAll({ where, order: ['date', 'id'], raw: true });
 }
