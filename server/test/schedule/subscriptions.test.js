@@ -54,6 +54,30 @@ describe('a new subscription', () => {
 
     expect(await home.dates()).toEqual(['04-13']);
   });
+
+  test('has a skipped visit as its next again once that is started', async () => {
+    const home = await openHome(server);
+    const { id } = await home.visitOn('01-12');
+
+    await home.owner.post(`C/jobs/${id}/skip`, { reason: 'Weather' });
+    await home.owner.post(`C/jobs/${id}/start`, {});
+
+    expect((await home.read()).subscription.nextVisit).toBe('2027-01-12');
+  });
+
+  test('takes the day of an extra visit that an earlier plan left', async () => {
+    const { owner, customer, plan, path, dates } = await openHome(server);
+
+    await owner.post(`${path}/cancel`, {});
+
+    for (const date of ['2027-01-12', '2027-01-14']) {
+      await owner.post('C/jobs', { customerId: customer.id, date });
+    }
+
+    await owner.post(`${path}/subscription`, { planId: plan.id });
+
+    expect(await dates(3)).toEqual(['01-12', '01-14', '01-19']);
+  });
 });
 
 describe('pausing', () => {
@@ -132,7 +156,7 @@ describe('visits follow', () => {
     const home = await openHome(server);
 
     await home.owner.patch(`C/plans/${home.plan.id}`, { extraBinCents: 900 });
-    await home.self.patch(home.path, { bins: [{ type: 'trash', count: 3 }] });
+    await home.owner.patch(home.path, { bins: [{ type: 'trash', count: 3 }] });
 
     expect(await home.visitOn('01-19')).toMatchObject({
       binCount: 3,
@@ -164,7 +188,7 @@ describe('visits follow', () => {
       serviceWeekday: 1,
     });
     const moveTo = (zip) =>
-      home.self.try.patch(home.path, {
+      home.owner.try.patch(home.path, {
         address: `9 Oak St, Atlanta, GA ${zip}`,
       });
 

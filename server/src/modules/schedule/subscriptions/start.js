@@ -10,8 +10,9 @@ import { conflict, fieldError, t } from '#platform';
 import { recordActivity, setCustomerStatus } from '../../customers/index.js';
 import { loadCalendars, tomorrow } from '../calendar/service-days.js';
 import { Job, Subscription } from '../models.js';
+import { withdrawJobs } from '../visits/cancel.js';
 import { LIVE, lockSubscriptions } from './find.js';
-import { settle } from './settle.js';
+import { settle, settleAfter } from './settle.js';
 import { agreedTerms } from './terms.js';
 
 const hasPlan = () =>
@@ -32,6 +33,23 @@ async function makeWay(ctx, customerIds) {
     { status: 'cancelled', cancelledAt: ctx.now(), pausedUntil: null },
     { where: { id: live.map(({ id }) => id) } },
   );
+}
+
+/** A visit left over from an earlier plan gives its day up to the new plan's. */
+async function mergeLeftovers(ctx, leftovers, subscriptionIds) {
+  if (leftovers.length === 0) return;
+
+  const booked = await Job.of(ctx).findAll({
+    where: {
+      customerId: leftovers.map(({ customerId }) => customerId),
+      subscriptionId: subscriptionIds,
+    },
+  });
+  const dayOf = ({ customerId, date }) => `${customerId} ${date}`;
+  const taken = new Set(booked.map(dayOf));
+  const merged = leftovers.filter((job) => taken.has(dayOf(job)));
+
+  await settleAfter(ctx, await withdrawJobs(ctx, merged, 'merged'));
 }
 
 function firstDayOf(
@@ -124,6 +142,9 @@ export async function startSubscriptions(ctx, entries, options = {}) {
 
   await makeWay(ctx, customerIds);
 
+  const leftovers = await Job.of(ctx).findAll({
+    where: { customerId: customerIds, status: 'scheduled' },
+  });
   const returning = await cleanedBefore(ctx, customerIds);
   const days = {
     calendarOf: await loadCalendars(ctx),
@@ -148,6 +169,8 @@ export async function startSubscriptions(ctx, entries, options = {}) {
 
   const firstJobs = await settle(ctx, ids);
   const saved = await Subscription.of(ctx).byIds(ids);
+
+  await mergeLeftovers(ctx, leftovers, ids);
 
   for (const job of jobs) firstJobs.set(job.subscriptionId, job);
 

@@ -24,7 +24,12 @@ export async function startJob(ctx, job, { at } = {}) {
   });
 
   if (changes && !hasLostStop(ctx, job)) {
+    const wasSkipped = job.status === 'skipped';
+
     await saveEdit(ctx, job, changes);
+
+    if (wasSkipped) await settleAfter(ctx, [job]);
+
     await ctx.emit('job.started', { job });
     await announce(ctx, [job]);
   }
