@@ -4,7 +4,7 @@ import { isOffice } from '@curbloop/domain/roles';
 import { Op } from 'sequelize';
 
 import { Plan } from '../catalog/index.js';
-import { firstVisitDates, Job } from '../schedule/index.js';
+import { firstVisitDatesIn, Job } from '../schedule/index.js';
 import { ownerChoices } from './models.js';
 
 const DATES_OFFERED = 4;
@@ -20,28 +20,44 @@ export const offeredPlans = (ctx) =>
     order: ['createdAt', 'id'],
   });
 
-async function fullDates(ctx, zone, dates) {
-  if (!zone.dailyCapacity) return [];
+async function fullDays(ctx, zones, dates) {
+  const capacities = new Map(
+    zones
+      .filter((zone) => zone.dailyCapacity)
+      .map((zone) => [zone.id, zone.dailyCapacity]),
+  );
+
+  if (capacities.size === 0) return [];
 
   const days = await Job.of(ctx).count({
-    where: { zoneId: zone.id, date: dates, status: { [Op.ne]: 'cancelled' } },
-    group: ['date'],
+    where: {
+      zoneId: [...capacities.keys()],
+      date: [...new Set(dates)],
+      status: { [Op.ne]: 'cancelled' },
+    },
+    group: ['zoneId', 'date'],
   });
 
-  return days
-    .filter(({ count }) => count >= zone.dailyCapacity)
-    .map(({ date }) => date);
+  return days.filter(({ zoneId, count }) => count >= capacities.get(zoneId));
 }
 
-/** None where the zone is full. The cutoff does not bind the office. */
-export async function offeredDates(ctx, zone) {
+/** A list for each zone, empty if it is full. The cutoff does not bind the office. */
+export async function offeredDatesIn(ctx, zones) {
   const { cutoff } = isPhoneOrder(ctx) ? {} : await ownerChoices.read(ctx);
 
-  const dates = await firstVisitDates(ctx, zone, {
+  const open = await firstVisitDatesIn(ctx, zones, {
     count: DATES_SEARCHED,
     after: lastClosedDate(ctx.now(), ctx.company.timeZone, cutoff),
   });
-  const full = await fullDates(ctx, zone, dates);
+  const full = await fullDays(ctx, zones, open.flat());
 
-  return dates.filter((date) => !full.includes(date)).slice(0, DATES_OFFERED);
+  const hasRoom = (zone, date) =>
+    !full.some((day) => day.zoneId === zone.id && day.date === date);
+
+  return zones.map((zone, index) =>
+    open[index].filter((date) => hasRoom(zone, date)).slice(0, DATES_OFFERED),
+  );
 }
+
+export const offeredDates = async (ctx, zone) =>
+  (await offeredDatesIn(ctx, [zone]))[0];

@@ -7,7 +7,7 @@ import {
   refuseIfSwitchedOff,
 } from '../notifications/index.js';
 import { filledInLink, INVITATION } from './notices.js';
-import { offeredDates } from './offer.js';
+import { offeredDatesIn } from './offer.js';
 
 /** As long as its link works. After that, they can be invited again. */
 const INVITATION_DAYS = 7;
@@ -39,14 +39,12 @@ async function findFullZones(ctx) {
       dailyCapacity && awaited.some(({ zoneId }) => zoneId === id),
   );
 
+  if (limited.length === 0) return [];
+
   const visitor = ctx.for(ctx.company);
-  const full = [];
+  const offered = await offeredDatesIn(visitor, limited);
 
-  for (const zone of limited) {
-    if ((await offeredDates(visitor, zone)).length === 0) full.push(zone);
-  }
-
-  return full;
+  return limited.filter((_, index) => offered[index].length === 0);
 }
 
 const invitationValues = async (ctx) => ({

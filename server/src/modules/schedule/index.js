@@ -22,6 +22,7 @@ export { overdueVisits } from './calendar/overview.js';
 export {
   droppedRanges,
   firstVisitDates,
+  firstVisitDatesIn,
   refuseIfPast,
 } from './calendar/service-days.js';
 export { Job, Subscription } from './models.js';

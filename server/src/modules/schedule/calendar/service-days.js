@@ -62,13 +62,19 @@ export async function loadCalendars(ctx) {
     zoneCalendar({ serviceWeekday: weekdayOf(usualDate) }, changes);
 }
 
-/** The open days on which a new customer of a zone could start. */
-export async function firstVisitDates(ctx, zone, { count = 1, after } = {}) {
+/** For each zone, the open days on which a new customer could start. */
+export async function firstVisitDatesIn(ctx, zones, { count, after }) {
   const today = ctx.today();
   const from = addDays(after > today ? after : today, 1);
+  const changes = await currentChanges(ctx);
 
-  return zoneCalendar(zone, await currentChanges(ctx)).serviceDays(from, count);
+  return zones.map((zone) =>
+    zoneCalendar(zone, changes).serviceDays(from, count),
+  );
 }
+
+export const firstVisitDates = async (ctx, zone, options) =>
+  (await firstVisitDatesIn(ctx, [zone], options))[0];
 
 /** Every `{fromDate, toDate, zoneIds}` without service. Null is every zone. */
 export const droppedRanges = (ctx) =>
