@@ -1,13 +1,18 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { deviceLanguage, showLanguage } from '../../localization';
 import { offlineError } from '../../services/api/apiError';
 import { setTransport } from '../../services/api/http';
 import { watchConnection } from '../../services/connection';
+import { reloadOnce } from '../../services/reloadOnce';
 import { useDrafts } from '../../stores/drafts';
 import { toast } from '../../stores/feedback';
 import { usePreferences } from '../../stores/preferences';
 import { restoreSession, useSession } from '../../stores/session';
+
+const reloadIfOnline = (error) =>
+  onlineManager.isOnline() ? reloadOnce() : Promise.reject(error);
 
 const restoreDevice = () =>
   Promise.allSettled([
@@ -39,6 +44,7 @@ export function useStartup(transport) {
 
     // A browser fetches a language's words the first time that it is chosen.
     showLanguage(language, { isSignedIn })
+      .catch(reloadIfOnline)
       .catch(() => toast.error(offlineError()))
       .then(() => setReady(true));
   }, [isRestored, isSignedIn, language]);
