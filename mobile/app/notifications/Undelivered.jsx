@@ -120,9 +120,7 @@ export function Undelivered() {
   return (
     <Screen
       title={t('Undelivered messages')}
-      subtitle={
-        failed.items.length > 0 && t('Check the address, then send again')
-      }
+      subtitle={failed.items.length > 0 && t('See why, and send again')}
       actions={
         failed.items.length > 1 && (
           <HeaderButton

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/data';
 import { useLayout } from '../../hooks/ui';
+import { space } from '../../styles';
 import { Grid, StatTile, useMeasuredWidth } from '../ui';
 import { Explanation } from './Explanation';
 import { describeTiles } from './tiles';
@@ -10,7 +11,7 @@ import { describeTiles } from './tiles';
 const NARROWEST_TILE = 160;
 
 /** The icon, the ⓘ and the padding, which share a line with the value. */
-const BESIDE_VALUE = 98;
+const BESIDE_VALUE = 92;
 const DIGIT_WIDTH = 11.5;
 
 /** Six tiles fill every row at any of these. */
@@ -27,7 +28,8 @@ export function KeyFigures({ dashboard, onOpen }) {
 
   // If one value has to go under its icon, they all do.
   const longest = Math.max(...tiles.map(({ value }) => value.length));
-  const stacked = BESIDE_VALUE + longest * DIGIT_WIDTH > width / columns;
+  const tileWidth = (width - space.md * (columns - 1)) / columns;
+  const stacked = BESIDE_VALUE + longest * DIGIT_WIDTH > tileWidth;
 
   return (
     <View onLayout={onLayout}>

@@ -105,7 +105,7 @@ export function describeAttention(attention, { t, format }) {
         count,
         defaultValue_one: '{{count}} failed message',
       }),
-      hint: t('Check the address or number'),
+      hint: t('See why, and send again'),
       list: ['Undelivered'],
     })),
   ].filter(Boolean);

@@ -29,7 +29,7 @@ describe('the Spanish catalogs', () => {
     [0, '0 paradas'],
     [1, '1 parada'],
     [2, '2 paradas'],
-    [1_000_000, '1000000 paradas'],
+    [1_000_000, '1,000,000 paradas'],
   ])('count %i as "%s"', (count, words) => {
     expect(
       spanish('{{count}} stops', { count, defaultValue_one: '{{count}} stop' }),
