@@ -66,7 +66,8 @@ describe('a new subscription', () => {
   });
 
   test('takes the day of an extra visit that an earlier plan left', async () => {
-    const { owner, customer, plan, path, dates } = await openHome(server);
+    const { owner, customer, plan, path, dates, visitOn } =
+      await openHome(server);
 
     await owner.post(`${path}/cancel`, {});
 
@@ -77,6 +78,12 @@ describe('a new subscription', () => {
     await owner.post(`${path}/subscription`, { planId: plan.id });
 
     expect(await dates(3)).toEqual(['01-12', '01-14', '01-19']);
+
+    const { id } = await visitOn('01-14');
+
+    await owner.post(`C/jobs/${id}/reschedule`, { date: '2027-01-19' });
+
+    expect(await dates(3)).toEqual(['01-12', '01-19', '01-26']);
   });
 });
 
@@ -178,6 +185,15 @@ describe('visits follow', () => {
       '03-11',
     ]);
     expect(await home.mail(/now Thursday/)).toHaveLength(1);
+  });
+
+  test('a new weekday, but not back into a pause', async () => {
+    const home = await openHome(server);
+
+    await home.self.post(`${home.path}/pause`, { until: '2027-01-19' });
+    await home.owner.patch(`C/zones/${home.zone.id}`, { serviceWeekday: 1 });
+
+    expect(await home.dates(1)).toEqual(['01-25']);
   });
 
   test('a move to another zone, but not out of the area', async () => {

@@ -15,7 +15,7 @@ import { tellCustomers } from './tell-customers.js';
 import { LIVE, lockSubscriptions } from './subscriptions/find.js';
 import { settle } from './subscriptions/settle.js';
 import { withdrawJobs } from './visits/cancel.js';
-import { moveJobs } from './visits/move.js';
+import { moveMany } from './visits/move-many.js';
 
 /** Where a visit goes when its weekday changes. One on an odd day stays. */
 function moveToWeekday(job, { subscription, calendar, oldWeekday }, today) {
@@ -73,9 +73,9 @@ async function followWeekday(ctx, homes) {
 
   await withdrawJobs(ctx, dropped, 'closure');
 
-  const moves = await moveJobs(
+  const moves = await moveMany(
     ctx,
-    wanted.filter(({ date }) => date),
+    wanted.filter(({ job, date }) => date && date !== job.date),
   );
 
   await settle(

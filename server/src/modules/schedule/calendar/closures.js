@@ -12,6 +12,7 @@ import { settle, settleAfter } from '../subscriptions/settle.js';
 import { lockJobs } from '../visits/access.js';
 import { withdrawJobs } from '../visits/cancel.js';
 import { moveJobs } from '../visits/move.js';
+import { moveMany } from '../visits/move-many.js';
 import { previewChanges } from './preview.js';
 import { lockCalendar, refuseIfPast } from './service-days.js';
 
@@ -135,7 +136,7 @@ async function runOnTime(ctx, closure) {
     date: { [Op.gt]: ctx.today() },
   });
 
-  const moves = await moveJobs(
+  const moves = await moveMany(
     ctx,
     jobs.map((job) => ({
       job,

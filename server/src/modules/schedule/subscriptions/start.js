@@ -35,21 +35,33 @@ async function makeWay(ctx, customerIds) {
   );
 }
 
-/** A visit left over from an earlier plan gives its day up to the new plan's. */
-async function mergeLeftovers(ctx, leftovers, subscriptionIds) {
-  if (leftovers.length === 0) return;
+/**
+ * Extra visits that earlier plans left join the new ones, which would otherwise
+ * plan without seeing them. One on a day that is now booked is merged.
+ */
+async function adoptExtraVisits(ctx, subscriptions) {
+  const planOf = new Map(
+    subscriptions.map((each) => [each.customerId, each.id]),
+  );
+  const scheduled = (customerId, kind) =>
+    Job.of(ctx).findAll({ where: { customerId, kind, status: 'scheduled' } });
 
-  const booked = await Job.of(ctx).findAll({
-    where: {
-      customerId: leftovers.map(({ customerId }) => customerId),
-      subscriptionId: subscriptionIds,
-    },
-  });
+  const extras = await scheduled([...planOf.keys()], ['extra', 'reclean']);
+
+  if (extras.length === 0) return;
+
   const dayOf = ({ customerId, date }) => `${customerId} ${date}`;
-  const taken = new Set(booked.map(dayOf));
-  const merged = leftovers.filter((job) => taken.has(dayOf(job)));
+  const customerIds = extras.map(({ customerId }) => customerId);
+  const taken = new Set((await scheduled(customerIds, 'regular')).map(dayOf));
+  const merged = extras.filter((job) => taken.has(dayOf(job)));
+  const adopted = extras.map(({ id, customerId }) => ({
+    id,
+    subscriptionId: planOf.get(customerId),
+  }));
 
-  await settleAfter(ctx, await withdrawJobs(ctx, merged, 'merged'));
+  await withdrawJobs(ctx, merged, 'merged');
+  await Job.of(ctx).updateEach(adopted);
+  await settleAfter(ctx, [...extras, ...adopted]);
 }
 
 function firstDayOf(
@@ -142,9 +154,6 @@ export async function startSubscriptions(ctx, entries, options = {}) {
 
   await makeWay(ctx, customerIds);
 
-  const leftovers = await Job.of(ctx).findAll({
-    where: { customerId: customerIds, status: 'scheduled' },
-  });
   const returning = await cleanedBefore(ctx, customerIds);
   const days = {
     calendarOf: await loadCalendars(ctx),
@@ -168,9 +177,10 @@ export async function startSubscriptions(ctx, entries, options = {}) {
   if (jobs.length > 0) await ctx.emit('jobs.created', { jobs });
 
   const firstJobs = await settle(ctx, ids);
-  const saved = await Subscription.of(ctx).byIds(ids);
 
-  await mergeLeftovers(ctx, leftovers, ids);
+  await adoptExtraVisits(ctx, rows);
+
+  const saved = await Subscription.of(ctx).byIds(ids);
 
   for (const job of jobs) firstJobs.set(job.subscriptionId, job);
 
