@@ -2,7 +2,6 @@ import { routeSheetHtml } from '@curbloop/domain/routing/route-sheet';
 import { useTranslation } from 'react-i18next';
 
 import { PrintSheet } from '../../../components/print';
-import { ErrorState } from '../../../components/ui';
 import { useFormat, useMe } from '../../../hooks/data';
 import { isOutline, useFullStops } from '../../../hooks/routes';
 
@@ -30,9 +29,9 @@ export function RoutePrintSheet({ day, subject: route, onClose }) {
       title={t('Route sheet')}
       subtitle={format.dateLabel(day.date)}
       html={html}
+      error={error}
+      onRetry={refetch}
       onClose={onClose}
-    >
-      {!html && error && <ErrorState compact error={error} onRetry={refetch} />}
-    </PrintSheet>
+    />
   );
 }
