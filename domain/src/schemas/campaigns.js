@@ -7,11 +7,12 @@ import {
   LONGEST,
   MAX_CARDS,
 } from '../campaigns/postcards.js';
-import { LANGUAGES, msg } from '../language.js';
+import { msg } from '../language.js';
 import { customerFilter } from './customers.js';
 import {
   id,
   keyOf,
+  language,
   listQuery,
   mediaPath,
   optional,
@@ -58,7 +59,7 @@ export const hexColor = requiredText(7, NOT_A_COLOR)
 
 export const designInput = z.object({
   layout: keyOf(LAYOUTS),
-  language: z.enum(LANGUAGES).default('en'),
+  language: language.default('en'),
   headline: requiredText(LONGEST.headline, msg('Enter a headline')),
   offer: text(LONGEST.offer).default(''),
   color: hexColor,

@@ -1,3 +1,4 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { useTranslation } from 'react-i18next';
 
 import { AuthPage, CompanyCodeSheet } from '../../components/auth';
@@ -92,7 +93,7 @@ export function SignIn({ navigation, route }) {
       <CompanyCodeSheet
         visible={companyCode.visible}
         onClose={companyCode.close}
-        onCode={(slug) => openPath(`/join/${slug}`)}
+        onCode={(slug) => openPath(joinPath(slug))}
       />
     </AuthPage>
   );

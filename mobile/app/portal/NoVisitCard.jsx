@@ -1,3 +1,4 @@
+import { joinPath } from '@curbloop/domain/enrollment/signup';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -78,7 +79,7 @@ function useReason({ customer, subscription, isPastDue }, choosePlan) {
   }
 
   // A first plan goes through sign-up, for its terms and its card.
-  const signUp = () => openPath(`/join/${company.slug}?resume=1`);
+  const signUp = () => openPath(`${joinPath(company.slug)}?resume=1`);
 
   const hasEnded =
     subscription?.status === 'cancelled' &&

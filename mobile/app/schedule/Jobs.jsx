@@ -108,7 +108,7 @@ export function Jobs({ route, navigation }) {
 
         <SplitView
           list={list}
-          isEmpty={!jobId && !jobs.isPending && jobs.items.length === 0}
+          isEmpty={!jobs.isPending && jobs.items.length === 0}
           detail={jobId && <VisitPage id={jobId} />}
           placeholder={
             <EmptyState

@@ -1,12 +1,10 @@
 import { describeBins } from '@curbloop/domain/plans';
 import { useTranslation } from 'react-i18next';
 
+import { keepCountsWhole } from '../../utils/keepCountsWhole';
 import { Card, IconDisc, Row, Text } from '../ui';
 import { Placement } from './Placement';
 import { Cautions, VisitBadge } from './StopFlags';
-
-/** So that a line never ends on the number of the next line's bins. */
-const keepCountsWhole = (text) => text.replace(/(\d) /g, '$1\u00A0');
 
 export function StopDetails({ stop, photoUri }) {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/data';
 import { makeStyles, useLayout } from '../../hooks/ui';
+import { keepCountsWhole } from '../../utils/keepCountsWhole';
 import { Icon, IconButton, IconDisc, Pill, Row, Text, Touchable } from '../ui';
 import { SMALL_PHONE } from './ViewToggle';
 
@@ -20,9 +21,9 @@ function tagOf({ status, isFirst, kind = 'regular' }, t) {
   return kind !== 'regular' && { label: t(JOB_KINDS[kind]), tone: 'info' };
 }
 
-/** A line never breaks between a count and its bin. An outline has none yet. */
+/** An outline has none yet. */
 const binsOf = ({ bins }, t) =>
-  bins ? describeBins(bins, t).replace(/(\d) /g, '$1\u00a0') : '…';
+  bins ? keepCountsWhole(describeBins(bins, t)) : '…';
 
 /** `before` and `after` are controls of their own, such as a drag handle. */
 export function StopRow({

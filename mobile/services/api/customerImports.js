@@ -10,6 +10,6 @@ export const customerImportsApi = {
   template: () => api.download(path('/template')),
   update: ({ id, ...changes }) => api.patch(path(`/${id}`), changes, SLOW),
   send: (file, options) => api.upload(path(), file, options),
-  checkUndo: (id) => api.get(company(`/customer-imports/${id}/undo`)),
+  checkUndo: (id) => api.get(path(`/${id}/undo`)),
   undo: (id) => api.delete(path(`/${id}`), undefined, SLOW),
 };
