@@ -95,6 +95,39 @@ describe('a monthly plan', () => {
     expect(await billedDays(story)).toEqual(['01-01', '05-01']);
   });
 
+  it.each([
+    ['no visit', '2027-02-10', undefined, ['01-12', '02-12']],
+    [
+      'no visit and ends by itself',
+      '2027-02-10',
+      '2027-02-14',
+      ['01-12', '02-12'],
+    ],
+    [
+      'no visit and begins on the day',
+      '2027-02-12',
+      undefined,
+      ['01-12', '02-12'],
+    ],
+    ['a visit', '2027-02-07', undefined, ['01-12']],
+  ])(
+    'is paused over its day, which costs %s',
+    async (_, from, until, billed) => {
+      const story = await startMonthly('2027-01-12');
+
+      await story.returnOn(`${from} 10:00`);
+      await story.post('pause', { until });
+      await server.travelTo('2027-02-14 10:00');
+
+      if (!until) await story.post('resume');
+
+      await server.travelTo('2027-02-15 10:00');
+
+      expect(await billedDays(story)).toEqual(billed);
+      expect(await processorLog(server)).toHaveLength(billed.length);
+    },
+  );
+
   it('is not billed for a month wholly inside a dropped closure', async () => {
     const story = await startMonthly('2027-01-12');
 

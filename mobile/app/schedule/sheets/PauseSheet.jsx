@@ -23,7 +23,8 @@ export function PauseSheet({ customer, ...sheet }) {
   const today = useToday();
   const { role } = useMe();
   const cutoffDate = useCutoffDate();
-  const { nextVisit, pausedUntil } = useSubscription(customer.id).data ?? {};
+  const { nextVisit, pausedUntil, billingMode } =
+    useSubscription(customer.id).data ?? {};
   const pause = usePausePlan();
 
   const form = useZodForm(pauseInput, {
@@ -47,6 +48,12 @@ export function PauseSheet({ customer, ...sheet }) {
           'There are no visits or new charges during a pause, and the price is kept.',
         )}
       </Text>
+
+      {billingMode === 'monthly' && (
+        <Text tone="muted">
+          {t('If it ends before a visit is missed, the month is still billed.')}
+        </Text>
+      )}
 
       <Chips
         wrap

@@ -4,10 +4,11 @@ import {
   isCovered,
   monthsDue,
 } from '@curbloop/domain/billing/months';
-import { addDays } from '@curbloop/domain/dates';
+import { addDays, dateIn } from '@curbloop/domain/dates';
 import chunk from 'lodash/chunk.js';
+import { Op } from 'sequelize';
 
-import { droppedRanges, Subscription } from '../../schedule/index.js';
+import { droppedRanges, Job, Subscription } from '../../schedule/index.js';
 import { lockCustomers } from '../customers.js';
 import { BillingCycle } from '../models.js';
 import { isRunning } from '../payments/standing.js';
@@ -18,13 +19,16 @@ const BATCH = 200;
 const isMonthly = ({ billingMode }) => billingMode === 'monthly';
 
 /** The next day to bill a subscription as it now stands, or null for none. */
-function nextDateOf(subscription, today) {
+function nextDateOf(subscription, earliest) {
   const { anchorDate, goLiveDate, pausedUntil } = subscription;
 
   if (!isMonthly(subscription)) return null;
   if (!isRunning(subscription) && !pausedUntil) return null;
 
-  const from = [today, goLiveDate, pausedUntil].filter(Boolean).sort().at(-1);
+  const from = [earliest, goLiveDate, pausedUntil]
+    .filter(Boolean)
+    .sort()
+    .at(-1);
 
   return billingDateFrom(anchorDate, from);
 }
@@ -129,11 +133,10 @@ export async function billDueMonths(ctx) {
 }
 
 /** Dates the next monthly invoice afresh, as after a change of go-live date. */
-export async function restartCycles(ctx, subscriptions) {
-  const today = ctx.today();
+export async function restartCycles(ctx, subscriptions, from = ctx.today()) {
   const cycles = subscriptions.map((subscription) => ({
     id: subscription.id,
-    nextDate: nextDateOf(subscription, today),
+    nextDate: nextDateOf(subscription, from),
   }));
 
   if (cycles.length > 0) await saveNextDates(ctx, cycles);
@@ -145,11 +148,46 @@ export const startCycles = (ctx, { started }) =>
     started.map(({ subscription }) => subscription).filter(isMonthly),
   );
 
-/** A month that began before the change is owed, even if no sweep has run. */
-export async function followSubscription(ctx, { subscription }) {
+/** Whether the visits that were booked when a pause began are all still on. */
+async function keptEveryVisit(ctx, subscription, { pausedAt, pausedOn }) {
+  const visits = await Job.of(ctx).findAll({
+    attributes: ['status'],
+    where: {
+      subscriptionId: subscription.id,
+      date: { [Op.gte]: pausedOn },
+      createdAt: { [Op.lt]: pausedAt },
+      [Op.or]: [{ status: 'scheduled' }, { cancelCause: 'paused' }],
+    },
+  });
+
+  return (
+    visits.length > 0 && visits.every(({ status }) => status === 'scheduled')
+  );
+}
+
+/** A pause that turns out to have cost no visit excuses no month. */
+async function billedFrom(ctx, subscription, pausedAt) {
+  if (!pausedAt || !isMonthly(subscription)) return ctx.today();
+
+  const pausedOn = dateIn(pausedAt, ctx.company.timeZone);
+  const isOwed = await keptEveryVisit(ctx, subscription, {
+    pausedAt,
+    pausedOn,
+  });
+
+  return isOwed ? pausedOn : ctx.today();
+}
+
+/**
+ * A month that began before the change is owed, even if no sweep has run.
+ * `pausedAt` is the start of the pause that a resumption ends.
+ */
+export async function followSubscription(ctx, { subscription, pausedAt }) {
   if (isMonthly(subscription)) await billMonths(ctx, [subscription]);
 
-  await restartCycles(ctx, [subscription]);
+  const from = await billedFrom(ctx, subscription, pausedAt);
+
+  await restartCycles(ctx, [subscription], from);
 }
 
 /** After downtime, months that began under the old price are billed at it. */

@@ -29,7 +29,12 @@ const CUSTOMER_STATUS_AFTER = {
   cancelled: 'cancelled',
 };
 
-async function finish(ctx, subscription, change, { text, values, from }) {
+async function finish(
+  ctx,
+  subscription,
+  change,
+  { text, values, from, ...facts },
+) {
   const { customerId } = subscription;
   const customer = await Customer.of(ctx).find(customerId);
 
@@ -37,7 +42,7 @@ async function finish(ctx, subscription, change, { text, values, from }) {
   await subscription.reload();
   await setCustomerStatus(ctx, [customer], CUSTOMER_STATUS_AFTER[change]);
   await recordActivity(ctx, [{ customerId, text, values }]);
-  await ctx.emit('subscription.changed', { subscription, change });
+  await ctx.emit('subscription.changed', { subscription, change, ...facts });
 
   return subscription;
 }
@@ -105,6 +110,7 @@ export async function resumeSubscription(ctx, subscription) {
   return finish(ctx, subscription, 'resumed', {
     text: msg('Resumed the plan'),
     from: beganToday ? today : tomorrow(ctx),
+    pausedAt,
   });
 }
 
