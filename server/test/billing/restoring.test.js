@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { backUp } from '../support/backups.js';
 import { useServer } from '../support/use-server.js';
@@ -97,6 +97,26 @@ describe('after a restore', () => {
       });
     },
   );
+
+  it('a key that had gone on to take another amount is booked at that amount', async () => {
+    const story = await startStory(server, { card: APPROVED });
+    const charge = server.billing.charge.bind(server.billing);
+
+    const spy = vi
+      .spyOn(server.billing, 'charge')
+      .mockImplementationOnce((id, asked) =>
+        charge(id, { ...asked, cents: 1500 }),
+      );
+
+    await story.visit();
+    spy.mockRestore();
+
+    expect(await processorLog(server)).toEqual([
+      'charge 1500 succeeded',
+      'charge 500 succeeded',
+    ]);
+    expect(await story.wallet()).toMatchObject({ owedCents: 0 });
+  });
 
   it('charges that are entered again in another order take only what is new', async () => {
     const story = await startStory(server, { card: APPROVED });

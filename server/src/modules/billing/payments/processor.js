@@ -119,12 +119,15 @@ async function claimOutcomes(ctx, outcomes) {
        AND attempts.status = 'pending'
        AND (results.status <> 'unavailable' OR attempts.sends = results.sends)
      RETURNING attempts.id, attempts.cents,
-       attempts.sends = 0 AND results.status <> 'unavailable' AS "isRecovered"`,
+       attempts.sends = 0 AND results.status <> 'unavailable' AS "wasNeverSent"`,
     { results: JSON.stringify(results) },
   );
 
-  return claimed.map(({ id, cents, isRecovered }) => {
+  return claimed.map(({ id, cents, wasNeverSent }) => {
     const { attempt, result } = outcomes.find((each) => each.attempt.id === id);
+    const isRecovered =
+      wasNeverSent ||
+      (result.status === 'succeeded' && cents !== attempt.cents);
 
     return { attempt, result: { ...result, cents }, isRecovered };
   });
@@ -133,9 +136,8 @@ async function claimOutcomes(ctx, outcomes) {
 /**
  * Takes committed attempts as far as the processor allows. However many callers
  * race, `onSettled` gets each `{customer, attempt, result, isRecovered}` once,
- * with the customer locked. A recovered result is one for a key that this
- * database never sent, so it is from before a restore, and `result.cents` may
- * not be what the attempt asked for.
+ * with the customer locked. A recovered result is from before a restore: this
+ * database never sent its key, or asked for other `cents` under it.
  */
 export async function carryOut(ctx, attempts, onSettled) {
   if (attempts.length === 0) return;
