@@ -8,12 +8,21 @@ export const usePreferences = create(
     (set) => ({
       theme: 'system',
       language: null,
+
+      // Counted, so that choosing a language that failed to load tries it again.
+      languageChoices: 0,
+
       setTheme: (theme) => set({ theme }),
-      setLanguage: (language) => set({ language }),
+      setLanguage: (language) =>
+        set(({ languageChoices }) => ({
+          language,
+          languageChoices: languageChoices + 1,
+        })),
     }),
     {
       name: 'curbloop.preferences',
       version: 1,
+      partialize: ({ theme, language }) => ({ theme, language }),
       storage: createJSONStorage(() => AsyncStorage),
     },
   ),

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { deviceLanguage, showLanguage } from '../../localization';
+import { deviceLanguage, i18n, showLanguage } from '../../localization';
 import { offlineError } from '../../services/api/apiError';
 import { setTransport } from '../../services/api/http';
 import { watchConnection } from '../../services/connection';
@@ -13,6 +13,13 @@ import { restoreSession, useSession } from '../../stores/session';
 
 const reloadIfOnline = (error) =>
   onlineManager.isOnline() ? reloadOnce() : Promise.reject(error);
+
+const sayLoadFailed = () =>
+  toast.error(
+    onlineManager.isOnline()
+      ? i18n.t('Something went wrong on our side. Try again later.')
+      : offlineError(),
+  );
 
 const restoreDevice = () =>
   Promise.allSettled([
@@ -27,6 +34,7 @@ export function useStartup(transport) {
   const [isReady, setReady] = useState(false);
 
   const chosen = usePreferences((preferences) => preferences.language);
+  const choices = usePreferences(({ languageChoices }) => languageChoices);
   const isSignedIn = useSession(({ me }) => me !== null);
   const language = useSession(
     ({ me }) => chosen ?? me?.language ?? deviceLanguage(),
@@ -45,9 +53,9 @@ export function useStartup(transport) {
     // A browser fetches a language's words the first time that it is chosen.
     showLanguage(language, { isSignedIn })
       .catch(reloadIfOnline)
-      .catch(() => toast.error(offlineError()))
+      .catch(sayLoadFailed)
       .then(() => setReady(true));
-  }, [isRestored, isSignedIn, language]);
+  }, [isRestored, isSignedIn, language, choices]);
 
   return isReady;
 }
