@@ -1,5 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 
 import { PagedList } from '../../components/lists';
 import { EmptyState, ListRow } from '../../components/ui';
@@ -52,4 +56,25 @@ test('a later page that fails keeps the rows, and can be tried again', async () 
   await press('Retry');
   expect(await screen.findByText('6 Elm St')).toBeOnTheScreen();
   expect(fetchPage).toHaveBeenLastCalledWith('next');
+});
+
+test('a row reused for a short figure puts it back beside the title', async () => {
+  const row = (value) => (
+    <ListRow title="Chattahoochee Estates" value={value} />
+  );
+  const measure = (view, width) =>
+    fireEventAsync(view, 'layout', { nativeEvent: { layout: { width } } });
+  const line = () =>
+    screen.root.findAll(
+      ({ type, props }) => type === 'View' && props.onLayout,
+    )[0];
+
+  await renderAsync(row('$1,250,000.00'));
+  await measure(line(), 200);
+  await measure(screen.getByText('$1,250,000.00'), 120);
+  expect(line()).not.toHaveStyle({ flexDirection: 'row' });
+
+  await screen.rerenderAsync(row('$5'));
+  await measure(screen.getByText('$5'), 20);
+  expect(line()).toHaveStyle({ flexDirection: 'row' });
 });

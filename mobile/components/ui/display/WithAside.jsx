@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '../../../styles';
@@ -11,17 +12,29 @@ import { Figure } from './Figure';
 export function WithAside({ claim, figure, aside, children }) {
   const [lineWidth, onLineLayout] = useMeasuredWidth(Infinity);
   const [endWidth, onEndLayout] = useMeasuredWidth(0);
+  const [measuredText, setMeasuredText] = useState('');
 
+  // A new figure, as in a recycled row, is first measured beside the words.
+  const text = figure ? `${figure.value} ${figure.hint}` : '';
   const isIcon = !figure && endWidth <= size.touch;
-  const isBelow = !isIcon && claim + space.md + endWidth > lineWidth;
+  const isBelow =
+    text === measuredText && !isIcon && claim + space.md + endWidth > lineWidth;
+
+  function measureEnd(event) {
+    // A figure is wider below, which must not be what keeps it there.
+    if (isBelow && figure) return;
+
+    onEndLayout(event);
+    setMeasuredText(text);
+  }
 
   return (
     <View onLayout={onLineLayout} style={isBelow ? styles.stack : styles.line}>
       <View style={[styles.words, !isBelow && styles.filling]}>{children}</View>
 
       <View
-        // A figure is wider below, which must not be what keeps it there.
-        onLayout={(event) => !(isBelow && figure) && onEndLayout(event)}
+        key={text}
+        onLayout={measureEnd}
         style={[styles.end, isBelow && styles.below]}
       >
         {figure && <Figure {...figure} inLine={isBelow} />}
