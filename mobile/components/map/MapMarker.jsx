@@ -67,7 +67,7 @@ function Depot() {
   );
 }
 
-function Truck({ label, tagSide, heading, color, isStale }) {
+function Truck({ label, tagSide, tagSlide, heading, color, isStale }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const hasHeading = heading != null && heading >= 0 && !isStale;
@@ -95,7 +95,13 @@ function Truck({ label, tagSide, heading, color, isStale }) {
         />
       </View>
       {label && tagSide ? (
-        <View style={[styles.tag, { [tagSide]: 0 }]}>
+        <View
+          style={[
+            styles.tag,
+            { [tagSide]: 0, transform: [{ translateX: -tagSlide }] },
+            !isStale && { borderColor: color },
+          ]}
+        >
           <Text
             allowFontScaling={false}
             numberOfLines={1}
@@ -111,7 +117,7 @@ function Truck({ label, tagSide, heading, color, isStale }) {
 
 const SHAPES = { stop: Stop, depot: Depot, truck: Truck };
 
-export function MapMarker({ marker, style }) {
+export function MapMarker({ marker, tagSlide = 0, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -142,7 +148,7 @@ export function MapMarker({ marker, style }) {
           ]}
         />
       )}
-      <Shape {...marker} color={color} />
+      <Shape {...marker} color={color} tagSlide={tagSlide} />
     </View>
   );
 }
@@ -191,7 +197,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
     position: 'absolute',
     maxWidth: '100%',
     paddingHorizontal: space.sm,
-    paddingVertical: 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },

@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { KnownAddresses, RouteLine, StopDots } from './drawings';
 import { MapMarker, markerBox } from './MapMarker';
 import { isWithin, projector } from './projection';
+import { tagSlide } from './truckTags';
 
 const isDot = ({ marker }) => marker.kind === 'stop' && !marker.isLarge;
 
@@ -31,6 +32,7 @@ export const SceneLayer = memo(function SceneLayer({
       <MapMarker
         key={`${marker.kind} ${marker.id}`}
         marker={marker}
+        tagSlide={tagSlide(marker, at, size)}
         style={{
           position: 'absolute',
           left: at.x + (width - box.width) / 2,

@@ -10,6 +10,12 @@ const TRUCK_WIDTH = 38;
 /** From the middle of a truck down to the middle of its tag. */
 const DROPS = { bottom: 37, top: -37 };
 
+/** The corner at the top right that the zoom buttons take, with a margin. */
+const CONTROLS = { width: 62, height: 106 };
+
+const tagWidth = (label = '') =>
+  Math.min(WIDEST_TAG, TAG_PADDING + LETTER_WIDTH * label.length);
+
 const overlap = (one, other) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
   Math.abs(one.y - other.y) < (one.height + other.height) / 2;
@@ -26,11 +32,11 @@ export function tagSides(trucks, zoom) {
     height: TRUCK_WIDTH,
   }));
 
-  return trucks.map(({ label = '' }, index) => {
+  return trucks.map(({ label }, index) => {
     const tagOn = (side) => ({
       x: taken[index].x,
       y: taken[index].y + DROPS[side],
-      width: Math.min(WIDEST_TAG, TAG_PADDING + LETTER_WIDTH * label.length),
+      width: tagWidth(label),
       height: TAG_HEIGHT,
     });
     const free = Object.keys(DROPS).find((side) =>
@@ -41,4 +47,15 @@ export function tagSides(trucks, zoom) {
 
     return free;
   });
+}
+
+/** How far a name slides left of the zoom buttons, without leaving its truck. */
+export function tagSlide({ label, tagSide }, at, { width, height }) {
+  if (!tagSide) return 0;
+
+  const reach = tagWidth(label) / 2;
+  const top = height / 2 + at.y + DROPS[tagSide] - TAG_HEIGHT / 2;
+  const covered = at.x + reach - (width / 2 - CONTROLS.width);
+
+  return top < CONTROLS.height && covered > 0 ? Math.min(covered, reach) : 0;
 }
