@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 
 export function BulkBar({ count, onClear, actions }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isNarrow } = useLayout();
 
   return (
     <Row wrap gap="sm" justify="between">
@@ -29,11 +29,12 @@ export function BulkBar({ count, onClear, actions }) {
       </Row>
 
       <Row wrap gap="sm" style={[styles.actions, !isWide && styles.grow]}>
-        {actions.filter(Boolean).map(({ danger, ...action }) => (
+        {actions.filter(Boolean).map(({ danger, icon, ...action }) => (
           <Button
             key={action.label}
             size="small"
             variant={danger ? 'dangerOutline' : 'tinted'}
+            icon={isNarrow ? undefined : icon}
             style={styles.grow}
             {...action}
           />
