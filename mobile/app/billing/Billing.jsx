@@ -137,7 +137,7 @@ export function Billing({ navigation }) {
 
           <SplitView
             listWidth={LIST_WIDTH}
-            isEmpty={!invoices.isPending && invoices.items.length === 0}
+            isEmpty={invoices.isEmpty}
             list={
               <InvoiceList
                 query={invoices}

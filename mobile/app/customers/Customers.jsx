@@ -131,7 +131,7 @@ export function Customers({ navigation }) {
           <SplitView
             listWidth={LIST_WIDTH}
             list={rows}
-            isEmpty={!customers.isPending && customers.items.length === 0}
+            isEmpty={customers.isEmpty}
             detail={
               openId && (
                 <CustomerPage

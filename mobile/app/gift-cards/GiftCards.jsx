@@ -144,7 +144,7 @@ export function GiftCards({ navigation }) {
           <GiftCardFilters list={list} summary={summary} />
           <SplitView
             listWidth={LIST_WIDTH}
-            isEmpty={!cards.isPending && cards.items.length === 0}
+            isEmpty={cards.isEmpty}
             list={
               <GiftCardList
                 query={cards}

@@ -161,7 +161,7 @@ export function Onboarding({ route, navigation }) {
 
       <SplitView
         listWidth={460}
-        isEmpty={!queue.isPending && queue.items.length === 0}
+        isEmpty={queue.isEmpty}
         list={
           <PagedList
             label={t('New customers')}

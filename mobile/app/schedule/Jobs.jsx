@@ -108,7 +108,7 @@ export function Jobs({ route, navigation }) {
 
         <SplitView
           list={list}
-          isEmpty={!jobs.isPending && jobs.items.length === 0}
+          isEmpty={jobs.isEmpty}
           detail={jobId && <VisitPage id={jobId} />}
           placeholder={
             <EmptyState

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 
 /**
  * A list that the server pages. `fetchPage` gets `{ cursor }`. The result is
- * the infinite query, with every loaded row in `items`.
+ * the infinite query, with every loaded row in `items`. It `isEmpty` once it has
+ * answered or failed with no row to show.
  */
 export function usePagedQuery(queryKey, fetchPage, options) {
   const query = useInfiniteQuery({
@@ -20,5 +21,5 @@ export function usePagedQuery(queryKey, fetchPage, options) {
     [data],
   );
 
-  return { ...query, items };
+  return { ...query, items, isEmpty: !query.isPending && items.length === 0 };
 }
