@@ -55,7 +55,10 @@ function AreaRow({ area }) {
       icon={isServed ? 'map-marker-check-outline' : 'map-marker-outline'}
       tone={isServed ? 'brand' : 'info'}
       title={dotted(postcode, city)}
-      hint={t('{{number}} waiting', { number: waiting })}
+      hint={dotted(
+        t('{{number}} waiting', { number: waiting }),
+        isFull && t('Allow the zone more stops a day'),
+      )}
       trailing={
         isServed &&
         invitable === 0 &&

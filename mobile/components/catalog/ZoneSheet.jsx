@@ -175,7 +175,7 @@ export function ZoneSheet({ zone, others, members, customerCount, ...sheet }) {
       <NumberField
         control={control}
         name="dailyCapacity"
-        label={t('Most stops in a day')}
+        label={t('Most stops a day')}
         placeholder={t('No limit')}
         hint={t('A full day is not offered to new sign-ups.')}
       />
